@@ -1,0 +1,115 @@
+import { type Day, dayOf } from './days';
+import { anchorFor } from './dueDates';
+import type { Home, Moment } from './home';
+import { LIMITS } from './limits';
+import {
+  changedFields,
+  isEmpty,
+  lengthProblem,
+  nameProblem,
+  type Outcome,
+  type Problems,
+  unlessProblems,
+} from './outcome';
+import { type Chore, daySchema } from './records';
+import { nameKey, tidyName } from './text';
+import { NO_TICK } from './ticking';
+import { revise } from './versions';
+import { choresInRoom, findChore, findRoom, liveChores } from './views';
+
+/** What the editor holds: text as typed, not yet checked. */
+export type ChoreDraft = Pick<Chore, 'name' | 'note' | 'recurrence' | 'interval' | 'dueDate' | 'roomId'>;
+
+export const blankChoreDraft = (roomId: string, today: Day): ChoreDraft => ({
+  name: '',
+  note: null,
+  recurrence: 'weekly',
+  interval: 1,
+  dueDate: today,
+  roomId,
+});
+
+export const draftOf = ({ name, note, recurrence, interval, dueDate, roomId }: Chore): ChoreDraft => ({
+  name,
+  note,
+  recurrence,
+  interval,
+  dueDate,
+  roomId,
+});
+
+const tidyDraft = <T extends ChoreDraft>(draft: T): T => ({
+  ...draft,
+  name: tidyName(draft.name),
+  note: draft.note?.trim() || null,
+  interval: draft.recurrence === 'once' ? 1 : draft.interval,
+});
+
+function isPossibleDate(day: string): boolean {
+  const year = Number(day.slice(0, 4));
+  return daySchema.safeParse(day).success && year >= LIMITS.firstYear && year <= LIMITS.lastYear;
+}
+
+const draftProblems = (home: Home, { name, note, dueDate, roomId }: Partial<ChoreDraft>): Problems => ({
+  name: name === undefined ? undefined : nameProblem(name, LIMITS.choreName),
+  note: lengthProblem(note ?? '', LIMITS.note),
+  dueDate: dueDate === undefined || isPossibleDate(dueDate) ? undefined : { kind: 'impossibleDate' },
+  roomId: roomId === undefined || findRoom(home, roomId) ? undefined : { kind: 'roomGone' },
+});
+
+/** Adds all of the drafts, or none. */
+export function addChores(
+  home: Home,
+  typed: (ChoreDraft & { suggestionId?: string })[],
+  moment: Moment,
+): Outcome {
+  if (liveChores(home).length + typed.length > LIMITS.chores) {
+    return { problems: { form: { kind: 'tooManyChores', limit: LIMITS.chores } } };
+  }
+  const drafts = typed.map(tidyDraft);
+  const problems = drafts
+    .map((draft) => draftProblems(home, draft))
+    .find((found) => Object.values(found).some(Boolean));
+  return unlessProblems(problems ?? {}, () => ({
+    chores: drafts.map((draft) => ({
+      ...draft,
+      ...NO_TICK,
+      id: moment.newId(),
+      anchorDay: anchorFor(draft.recurrence, draft.dueDate),
+      suggestionId: draft.suggestionId ?? null,
+      updatedAt: moment.now.toISOString(),
+      deleted: false,
+    })),
+  }));
+}
+
+/** Puts only the `edited` fields onto the chore as it is now, so a tick made meanwhile stands. */
+export function editChore(home: Home, id: string, edited: Partial<ChoreDraft>, now: Date): Outcome {
+  const chore = findChore(home, id);
+  if (!chore) return { problems: { form: { kind: 'choreGone' } } };
+  const fields = changedFields(chore, tidyDraft({ ...draftOf(chore), ...edited }));
+  if (isEmpty(fields)) return { changes: {} };
+
+  const { recurrence, dueDate } = { ...chore, ...fields };
+  const startsNewCycle = 'dueDate' in fields || (recurrence === 'once') !== (chore.recurrence === 'once');
+  const movesAnchor = 'dueDate' in fields || 'recurrence' in fields;
+  const revision: Partial<Chore> = {
+    ...fields,
+    ...(startsNewCycle && NO_TICK),
+    ...(movesAnchor && { anchorDay: anchorFor(recurrence, dueDate) }),
+  };
+  return unlessProblems(draftProblems(home, fields), () => ({ chores: [revise(chore, revision, now)] }));
+}
+
+export function deleteChore(home: Home, id: string, now: Date): Outcome {
+  const chore = findChore(home, id);
+  return { changes: { chores: chore ? [revise(chore, { deleted: true }, now)] : [] } };
+}
+
+/** The `nameKey` of each chore in a room. */
+export const namesInRoom = (home: Home, roomId: string, now: Date, exceptId?: string): Set<string> =>
+  new Set(
+    choresInRoom(home, roomId, dayOf(now))
+      .filter((chore) => chore.id !== exceptId)
+      .map((chore) => nameKey(chore.name)),
+  );

@@ -1,0 +1,39 @@
+import { addChores, blankChoreDraft, namesInRoom } from './choreEdits';
+import { dayOf } from './days';
+import type { Home, Moment } from './home';
+import type { Outcome } from './outcome';
+import type { Chore, Room, RoomType } from './records';
+import bundled from './suggestions.json';
+import { nameKey } from './text';
+
+export type Suggestion = Pick<Chore, 'id' | 'name' | 'recurrence' | 'interval'> & { roomType: RoomType };
+
+/** Grouped by room type, the most common first. A test holds the file to this type. */
+export const SUGGESTIONS = bundled as readonly Suggestion[];
+
+/** The ideas for a room's type (all of them for a custom room), less those that it has. */
+export function suggestionsFor(home: Home, room: Room, now: Date): Suggestion[] {
+  const present = namesInRoom(home, room.id, now);
+  return SUGGESTIONS.filter(
+    (idea) => (room.type === 'custom' || idea.roomType === room.type) && !present.has(nameKey(idea.name)),
+  );
+}
+
+/** Several room types list one name; the first pick stands for all of them. */
+export function distinctByName(picked: readonly Suggestion[], taken: Iterable<string> = []): Suggestion[] {
+  const seen = new Set(taken);
+  return picked.filter(({ name }) => !seen.has(nameKey(name)) && seen.add(nameKey(name)));
+}
+
+export function addSuggestions(
+  home: Home,
+  roomId: string,
+  picked: readonly Suggestion[],
+  moment: Moment,
+): Outcome {
+  const blank = blankChoreDraft(roomId, dayOf(moment.now));
+  const drafts = distinctByName(picked, namesInRoom(home, roomId, moment.now)).map(
+    ({ id, name, recurrence, interval }) => ({ ...blank, name, recurrence, interval, suggestionId: id }),
+  );
+  return addChores(home, drafts, moment);
+}

@@ -1,0 +1,17 @@
+/** Text lengths count code points, after trimming. */
+export const LIMITS = {
+  householdName: 40,
+  roomName: 30,
+  choreName: 60,
+  note: 200,
+  icon: 40,
+  interval: 12,
+  rooms: 100,
+  chores: 2000,
+  /** Tombstones included, and well above the app's own limits so that merging two phones fits. */
+  sharedRecords: 10_000,
+  firstYear: 2000,
+  lastYear: 2199,
+} as const;
+
+export const TOMBSTONE_LIFE_MS = 30 * 24 * 60 * 60 * 1000;

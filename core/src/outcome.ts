@@ -1,0 +1,34 @@
+import { fitsLength } from './text';
+import type { RecordSet } from './wire';
+
+export type ProblemKind =
+  'emptyName' | 'tooLong' | 'impossibleDate' | 'tooManyRooms' | 'tooManyChores' | 'roomGone' | 'choreGone';
+
+export interface Problem {
+  kind: ProblemKind;
+  limit?: number;
+}
+
+/** Each problem belongs beside a field, or to the form as a whole. */
+export type Problems = Partial<Record<'name' | 'note' | 'dueDate' | 'roomId' | 'form', Problem>>;
+
+/** An edit gives either the records that it changes, or the reasons why it changes nothing. */
+export type Outcome =
+  { changes: Partial<RecordSet>; problems?: never } | { problems: Problems; changes?: never };
+
+export const lengthProblem = (text: string, limit: number): Problem | undefined =>
+  fitsLength(text, limit) ? undefined : { kind: 'tooLong', limit };
+
+export const nameProblem = (name: string, limit: number): Problem | undefined =>
+  name === '' ? { kind: 'emptyName' } : lengthProblem(name, limit);
+
+export const unlessProblems = (problems: Problems, changes: () => Partial<RecordSet>): Outcome =>
+  Object.values(problems).some(Boolean) ? { problems } : { changes: changes() };
+
+/** The fields of `next` that differ from `previous`. */
+export const changedFields = <T extends object>(previous: NoInfer<T>, next: T): Partial<T> =>
+  Object.fromEntries(
+    Object.entries(next).filter(([key, value]) => previous[key as keyof T] !== value),
+  ) as Partial<T>;
+
+export const isEmpty = (fields: object): boolean => Object.keys(fields).length === 0;

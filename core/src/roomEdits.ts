@@ -1,0 +1,84 @@
+import { dayOf } from './days';
+import type { Home, Moment } from './home';
+import { LIMITS } from './limits';
+import { changedFields, isEmpty, nameProblem, type Outcome, unlessProblems } from './outcome';
+import { PALETTE, type Room, type RoomColor } from './records';
+import { tidyName } from './text';
+import { revise } from './versions';
+import { findRoom, liveChores, liveRooms, summariseRooms } from './views';
+
+export type RoomDraft = Pick<Room, 'name' | 'type' | 'color' | 'icon'>;
+export type Direction = -1 | 1;
+
+export function addRoom(home: Home, draft: RoomDraft, { now, newId }: Moment): Outcome {
+  const rooms = liveRooms(home);
+  if (rooms.length >= LIMITS.rooms)
+    return { problems: { form: { kind: 'tooManyRooms', limit: LIMITS.rooms } } };
+  const name = tidyName(draft.name);
+  return unlessProblems({ name: nameProblem(name, LIMITS.roomName) }, () => ({
+    rooms: [
+      {
+        ...draft,
+        name,
+        id: newId(),
+        householdId: home.household.record.id,
+        sortOrder: placeAfter(rooms.at(-1)?.sortOrder ?? -1),
+        updatedAt: now.toISOString(),
+        deleted: false,
+      },
+    ],
+  }));
+}
+
+const placeAfter = (sortOrder: number) => Math.min(sortOrder + 1, Number.MAX_SAFE_INTEGER);
+
+export function editRoom(home: Home, id: string, edited: Partial<RoomDraft>, now: Date): Outcome {
+  const room = findRoom(home, id);
+  if (!room) return { problems: { form: { kind: 'roomGone' } } };
+  const name = tidyName(edited.name ?? room.name);
+  const fields = changedFields(room, { ...room, ...edited, name });
+  return unlessProblems({ name: nameProblem(name, LIMITS.roomName) }, () => ({
+    rooms: isEmpty(fields) ? [] : [revise(room, fields, now)],
+  }));
+}
+
+export function deleteRoom(home: Home, id: string, now: Date): Outcome {
+  const room = findRoom(home, id);
+  const chores = liveChores(home).filter((chore) => chore.roomId === id);
+  return {
+    changes: {
+      rooms: room ? [revise(room, { deleted: true }, now)] : [],
+      chores: chores.map((chore) => revise(chore, { deleted: true }, now)),
+    },
+  };
+}
+
+/** The tile that a move would swap with. Rooms with due chores sort first, so none crosses that line. */
+export function neighbourOf(home: Home, id: string, direction: Direction, now: Date): Room | undefined {
+  const tiles = summariseRooms(home, dayOf(now));
+  const index = tiles.findIndex(({ room }) => room.id === id);
+  const [tile, neighbour] = [tiles[index], tiles[index + direction]];
+  return tile && neighbour && Math.sign(tile.due) === Math.sign(neighbour.due) ? neighbour.room : undefined;
+}
+
+export function moveRoom(home: Home, id: string, direction: Direction, now: Date): Outcome {
+  const room = findRoom(home, id);
+  const neighbour = neighbourOf(home, id, direction, now);
+  if (!room || !neighbour) return { changes: {} };
+
+  // The places in use are handed out again, so other rooms change only where two phones took one place.
+  let place = Number.MIN_SAFE_INTEGER;
+  const rooms = liveRooms(home).flatMap((holder) => {
+    place = Math.max(holder.sortOrder, placeAfter(place));
+    const taker = holder === room ? neighbour : holder === neighbour ? room : holder;
+    return taker.sortOrder === place ? [] : [revise(taker, { sortOrder: place }, now)];
+  });
+  return { changes: { rooms } };
+}
+
+/** `preferred` unless the home uses another colour less. */
+export function freshColor(home: Home, preferred: RoomColor): RoomColor {
+  const rooms = liveRooms(home);
+  const uses = (color: RoomColor) => rooms.filter((room) => room.color === color).length;
+  return Object.values(PALETTE).reduce((best, color) => (uses(color) < uses(best) ? color : best), preferred);
+}

@@ -1,0 +1,22 @@
+const collator = new Intl.Collator(undefined, { sensitivity: 'accent', numeric: true });
+
+export const compareNames = collator.compare;
+
+/** For ids, days and instants, whose order is their code units' order on every device. */
+export const compareCodeUnits = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+/** A code point takes one or two code units, so only the lengths between need counting. */
+export const fitsLength = (text: string, most: number): boolean =>
+  text.length <= most || (text.length <= most * 2 && [...text].length <= most);
+
+/** Pasted names bring line breaks and doubled spaces, and some keyboards add unseen ones. */
+export const tidyName = (typed: string): string => typed.replace(/[\s\u200B]+/g, ' ').trim();
+
+/** Two names with one key are the same name to a reader. */
+export const nameKey = (name: string): string =>
+  name
+    .normalize('NFKC')
+    .replace(/[\s\u200B\u2010-\u2015-]+/g, '')
+    .replace(/[‘’]/g, "'")
+    .toUpperCase()
+    .toLowerCase();
