@@ -1,0 +1,28 @@
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { ServerSettings } from './config/settings';
+import { replyUnknownRoute, replyWithError } from './middleware/errors';
+import type { ShareStore } from './models/shareStore';
+import { householdRoutes } from './routes/households';
+import { webApp } from './routes/webApp';
+
+export const createApp = (store: ShareStore, settings: ServerSettings, webFolder: string): Express =>
+  express()
+    .set('trust proxy', settings.TRUST_PROXY)
+    .set('etag', false)
+    // A household may open the app over plain HTTP on its own network, where the upgrade would break the page.
+    .use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }))
+    .use((_request, response, next) => {
+      response.setHeader('Cache-Control', 'no-store');
+      next();
+    })
+    .use(cors())
+    .use('/households', householdRoutes(store, settings))
+    .get('/health', async (_request, response) => {
+      await store.ping();
+      response.json({ status: 'ok' });
+    })
+    .use(webApp(webFolder))
+    .use(replyUnknownRoute)
+    .use(replyWithError);

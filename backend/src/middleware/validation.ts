@@ -1,0 +1,34 @@
+import { LIMITS, type RecordSet, recordSetSchema } from '@room-based-chore/core';
+import englishMessages from 'zod/v4/locales/en.js';
+import * as z from 'zod/mini';
+import { ApiError } from '../services/apiError';
+import { tooManyRecords } from '../services/mergePush';
+
+z.config(englishMessages());
+
+/** Throws a 400 that names the first field at fault; `within` is where the value came from. */
+export function checked<T>(schema: z.ZodMiniType<T>, value: unknown, ...within: PropertyKey[]): T {
+  const parsed = schema.safeParse(value);
+  if (parsed.success) return parsed.data;
+  const [issue] = parsed.error.issues;
+  const field = [...within, ...(issue?.path ?? [])].join('.') || 'The JSON body';
+  throw new ApiError('invalid', `${field}: ${issue?.message}`);
+}
+
+const envelopeSchema = z.object({
+  household: z.optional(z.unknown()),
+  rooms: z.array(z.unknown()),
+  chores: z.array(z.unknown()),
+});
+
+/** Counts first and stops at the first bad record, so that a refusal is always quick. */
+export function checkedRecords(body: unknown): RecordSet {
+  const { household, rooms, chores } = checked(envelopeSchema, body);
+  if (rooms.length + chores.length > LIMITS.sharedRecords) throw tooManyRecords();
+  const { shape } = recordSetSchema;
+  return {
+    household: checked(shape.household, household, 'household'),
+    rooms: rooms.map((room, index) => checked(shape.rooms.def.element, room, 'rooms', index)),
+    chores: chores.map((chore, index) => checked(shape.chores.def.element, chore, 'chores', index)),
+  };
+}

@@ -1,0 +1,53 @@
+import mongoose from 'mongoose';
+import { assertKnownSchema, SCHEMA_VERSION, type Share, type StoredRecord } from './shareStore';
+
+const options = { versionKey: false, bufferCommands: false, autoIndex: false, autoCreate: false } as const;
+
+const shareSchema = new mongoose.Schema<Share>(
+  {
+    code: { type: String, unique: true },
+    ownerKeyHash: { type: String, unique: true },
+    version: Number,
+    purgedVersion: Number,
+    recordCount: Number,
+  },
+  options,
+);
+
+const recordSchema = new mongoose.Schema<StoredRecord & { code: string }>(
+  { code: String, key: String, version: Number, json: String, tombstonedAt: Number },
+  options,
+)
+  .index({ code: 1, key: 1 }, { unique: true })
+  .index({ code: 1, version: 1 })
+  .index({ tombstonedAt: 1 }, { partialFilterExpression: { tombstonedAt: { $gte: 0 } } });
+
+const metaSchema = new mongoose.Schema({ _id: String, version: { type: Number, required: true } }, options);
+
+export async function connectToMongo(uri: string) {
+  const connection = mongoose.createConnection(uri, {
+    writeConcern: { w: 'majority', journal: true },
+    readConcern: { level: 'majority' },
+    readPreference: 'primary',
+    // Phones treat 503 as offline and retry, so an absent database is reported rather than waited for.
+    serverSelectionTimeoutMS: 1500,
+    heartbeatFrequencyMS: 2000,
+    timeoutMS: 8000,
+  });
+  await connection.asPromise();
+
+  const hello = await connection.getClient().db().command({ hello: 1 });
+  if (!hello.setName && hello.msg !== 'isdbgrid') {
+    throw new Error('transactions need a replica set (one node is enough)');
+  }
+
+  const meta = await connection
+    .model('Meta', metaSchema, 'meta')
+    .findByIdAndUpdate('schema', { $setOnInsert: { version: SCHEMA_VERSION } }, { upsert: true });
+  assertKnownSchema(meta?.version ?? SCHEMA_VERSION);
+
+  const Shares = connection.model('Share', shareSchema, 'shares');
+  const Records = connection.model('Record', recordSchema, 'records');
+  await Promise.all([Shares.createIndexes(), Records.createIndexes()]);
+  return { connection, Shares, Records };
+}

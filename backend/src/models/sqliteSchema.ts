@@ -1,0 +1,44 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite, { type Database } from 'better-sqlite3';
+import { assertKnownSchema, SCHEMA_VERSION } from './shareStore';
+
+const TABLES = `
+  CREATE TABLE shares (
+    code TEXT PRIMARY KEY,
+    ownerKeyHash TEXT NOT NULL UNIQUE,
+    version INTEGER NOT NULL,
+    purgedVersion INTEGER NOT NULL,
+    recordCount INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID;
+  CREATE TABLE records (
+    code TEXT NOT NULL REFERENCES shares ON DELETE CASCADE,
+    key TEXT NOT NULL,
+    version INTEGER NOT NULL,
+    json TEXT NOT NULL,
+    tombstonedAt INTEGER,
+    PRIMARY KEY (code, key)
+  ) STRICT;
+  CREATE INDEX recordsByVersion ON records (code, version);
+  CREATE INDEX tombstonesByAge ON records (tombstonedAt) WHERE tombstonedAt IS NOT NULL;
+  PRAGMA user_version = ${SCHEMA_VERSION};
+`;
+
+export function openDatabase(dataDir: string): Database {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const db = new Sqlite(join(dataDir, 'households.sqlite'));
+  const version = db.pragma('user_version', { simple: true }) as number;
+  assertKnownSchema(version);
+  db.exec(`
+    PRAGMA journal_mode = WAL;
+    -- A commit reaches the disk before it is acknowledged, on macOS too.
+    PRAGMA synchronous = FULL;
+    PRAGMA fullfsync = ON;
+    -- Deleted records are overwritten, not just unlinked.
+    PRAGMA secure_delete = ON;
+    PRAGMA foreign_keys = ON;
+    PRAGMA temp_store = MEMORY;
+  `);
+  if (version === 0) db.transaction(() => db.exec(TABLES)).immediate();
+  return db;
+}
