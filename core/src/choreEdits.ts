@@ -1,4 +1,4 @@
-import { type Day, dayOf } from './days';
+import type { Day } from './days';
 import { anchorFor } from './dueDates';
 import type { Home, Moment } from './home';
 import { LIMITS } from './limits';
@@ -107,9 +107,9 @@ export function deleteChore(home: Home, id: string, now: Date): Outcome {
 }
 
 /** The `nameKey` of each chore in a room. */
-export const namesInRoom = (home: Home, roomId: string, now: Date, exceptId?: string): Set<string> =>
+export const namesInRoom = (home: Home, roomId: string, today: Day, exceptId?: string): Set<string> =>
   new Set(
-    choresInRoom(home, roomId, dayOf(now))
+    choresInRoom(home, roomId, today)
       .filter((chore) => chore.id !== exceptId)
       .map((chore) => nameKey(chore.name)),
   );

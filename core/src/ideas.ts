@@ -1,5 +1,5 @@
 import { addChores, blankChoreDraft, namesInRoom } from './choreEdits';
-import { dayOf } from './days';
+import { type Day, dayOf } from './days';
 import type { Home, Moment } from './home';
 import type { Outcome } from './outcome';
 import type { Chore, Room, RoomType } from './records';
@@ -12,8 +12,8 @@ export type Suggestion = Pick<Chore, 'id' | 'name' | 'recurrence' | 'interval'> 
 export const SUGGESTIONS = bundled as readonly Suggestion[];
 
 /** The ideas for a room's type (all of them for a custom room), less those that it has. */
-export function suggestionsFor(home: Home, room: Room, now: Date): Suggestion[] {
-  const present = namesInRoom(home, room.id, now);
+export function suggestionsFor(home: Home, room: Room, today: Day): Suggestion[] {
+  const present = namesInRoom(home, room.id, today);
   return SUGGESTIONS.filter(
     (idea) => (room.type === 'custom' || idea.roomType === room.type) && !present.has(nameKey(idea.name)),
   );
@@ -31,8 +31,9 @@ export function addSuggestions(
   picked: readonly Suggestion[],
   moment: Moment,
 ): Outcome {
-  const blank = blankChoreDraft(roomId, dayOf(moment.now));
-  const drafts = distinctByName(picked, namesInRoom(home, roomId, moment.now)).map(
+  const today = dayOf(moment.now);
+  const blank = blankChoreDraft(roomId, today);
+  const drafts = distinctByName(picked, namesInRoom(home, roomId, today)).map(
     ({ id, name, recurrence, interval }) => ({ ...blank, name, recurrence, interval, suggestionId: id }),
   );
   return addChores(home, drafts, moment);

@@ -32,7 +32,7 @@ export interface ReminderPlan {
 }
 
 interface PlanInput {
-  home: Home;
+  home: Home | null;
   /** `HH:mm`, or null when the reminder is off or not permitted. */
   time: string | null;
   log: ReminderLog;
@@ -52,10 +52,10 @@ const isAwaitingDelivery = (at: Date | null, now: Date) =>
 
 export function planReminder({ home, time, log, pendingAt, now }: PlanInput): ReminderPlan {
   const spentDays = spentDaysBy(now, log);
-  const firstDue = firstDueDate(liveChores(home));
+  const firstDue = home && time ? firstDueDate(liveChores(home)) : null;
   const today = dayOf(now);
   const idleLog = { planned: null, spentDays };
-  if (time === null || firstDue === null) return { entry: null, log: idleLog };
+  if (!home || !time || !firstDue) return { entry: null, log: idleLog };
   if (firstDue <= today && isAwaitingDelivery(pendingAt, now)) return { entry: 'keep', log: idleLog };
 
   let day = laterDay(today, firstDue);

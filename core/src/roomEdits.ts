@@ -1,5 +1,5 @@
-import { dayOf } from './days';
-import type { Home, Moment } from './home';
+import { type Day, dayOf } from './days';
+import type { Home } from './home';
 import { LIMITS } from './limits';
 import { changedFields, isEmpty, nameProblem, type Outcome, unlessProblems } from './outcome';
 import { PALETTE, type Room, type RoomColor } from './records';
@@ -10,7 +10,7 @@ import { findRoom, liveChores, liveRooms, summariseRooms } from './views';
 export type RoomDraft = Pick<Room, 'name' | 'type' | 'color' | 'icon'>;
 export type Direction = -1 | 1;
 
-export function addRoom(home: Home, draft: RoomDraft, { now, newId }: Moment): Outcome {
+export function addRoom(home: Home, id: string, draft: RoomDraft, now: Date): Outcome {
   const rooms = liveRooms(home);
   if (rooms.length >= LIMITS.rooms)
     return { problems: { form: { kind: 'tooManyRooms', limit: LIMITS.rooms } } };
@@ -20,7 +20,7 @@ export function addRoom(home: Home, draft: RoomDraft, { now, newId }: Moment): O
       {
         ...draft,
         name,
-        id: newId(),
+        id,
         householdId: home.household.record.id,
         sortOrder: placeAfter(rooms.at(-1)?.sortOrder ?? -1),
         updatedAt: now.toISOString(),
@@ -54,8 +54,8 @@ export function deleteRoom(home: Home, id: string, now: Date): Outcome {
 }
 
 /** The tile that a move would swap with. Rooms with due chores sort first, so none crosses that line. */
-export function neighbourOf(home: Home, id: string, direction: Direction, now: Date): Room | undefined {
-  const tiles = summariseRooms(home, dayOf(now));
+export function neighbourOf(home: Home, id: string, direction: Direction, today: Day): Room | undefined {
+  const tiles = summariseRooms(home, today);
   const index = tiles.findIndex(({ room }) => room.id === id);
   const [tile, neighbour] = [tiles[index], tiles[index + direction]];
   return tile && neighbour && Math.sign(tile.due) === Math.sign(neighbour.due) ? neighbour.room : undefined;
@@ -63,7 +63,7 @@ export function neighbourOf(home: Home, id: string, direction: Direction, now: D
 
 export function moveRoom(home: Home, id: string, direction: Direction, now: Date): Outcome {
   const room = findRoom(home, id);
-  const neighbour = neighbourOf(home, id, direction, now);
+  const neighbour = neighbourOf(home, id, direction, dayOf(now));
   if (!room || !neighbour) return { changes: {} };
 
   // The places in use are handed out again, so other rooms change only where two phones took one place.

@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+import { LAUNCH, PHONE } from './support/browser.mjs';
+
+export default defineConfig({
+  testDir: 'tests',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: { ...PHONE, launchOptions: LAUNCH, actionTimeout: 15_000 },
+});

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#f8f5ec, #1a1916);
+      }
+      #root {
+        display: flex;
+      }
+      /* Rows and tiles clip what they overlap, so the ring is drawn inside. */
+      [role='checkbox']:focus-visible,
+      [data-row] button:focus-visible {
+        outline-offset: -3px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Room Based Chore needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

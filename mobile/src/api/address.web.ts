@@ -1,0 +1,2 @@
+/** The server that served the page. */
+export const serverAddress = (): string | null => window.location.origin;

@@ -1,0 +1,56 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { dayOf, instantOn, noonOf } from '@room-based-chore/core';
+import { lightFormat } from 'date-fns/lightFormat';
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { fullDate } from '../../locales/phrases';
+import { AppText } from '../ui/AppText';
+import { Tappable } from '../ui/Tappable';
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `YYYY-MM-DD` or `HH:mm`. A browser reports an unfinished or impossible one as empty. */
+  value: string;
+  onChange: (value: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+// Any day on which no clock changes will do for holding a time.
+const PLAIN_DAY = '2026-01-15';
+
+export function DateTimeInput({ mode, label, value, onChange, style }: DateTimeInputProps) {
+  const { brand } = useTheme();
+  const isDate = mode === 'date';
+  const picker = {
+    mode,
+    value: isDate ? noonOf(value) : instantOn(PLAIN_DAY, value),
+    onValueChange: (_event: unknown, picked: Date) =>
+      onChange(isDate ? dayOf(picked) : lightFormat(picked, 'HH:mm')),
+  };
+
+  if (Platform.OS === 'ios') {
+    return (
+      <View style={styles.compact}>
+        <DateTimePicker {...picker} display="compact" accentColor={brand.accent} accessibilityLabel={label} />
+      </View>
+    );
+  }
+
+  const shown = isDate ? fullDate(value) : value;
+  return (
+    <Tappable
+      aria-label={label}
+      aria-valuetext={shown}
+      onPress={() => DateTimePickerAndroid.open(picker)}
+      style={[styles.row, style]}
+    >
+      <AppText>{shown}</AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { alignItems: 'flex-start' },
+  row: { justifyContent: 'center' },
+});

@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../../context/ThemeContext';
+
+const PITCH = 32;
+const WIDTH = 38;
+
+/** All rings share three paths, which is far cheaper to draw than a shape for each. */
+export const Spiral = memo(function Spiral({ holeColor }: { holeColor: string }) {
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const repeat = (x: number, shape: string) =>
+    Array.from({ length: Math.ceil(height / PITCH) }, (_, ring) => `M${x} ${30 + ring * PITCH}${shape}`).join(
+      '',
+    );
+  const wire = repeat(29, 'c-3 -9 -25 -11 -26 -3 c0 4 5 6 10 6');
+
+  return (
+    <View style={styles.edge} aria-hidden>
+      <Svg width={WIDTH} height={height}>
+        <Path d={repeat(29, 'v1')} stroke={holeColor} strokeWidth={9} strokeLinecap="round" />
+        <Path d={wire} stroke={colors.wire} strokeWidth={3.6} strokeLinecap="round" fill="none" />
+        <Path d={wire} stroke={colors.wireShine} strokeWidth={1.1} strokeLinecap="round" fill="none" />
+      </Svg>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  edge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 8,
+    left: 0,
+    width: WIDTH,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,27 @@
+import { Text, type TextProps } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { type TextVariant, type } from '../../theme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  tone?: 'ink' | 'grey' | 'late';
+  /** Overrides the tone. */
+  color?: string;
+  centered?: boolean;
+}
+
+export function AppText({ variant = 'body', tone = 'ink', color, centered, style, ...rest }: Props) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={type[variant].mostScale}
+      style={[
+        type[variant].style,
+        { color: color ?? colors[tone] },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { radius, space, type Tints } from '../../theme';
+import { AppText } from './AppText';
+import { Tappable, type TappableProps } from './Tappable';
+
+interface Props extends Pick<TappableProps, 'style' | 'disabled'> {
+  label: string;
+  onPress: () => void;
+  kind?: 'filled' | 'soft' | 'plain';
+  destructive?: boolean;
+  busy?: boolean;
+  tints?: Tints;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'filled',
+  destructive,
+  busy,
+  tints,
+  disabled,
+  style,
+}: Props) {
+  const { colors, brand } = useTheme();
+  const { accent, wash } = tints ?? brand;
+  const strong = destructive ? colors.late : accent;
+  const [background, text] = {
+    filled: [strong, colors.onAccent] as const,
+    soft: [wash, destructive ? colors.late : colors.ink] as const,
+    plain: ['transparent', strong] as const,
+  }[kind];
+
+  return (
+    <Tappable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[styles.button, kind !== 'plain' && styles.solid, { backgroundColor: background }, style]}
+    >
+      {busy && <ActivityIndicator color={text} aria-hidden />}
+      <AppText variant="action" color={text} centered style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    gap: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.field,
+  },
+  solid: { minHeight: 50, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  label: { flexShrink: 1 },
+});

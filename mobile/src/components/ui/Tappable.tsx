@@ -1,0 +1,26 @@
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { size } from '../../theme';
+import { spaceKeyProps } from './spaceKey';
+
+export interface TappableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Everything that can be tapped: big enough for a thumb, and dimmed while pressed. */
+export function Tappable({ role = 'button', style, disabled, ...rest }: TappableProps) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...spaceKeyProps(role)}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: size.touch, minHeight: size.touch },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

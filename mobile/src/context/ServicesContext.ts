@@ -1,0 +1,21 @@
+import type { Home } from '@room-based-chore/core';
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+import type { Services } from '../services/createServices';
+import type { AppState } from '../services/state';
+import { useRequired } from './required';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export const useServices = () => useRequired(ServicesContext);
+
+/** Re-renders only when what `select` returns changes, so it must not build a new object each time. */
+export const useAppState = <T>(select: (state: AppState) => T): T => useStore(useServices().store, select);
+
+/** Undefined for the moment between deleting a home and its screens going. */
+export const useHome = <T>(select: (home: Home, today: string) => T): T | undefined =>
+  useAppState(({ home, today }) => (home ? select(home, today) : undefined));
+
+export const useToday = () => useAppState((state) => state.today);
+
+export const useIsShared = () => useHome((home) => home.membership.joinCode !== null) ?? false;

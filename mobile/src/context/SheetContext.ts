@@ -1,0 +1,70 @@
+import { createContext, type ReactElement } from 'react';
+import { createStore } from 'zustand/vanilla';
+import { t } from '../locales';
+import { useRequired } from './required';
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm?: () => void;
+}
+
+interface SheetState {
+  isOpen: boolean;
+  /** Stays while the sheet slides away. */
+  content: ReactElement | null;
+  /** Covers the content, which keeps what was typed in it. */
+  question: Question | null;
+  serial: number;
+}
+
+/** There is one modal and its content is swapped, because opening one as another closes can freeze iOS. */
+export function createSheets() {
+  const store = createStore<SheetState>(() => ({ isOpen: false, content: null, question: null, serial: 0 }));
+  let hasUnsavedInput = false;
+
+  const close = () => store.setState({ isOpen: false });
+  const ask = (question: Question) =>
+    store.setState(({ isOpen, content }) => ({ isOpen: true, question, content: isOpen ? content : null }));
+
+  /** Steps back without a choice: the backdrop, Escape, Android's back button, or a question's Cancel. */
+  function dismiss() {
+    const { isOpen, content, question } = store.getState();
+    if (!isOpen) return;
+    if (question && content) store.setState({ question: null });
+    else if (question || !hasUnsavedInput) close();
+    else
+      ask({
+        title: t('discard.title'),
+        message: t('discard.message'),
+        confirmLabel: t('discard.confirm'),
+        cancelLabel: t('discard.cancel'),
+      });
+  }
+
+  return {
+    store,
+    close,
+    ask,
+    dismiss,
+    open: (content: ReactElement) =>
+      store.setState(({ serial }) => ({ isOpen: true, content, question: null, serial: serial + 1 })),
+    setHasUnsavedInput(value: boolean) {
+      hasUnsavedInput = value;
+    },
+    closeThen: (action?: () => void) => () => {
+      close();
+      action?.();
+    },
+    /** Wraps an action so that a second tap or Enter, while the sheet slides away, does nothing. */
+    whileOpen: (action: () => void) => () => {
+      if (store.getState().isOpen) action();
+    },
+  };
+}
+
+export const SheetContext = createContext<ReturnType<typeof createSheets> | null>(null);
+
+export const useSheets = () => useRequired(SheetContext);

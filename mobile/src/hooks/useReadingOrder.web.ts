@@ -1,0 +1,66 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { timing } from '../theme';
+
+const CELL = '[data-row]';
+
+export const readingOrderProps = (index: number, id: string) => ({ dataSet: { row: index, id } });
+
+const placeOf = (cell: Element) => Number(cell.getAttribute('data-row'));
+
+/** Moving a node drops its focus and its click, so the focused cell stays and the rest go round it. */
+function sortCells(list: Element) {
+  const cells = [...list.children].sort((a, b) => placeOf(a) - placeOf(b));
+  if (cells.every((cell, index) => cell === list.children[index])) return;
+  const fixed = Math.max(
+    0,
+    cells.findIndex((cell) => cell.matches(':focus-within')),
+  );
+  cells[fixed]?.before(...cells.slice(0, fixed));
+  cells[fixed]?.after(...cells.slice(fixed + 1));
+}
+
+function sortLists() {
+  for (const first of document.querySelectorAll(`${CELL}:first-child`)) {
+    if (first.parentElement) sortCells(first.parentElement);
+  }
+}
+
+/**
+ * A recycled list keeps its nodes in any order and only positions them, but Tab and screen readers follow
+ * the nodes. They are sorted once the list is at rest, since moving one cancels its transition.
+ */
+export function useReadingOrder() {
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const focused = useRef<{ cell: HTMLElement; id?: string; row?: string }>(null);
+
+  useEffect(() => {
+    const listening = new AbortController();
+    const options = { capture: true, signal: listening.signal };
+    const noteFocus = ({ target }: FocusEvent) => {
+      const cell = (target as Element).closest<HTMLElement>(CELL);
+      focused.current = cell && { cell, ...cell.dataset };
+    };
+    document.addEventListener('keydown', ({ key }) => key === 'Tab' && sortLists(), options);
+    document.addEventListener('focusin', noteFocus, options);
+    return () => {
+      listening.abort();
+      clearTimeout(timer.current);
+    };
+  }, []);
+
+  return useCallback(() => {
+    // A focused cell that was recycled now holds some other chore, so focus goes back to where it was.
+    const { cell, id, row } = focused.current ?? {};
+    if (cell?.matches(':focus-within') && cell.dataset.id !== id) {
+      (document.activeElement as HTMLElement).blur();
+      cell.parentElement
+        ?.querySelector<HTMLElement>(`[data-row="${row}"] [tabindex="0"]`)
+        ?.focus({ preventScroll: true });
+    }
+    clearTimeout(timer.current);
+    timer.current = setTimeout(
+      () => document.querySelector(`${CELL}:active`) ?? sortLists(),
+      timing.sink + 50,
+    );
+  }, []);
+}

@@ -1,0 +1,16 @@
+import { I18n } from 'i18n-js';
+import { en } from './en';
+
+type Paths<T> = {
+  [K in keyof T & string]: T[K] extends string | { other: string } ? K : `${K}.${Paths<T[K]>}`;
+}[keyof T & string];
+
+export type TextKey = Paths<typeof en>;
+
+export const i18n = new I18n({ en }, { enableFallback: true });
+
+// The library fills one placeholder after another, so it would also fill those that a user typed in a name.
+i18n.interpolate = (_i18n, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));
+
+export const t = (key: TextKey, values?: Record<string, string | number>): string => i18n.t(key, values);

@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { SaveFailedNotice } from '../components/SaveFailedNotice';
+import { SheetHost } from '../components/sheets/SheetHost';
+import { useAppState, useServices } from '../context/ServicesContext';
+import { createSheets, SheetContext } from '../context/SheetContext';
+import { t } from '../locales';
+import { TroubleScreen } from '../screens/trouble/TroubleScreen';
+import { runWhileShown } from '../services/lifecycle';
+import { AppNavigator } from './AppNavigator';
+
+function OpenHome() {
+  const services = useServices();
+  const slot = useAppState((state) => state.slot);
+  const [sheets] = useState(createSheets);
+  const isCovered = useStore(sheets.store, (state) => state.isOpen);
+
+  useEffect(() => runWhileShown(services), [services]);
+  useEffect(sheets.close, [sheets, slot]);
+
+  return (
+    <SheetContext value={sheets}>
+      <View style={styles.fill} aria-hidden={isCovered}>
+        <SaveFailedNotice />
+        {/* Its own safe area, since the notice may already cover the status bar's. */}
+        <SafeAreaProvider>
+          {/* Starting, joining or deleting a home starts the screens afresh. */}
+          <AppNavigator key={slot} hasHome={slot !== null} />
+        </SafeAreaProvider>
+      </View>
+      <SheetHost />
+    </SheetContext>
+  );
+}
+
+/** Shows nothing but a retry until storage has been read, so a failed read never looks like a new device. */
+export function Shell() {
+  const { open } = useServices();
+  const phase = useAppState((state) => state.phase);
+
+  useEffect(() => void open(), [open]);
+
+  if (phase === 'opening') return null;
+  if (phase === 'ready') return <OpenHome />;
+  return (
+    <TroubleScreen
+      title={t('trouble.unreadableTitle')}
+      message={t(phase === 'tooNew' ? 'trouble.tooNewMessage' : 'trouble.unreadableMessage')}
+      actionLabel={t('common.tryAgain')}
+      onAction={() => void open()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,24 @@
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Page } from '../../components/ui/Page';
+import { Remark } from '../../components/ui/Remark';
+import { useAppState, useServices } from '../../context/ServicesContext';
+import { t } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
+  const { actions } = useServices();
+  const isRevoking = useAppState(({ revocations, offline }) => offline && revocations.length > 0);
+  return (
+    <Page centered>
+      <Card>
+        <EmptyState icon="home-outline" title={t('onboarding.title')} message={t('onboarding.message')}>
+          <Button label={t('onboarding.start')} onPress={actions.startHome} />
+          <Button label={t('join.title')} kind="soft" onPress={() => navigation.navigate('Join')} />
+        </EmptyState>
+      </Card>
+      <Remark text={isRevoking && t('share.revoking')} />
+    </Page>
+  );
+}

@@ -1,0 +1,137 @@
+import {
+  blankChoreDraft,
+  type Chore,
+  draftOf,
+  LIMITS,
+  liveRooms,
+  nameKey,
+  namesInRoom,
+  RECURRENCES,
+} from '@room-based-chore/core';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DateTimeInput } from '../../components/forms/DateTimeInput';
+import { Field, useInputStyle } from '../../components/forms/Field';
+import { SelectField } from '../../components/forms/SelectField';
+import { TextField } from '../../components/forms/TextField';
+import { SheetFrame } from '../../components/sheets/SheetFrame';
+import { Button } from '../../components/ui/Button';
+import { useAppState, useServices, useToday } from '../../context/ServicesContext';
+import { useSheets } from '../../context/SheetContext';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../locales';
+import { problemText, rhythmOf } from '../../locales/phrases';
+import { space, useTextScale } from '../../theme';
+
+const INTERVALS = Array.from({ length: LIMITS.interval }, (_, index) => ({
+  value: index + 1,
+  label: String(index + 1),
+}));
+
+/** Edits `chore`, or without one adds a chore to the room. */
+export function ChoreEditor({ roomId, chore }: { roomId: string; chore?: Chore }) {
+  const { actions } = useServices();
+  const { close, ask, whileOpen } = useSheets();
+  const home = useAppState((state) => state.home);
+  const today = useToday();
+  const { draft, edited, problems, change, accept } = useForm(
+    chore ? draftOf(chore) : blankChoreDraft(roomId, today),
+  );
+  const dateError = problemText(problems.dueDate);
+  const dateStyle = useInputStyle(dateError);
+  const half = { flexGrow: 1, flexShrink: 1, flexBasis: 130 * useTextScale() };
+
+  const rooms = useMemo(
+    () => (home ? liveRooms(home).map(({ id, name }) => ({ value: id, label: name })) : []),
+    [home],
+  );
+  const takenNames = useMemo(
+    () => home && namesInRoom(home, draft.roomId, today, chore?.id),
+    [home, draft.roomId, today, chore],
+  );
+  const isRoomGone = !rooms.some(({ value }) => value === draft.roomId);
+
+  const save = () => accept(chore ? actions.editChore(chore.id, edited) : actions.addChore(draft)) && close();
+  const askToDelete = ({ id, name }: Chore) =>
+    ask({
+      title: t('editor.deleteTitle', { name }),
+      message: t('editor.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      onConfirm: () => actions.deleteChore(id),
+    });
+
+  return (
+    <SheetFrame
+      title={t(chore ? 'editor.editTitle' : 'editor.newTitle')}
+      corner={
+        chore && (
+          <Button kind="plain" destructive label={t('common.delete')} onPress={() => askToDelete(chore)} />
+        )
+      }
+      cancel={{ label: t('common.cancel'), onPress: close }}
+      confirm={{ label: t('common.save'), onPress: save }}
+      error={problemText(problems.form)}
+    >
+      <TextField
+        label={t('common.name')}
+        value={draft.name}
+        onChangeText={(name) => change({ name })}
+        onSubmitEditing={whileOpen(save)}
+        returnKeyType="done"
+        autoFocus={!chore}
+        error={problemText(problems.name)}
+        hint={takenNames?.has(nameKey(draft.name)) && t('editor.duplicate')}
+      />
+      <View style={styles.pair}>
+        <View style={half}>
+          <SelectField
+            label={t('editor.repeat')}
+            options={RECURRENCES.map((value) => ({ value, label: t(`recurrence.${value}`) }))}
+            value={draft.recurrence}
+            onChange={(recurrence) => change({ recurrence })}
+          />
+        </View>
+        {draft.recurrence !== 'once' && (
+          <View style={half}>
+            <SelectField
+              label={t('editor.every')}
+              options={INTERVALS}
+              value={draft.interval}
+              onChange={(interval) => change({ interval })}
+              hint={draft.interval > 1 && rhythmOf(draft)}
+            />
+          </View>
+        )}
+      </View>
+      <Field label={t('editor.nextDue')} error={dateError}>
+        <DateTimeInput
+          mode="date"
+          label={t('editor.nextDue')}
+          value={draft.dueDate}
+          onChange={(dueDate) => change({ dueDate })}
+          style={dateStyle}
+        />
+      </Field>
+      <TextField
+        label={t('editor.note')}
+        value={draft.note ?? ''}
+        onChangeText={(note) => change({ note: note || null })}
+        multiline
+        style={styles.note}
+        error={problemText(problems.note)}
+      />
+      <SelectField
+        label={t('editor.room')}
+        options={isRoomGone ? [{ value: draft.roomId, label: '' }, ...rooms] : rooms}
+        value={draft.roomId}
+        onChange={(id) => change({ roomId: id })}
+        error={problemText(problems.roomId)}
+      />
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  note: { minHeight: 68, textAlignVertical: 'top' },
+});

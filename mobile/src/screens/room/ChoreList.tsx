@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, type ReactNode, useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { BlankRules } from '../../components/notebook/BlankRules';
+import { RULE_HEIGHT } from '../../components/notebook/metrics';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useReadingOrder } from '../../hooks/useReadingOrder';
+import { size, space, type Tints } from '../../theme';
+import { ChoreRow } from './ChoreRow';
+import { EmptyRoom } from './EmptyRoom';
+import { QuietRow } from './QuietRow';
+import { QUIET_ROW } from './sink';
+import { CellContext, SlidingCell } from './SlidingCell';
+import { useRowActions } from './useRowActions';
+import { useSink } from './useSink';
+
+// The list would otherwise follow a ticked top row down the page.
+const HOLD_STILL = { disabled: true };
+
+const keyOf = (id: string) => id;
+const typeOf = (id: string) => (id === QUIET_ROW ? 'quiet' : 'chore');
+
+/** Sinking rows park just out of sight and must still be drawn there. As little as 0.6 of this lies below. */
+const drawDistanceFor = (travellers: number) => (5 + 2 * Math.max(0, travellers - 1)) * RULE_HEIGHT;
+
+export const ChoreList = memo(function ChoreList({
+  roomId,
+  tints,
+}: {
+  roomId: string;
+  tints: Tints;
+}): ReactNode {
+  const { sink, attachList } = useSink(roomId);
+  const { rows, travelling } = useStore(sink.store);
+  const actions = useRowActions();
+  const refreshControl = usePullToRefresh();
+  const afterLayout = useReadingOrder();
+
+  const cells = useMemo(() => ({ rows, travelling, isMoving: sink.isMoving }), [rows, travelling, sink]);
+  const blankRules = useMemo(() => <BlankRules color={tints.rule} />, [tints]);
+  const renderRow = useCallback(
+    ({ item }: { item: string }) =>
+      item === QUIET_ROW ? (
+        <QuietRow roomId={roomId} tints={tints} sink={sink} />
+      ) : (
+        <ChoreRow id={item} tints={tints} actions={actions} />
+      ),
+    [roomId, tints, sink, actions],
+  );
+
+  if (rows.length === 0) return <EmptyRoom roomId={roomId} tints={tints} refreshControl={refreshControl} />;
+  return (
+    <CellContext value={cells}>
+      <FlashList
+        ref={attachList}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderRow}
+        CellRendererComponent={SlidingCell}
+        maintainVisibleContentPosition={HOLD_STILL}
+        drawDistance={drawDistanceFor(travelling.size)}
+        onCommitLayoutEffect={afterLayout}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+        ListFooterComponent={blankRules}
+        ListFooterComponentStyle={styles.footer}
+      />
+    </CellContext>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  footer: {
+    flexGrow: 1,
+    minHeight: size.floatingButton + size.toast + space.xl,
+    overflow: 'hidden',
+    zIndex: -1,
+  },
+});

@@ -1,0 +1,61 @@
+import { findRoom, liveChores } from '@room-based-chore/core';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { Notebook } from '../../components/notebook/Notebook';
+import { RefreshButton } from '../../components/RefreshButton';
+import { FloatingButton } from '../../components/ui/FloatingButton';
+import { IconButton } from '../../components/ui/IconButton';
+import { TopBar } from '../../components/ui/TopBar';
+import { useHome } from '../../context/ServicesContext';
+import { useSheets } from '../../context/SheetContext';
+import { useTheme } from '../../context/ThemeContext';
+import { t } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+import { space, WHITE } from '../../theme';
+import { SuggestionsSheet } from '../suggestions/SuggestionsSheet';
+import { ChoreEditor } from './ChoreEditor';
+import { ChoreList } from './ChoreList';
+import { RoomTitle } from './RoomTitle';
+
+export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
+  const { roomId } = route.params;
+  const { open } = useSheets();
+  const theme = useTheme();
+  const room = useHome((home) => findRoom(home, roomId));
+  const hasChores = useHome((home) => liveChores(home).some((chore) => chore.roomId === roomId));
+
+  // Someone else in the household deleted it.
+  useEffect(() => {
+    if (!room) navigation.popToTop();
+  }, [room, navigation]);
+  if (!room) return null;
+
+  const tints = theme.tints[room.color];
+  const topBar = (
+    <TopBar backTo={t('rooms.title')} color={WHITE}>
+      <RefreshButton color={WHITE} />
+      <IconButton
+        icon="bulb-outline"
+        label={t('suggestions.title')}
+        color={WHITE}
+        onPress={() => open(<SuggestionsSheet roomId={roomId} />)}
+      />
+    </TopBar>
+  );
+
+  return (
+    <Notebook tints={tints} topBar={topBar}>
+      <StatusBar style="light" />
+      <RoomTitle room={room} tints={tints} />
+      <ChoreList key={roomId} roomId={roomId} tints={tints} />
+      {hasChores && (
+        <FloatingButton
+          label={t('room.addChore')}
+          color={tints.accent}
+          bottom={space.lg}
+          onPress={() => open(<ChoreEditor roomId={roomId} />)}
+        />
+      )}
+    </Notebook>
+  );
+}

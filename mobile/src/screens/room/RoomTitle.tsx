@@ -1,0 +1,49 @@
+import { countDue, type Room } from '@room-based-chore/core';
+import { StyleSheet, View } from 'react-native';
+import { BINDING, CHECKBOX_COLUMN } from '../../components/notebook/metrics';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { knownIcon } from '../../constants/rooms';
+import { useHome } from '../../context/ServicesContext';
+import { t } from '../../locales';
+import { space, type Tints } from '../../theme';
+
+const LONG_NAME = 14;
+
+function DueCount({ roomId }: { roomId: string }) {
+  const count = useHome((home, today) => countDue(home, today).get(roomId)) ?? 0;
+  return (
+    <AppText variant="caption" tone="grey">
+      {t('rooms.due', { count })}
+    </AppText>
+  );
+}
+
+export function RoomTitle({ room, tints }: { room: Room; tints: Tints }) {
+  return (
+    <View style={[styles.head, { borderColor: tints.heavyRule }]}>
+      <View style={styles.icon}>
+        <Icon name={knownIcon(room.icon)} size={29} color={tints.accent} />
+      </View>
+      <View style={styles.text}>
+        <AppText variant={room.name.length > LONG_NAME ? 'pageHeading' : 'pageTitle'} role="heading">
+          {room.name}
+        </AppText>
+        <DueCount roomId={room.id} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: BINDING,
+    paddingTop: space.lg,
+    paddingBottom: space.sm + 2,
+    borderBottomWidth: 2,
+  },
+  icon: { width: CHECKBOX_COLUMN, alignItems: 'center' },
+  text: { flex: 1, paddingRight: space.sm },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { RefreshButton } from '../../components/RefreshButton';
+import { AppText } from '../../components/ui/AppText';
+import { Notice } from '../../components/ui/Notice';
+import { useAppState, useHome, useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { t } from '../../locales';
+import { space } from '../../theme';
+
+/** `dueCount` is null in a home with no rooms. */
+export function RoomsHeader({ dueCount }: { dueCount: number | null }) {
+  const { actions } = useServices();
+  const { colors } = useTheme();
+  const name = useHome((home) => home.household.record.name);
+  const sharingLost = useHome((home) => home.membership.sharingLost);
+  const setAside = useAppState((state) => state.setAside.unseen);
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <View style={styles.title}>
+          <AppText variant="screenTitle" role="heading">
+            {name}
+          </AppText>
+          {dueCount !== null && <AppText tone="grey">{t('rooms.dueToday', { count: dueCount })}</AppText>}
+        </View>
+        <RefreshButton color={colors.grey} />
+      </View>
+      {sharingLost && (
+        <Notice
+          message={t('share.lost')}
+          detail={t('share.lostDetail')}
+          actionLabel={t('common.dismiss')}
+          onAction={actions.dismissLostSharing}
+        />
+      )}
+      {setAside > 0 && (
+        <Notice
+          message={t('trouble.setAside', { count: setAside })}
+          actionLabel={t('common.dismiss')}
+          onAction={actions.dismissSetAside}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingHorizontal: space.xxs + 3, paddingTop: space.xxl, paddingBottom: space.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  title: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { type Room, summariseRooms, totalDue } from '@room-based-chore/core';
+import { useCallback } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Backdrop } from '../../components/ui/Backdrop';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { FloatingButton } from '../../components/ui/FloatingButton';
+import { useSheets } from '../../context/SheetContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useHomeWhileFocused } from '../../hooks/useHomeWhileFocused';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { t } from '../../locales';
+import { size, space, useTextScale } from '../../theme';
+import { AddRoomSheet } from './AddRoomSheet';
+import { ReminderOffer } from './ReminderOffer';
+import { RoomMenu } from './RoomMenu';
+import { RoomsHeader } from './RoomsHeader';
+import { RoomTile } from './RoomTile';
+
+const HALF_GAP = space.xxs + 3;
+const ONE_COLUMN_FROM_SCALE = 1.4;
+
+export function RoomsScreen() {
+  const navigation = useNavigation();
+  const { open } = useSheets();
+  const { brand } = useTheme();
+  const { home, today } = useHomeWhileFocused();
+  const refreshControl = usePullToRefresh();
+  const aboveTabBar = useSafeAreaInsets().bottom + size.tabBar + space.md;
+  const columns = useTextScale() < ONE_COLUMN_FROM_SCALE ? 2 : 1;
+
+  const openRoom = useCallback(
+    (room: Room) => navigation.navigate('Room', { roomId: room.id }),
+    [navigation],
+  );
+  const openMenu = useCallback((room: Room) => open(<RoomMenu room={room} />), [open]);
+  if (!home) return null;
+
+  const tiles = summariseRooms(home, today);
+  const addRoom = () => open(<AddRoomSheet home={home} />);
+
+  return (
+    <Backdrop>
+      <FlatList
+        key={columns}
+        data={tiles}
+        numColumns={columns}
+        initialNumToRender={6}
+        keyExtractor={({ room }) => room.id}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <RoomTile {...item} onOpen={openRoom} onOptions={openMenu} />
+          </View>
+        )}
+        refreshControl={refreshControl}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: aboveTabBar + size.floatingButton + space.xs },
+        ]}
+        ListHeaderComponent={<RoomsHeader dueCount={tiles.length > 0 ? totalDue(tiles) : null} />}
+        ListFooterComponent={ReminderOffer}
+        ListEmptyComponent={
+          <Card style={styles.empty}>
+            <EmptyState icon="grid-outline" title={t('rooms.emptyTitle')} message={t('rooms.emptyMessage')}>
+              <Button label={t('rooms.add')} onPress={addRoom} />
+            </EmptyState>
+          </Card>
+        }
+      />
+      {tiles.length > 0 && (
+        <FloatingButton label={t('rooms.add')} color={brand.accent} bottom={aboveTabBar} onPress={addRoom} />
+      )}
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg - HALF_GAP },
+  cell: { padding: HALF_GAP },
+  empty: { margin: HALF_GAP, marginTop: space.xl },
+});

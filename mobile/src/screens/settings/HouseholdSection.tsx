@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { PALETTE } from '@room-based-chore/core';
+import { ActionRow } from '../../components/settings/Row';
+import { Section } from '../../components/settings/Section';
+import { useHome, useIsShared, useServices } from '../../context/ServicesContext';
+import { useSheets } from '../../context/SheetContext';
+import { useBusy } from '../../hooks/useBusy';
+import { t } from '../../locales';
+import { sentences, unsentWarning } from '../../locales/phrases';
+import { HouseholdNameRow } from './HouseholdNameRow';
+import { SyncStatus } from './SyncStatus';
+
+export function HouseholdSection() {
+  const navigation = useNavigation();
+  const { sharing } = useServices();
+  const { ask } = useSheets();
+  const { busy, run } = useBusy();
+  const name = useHome((home) => home.household.record.name) ?? '';
+  const isMember = useHome((home) => home.membership.role === 'member');
+  const isShared = useIsShared();
+
+  const askToLeave = (unsent: number) =>
+    ask({
+      title: t('settings.leaveTitle', { name }),
+      message: sentences(t('settings.leaveMessage'), unsentWarning(unsent)),
+      confirmLabel: t('settings.leave'),
+      onConfirm: sharing.disconnect,
+    });
+
+  const askToDelete = () =>
+    ask({
+      title: t('settings.deleteTitle', { name }),
+      message: sentences(
+        t('settings.deleteMessage'),
+        isShared && t('share.stopsSharing'),
+        isShared && t('share.othersKeepCopies'),
+      ),
+      confirmLabel: t('common.delete'),
+      onConfirm: sharing.deleteHousehold,
+    });
+
+  return (
+    <Section title={t('settings.household')} footer={<SyncStatus />}>
+      <HouseholdNameRow />
+      <ActionRow
+        icon="people-outline"
+        color={PALETTE.purple}
+        label={t('share.title')}
+        onPress={() => navigation.navigate('Share')}
+      />
+      <ActionRow
+        icon="enter-outline"
+        color={PALETTE.teal}
+        label={t('join.title')}
+        onPress={() => navigation.navigate('Join')}
+      />
+      {isMember ? (
+        <ActionRow
+          icon="exit-outline"
+          color={PALETTE.red}
+          label={t('settings.leave')}
+          destructive
+          busy={busy}
+          onPress={() => run(sharing.sendWhatIsLeft, askToLeave)}
+        />
+      ) : (
+        <ActionRow
+          icon="trash-outline"
+          color={PALETTE.red}
+          label={t('settings.delete')}
+          destructive
+          onPress={askToDelete}
+        />
+      )}
+    </Section>
+  );
+}

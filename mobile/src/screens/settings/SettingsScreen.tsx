@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { Section } from '../../components/settings/Section';
+import { AppText } from '../../components/ui/AppText';
+import { Page } from '../../components/ui/Page';
+import { Remark } from '../../components/ui/Remark';
+import { useAppState } from '../../context/ServicesContext';
+import { t } from '../../locales';
+import { size, space } from '../../theme';
+import { HouseholdSection } from './HouseholdSection';
+import { ReminderSection } from './ReminderSection';
+
+export function SettingsScreen() {
+  const setAside = useAppState((state) => state.setAside.total);
+  return (
+    <Page clearance={size.tabBar}>
+      <AppText variant="screenTitle" role="heading" style={styles.title}>
+        {t('settings.title')}
+      </AppText>
+      <ReminderSection />
+      <HouseholdSection />
+      <Section title={t('settings.privacy')} footer={<Remark text={t('settings.privacyNote')} />} />
+      <Remark text={setAside > 0 && t('trouble.setAside', { count: setAside })} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ title: { marginTop: space.sm } });

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Remark } from '../../components/ui/Remark';
+import { useAppState, useHome, useServices } from '../../context/ServicesContext';
+import { useSheets } from '../../context/SheetContext';
+import { useBusy } from '../../hooks/useBusy';
+import { t } from '../../locales';
+import { sentences, unsentWarning } from '../../locales/phrases';
+import { handOverInvitation, INVITATION_ROUTE } from '../../services/device/invitation';
+import { space } from '../../theme';
+
+export function JoinCodePanel({ code }: { code: string }) {
+  const { sharing } = useServices();
+  const { ask } = useSheets();
+  const { busy, run } = useBusy();
+  const name = useHome((home) => home.household.record.name) ?? '';
+  const isOwner = useHome((home) => home.membership.role === 'owner');
+  const offline = useAppState((state) => state.offline);
+  const [handedOver, setHandedOver] = useState<boolean>();
+
+  const invite = () => void handOverInvitation(t('share.invitation', { name, code })).then(setHandedOver);
+  const askToStop = (unsent: number) =>
+    ask({
+      title: t('share.stopTitle'),
+      message: sentences(t('share.stopsSharing'), t('share.keepCopies'), unsentWarning(unsent)),
+      confirmLabel: t('share.stop'),
+      onConfirm: sharing.disconnect,
+    });
+
+  return (
+    <>
+      <AppText variant="screenTitle" selectable centered style={styles.code}>
+        {code}
+      </AppText>
+      <AppText tone="grey" centered>
+        {t('share.codeHint')}
+      </AppText>
+      <Remark text={offline && t('share.offline')} isError />
+      <Button label={t(`share.${INVITATION_ROUTE}`)} onPress={invite} />
+      <Remark text={handedOver === true && INVITATION_ROUTE === 'copy' && t('share.copied')} />
+      <Remark text={handedOver === false && t('share.notSent')} isError />
+      {isOwner && (
+        <Button
+          label={t('share.stop')}
+          kind="plain"
+          destructive
+          busy={busy}
+          onPress={() => run(sharing.sendWhatIsLeft, askToStop)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: 2, paddingVertical: space.xs } });

@@ -1,0 +1,100 @@
+import {
+  distinctByName,
+  findRoom,
+  type Problems,
+  type Suggestion,
+  suggestionsFor,
+} from '@room-based-chore/core';
+import { FlashList } from '@shopify/flash-list';
+import { type Ref, useCallback, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SheetFrame } from '../../components/sheets/SheetFrame';
+import { Remark } from '../../components/ui/Remark';
+import { useServices } from '../../context/ServicesContext';
+import { useSheets } from '../../context/SheetContext';
+import { useUnsavedInput } from '../../hooks/useForm';
+import { readingOrderProps, useReadingOrder } from '../../hooks/useReadingOrder';
+import { t } from '../../locales';
+import { problemText } from '../../locales/phrases';
+import { space } from '../../theme';
+import { SuggestionRow } from './SuggestionRow';
+
+function OrderedCell({ index, ...rest }: ViewProps & { index: number; ref: Ref<View> }) {
+  return <View {...rest} {...readingOrderProps(index, String(index))} />;
+}
+
+export function SuggestionsSheet({ roomId }: { roomId: string }) {
+  const { store, actions } = useServices();
+  const { close } = useSheets();
+  const afterLayout = useReadingOrder();
+
+  // Read once, so that the list doesn't shift under a finger or empty itself as the sheet leaves.
+  const [{ room, ideas }] = useState(() => {
+    const { home, today } = store.getState();
+    const found = home && findRoom(home, roomId);
+    return { room: found, ideas: home && found ? suggestionsFor(home, found, today) : [] };
+  });
+  const [picked, setPicked] = useState<Suggestion[]>([]);
+  const [problems, setProblems] = useState<Problems | null>(null);
+  useUnsavedInput(picked.length > 0);
+
+  const toggle = useCallback(
+    (idea: Suggestion) =>
+      setPicked((current) =>
+        current.includes(idea) ? current.filter((other) => other !== idea) : [...current, idea],
+      ),
+    [],
+  );
+
+  function add() {
+    const refusal = actions.addSuggestions(roomId, picked);
+    setProblems(refusal);
+    if (!refusal) close();
+  }
+
+  return (
+    <SheetFrame
+      title={t('suggestions.title')}
+      cancel={{ label: t('suggestions.skip'), onPress: close }}
+      confirm={{
+        label: t('suggestions.add', { count: distinctByName(picked).length }),
+        onPress: add,
+        disabled: picked.length === 0,
+      }}
+      error={problemText(problems?.form ?? problems?.roomId)}
+      holdsList
+    >
+      <View style={styles.hint}>
+        <Remark
+          text={
+            ideas.length > 0 ? t('suggestions.hint', { name: room?.name ?? '' }) : t('suggestions.exhausted')
+          }
+        />
+      </View>
+      {ideas.length > 0 && (
+        <View style={styles.list}>
+          <FlashList
+            data={ideas}
+            extraData={picked}
+            keyExtractor={(idea) => idea.id}
+            CellRendererComponent={OrderedCell}
+            onCommitLayoutEffect={afterLayout}
+            renderItem={({ item, index }) => (
+              <SuggestionRow
+                idea={item}
+                startsGroup={room?.type === 'custom' && ideas[index - 1]?.roomType !== item.roomType}
+                picked={picked.includes(item)}
+                onToggle={toggle}
+              />
+            )}
+          />
+        </View>
+      )}
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  list: { height: 520, flexShrink: 1 },
+});

@@ -1,0 +1,55 @@
+import type { HouseholdsApi } from '../api/households';
+import { createActions } from './actions';
+import { createReminders } from './reminders/reminders';
+import type { Notifier } from './reminders/scheduler';
+import { createAppStore, type World } from './state';
+import type { KeyValueStorage } from './storage/format';
+import { createPersistence } from './storage/persistence';
+import { createSharing } from './sync/sharing';
+import { createSync } from './sync/sync';
+
+interface Device extends World {
+  storage: KeyValueStorage;
+  notifier: Notifier;
+  /** Null in a build with no server address. */
+  api: HouseholdsApi | null;
+}
+
+/** The whole app below its screens. It sets no timers, which stop when a phone app is in the background. */
+export function createServices(device: Device) {
+  const store = createAppStore(device);
+  const persistence = createPersistence(store, device.storage, device);
+  const actions = createActions(store, device);
+  const reminders = createReminders(store, device.notifier, device, persistence.flush);
+  const sync = createSync(store, device.api, device);
+  const sharing = createSharing(store, device.api, device, sync, persistence.flush);
+
+  async function open() {
+    await persistence.open();
+    actions.catchUpWithClock();
+  }
+
+  /** The work of one wake-up with no screen: hear from the others, then plan the next reminder. */
+  async function workInBackground(): Promise<boolean> {
+    await open();
+    await sync.run();
+    await reminders.replan();
+    const saved = await persistence.flush();
+    const { phase, reminderFailed } = store.getState();
+    return saved && phase === 'ready' && !reminderFailed;
+  }
+
+  return {
+    store,
+    actions,
+    persistence,
+    reminders,
+    sync,
+    sharing,
+    newId: device.newId,
+    open,
+    workInBackground,
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;

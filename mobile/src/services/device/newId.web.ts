@@ -1,0 +1,4 @@
+import { v4 } from 'uuid';
+
+// Not `crypto.randomUUID`, which a page served over plain HTTP lacks.
+export const newId = (): string => v4();

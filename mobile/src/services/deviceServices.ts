@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { serverAddress } from '../api/address';
+import { createHouseholdsApi } from '../api/households';
+import { createServices, type Services } from './createServices';
+import { newId } from './device/newId';
+import { notifier } from './reminders/notifier';
+
+export function createDeviceServices(): Services {
+  const address = serverAddress();
+  return createServices({
+    storage: AsyncStorage,
+    notifier,
+    api: address === null ? null : createHouseholdsApi(address),
+    now: () => new Date(),
+    newId,
+  });
+}

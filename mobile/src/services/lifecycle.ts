@@ -1,0 +1,78 @@
+import { dayOf } from '@room-based-chore/core';
+import { AppState as NativeAppState } from 'react-native';
+import type { Services } from './createServices';
+import { setBackgroundWork } from './device/backgroundTask';
+import { watchOtherWindows } from './device/otherWindows';
+import { followTimeZone } from './device/timeZone';
+import { createPolling } from './sync/polling';
+import { sendableRecords } from './sync/syncHome';
+
+/** Long enough for the tap's own frame to be painted first. */
+const AFTER_CHANGE_MS = 60;
+const HEARTBEAT_MS = 1000;
+const BEATS_BETWEEN_RETRIES = 5;
+
+/** Decides when the services run, for as long as there is a screen. Returns how to stop. */
+export function runWhileShown({ store, actions, persistence, reminders, sync }: Services): () => void {
+  let isRunning = true;
+  const isInFront = () => isRunning && NativeAppState.currentState !== 'background';
+  const polling = createPolling(sync.run, isInFront);
+  let afterChange: ReturnType<typeof setTimeout> | undefined;
+  let beats = 0;
+
+  function followChanges() {
+    clearTimeout(afterChange);
+    afterChange = undefined;
+    void reminders.replan();
+    const state = store.getState();
+    if (state.revocations.length > 0 || sendableRecords(state).length > 0) void polling.syncNow();
+  }
+
+  function comeToFront() {
+    actions.catchUpWithClock();
+    void reminders.rearm();
+    void polling.syncNow();
+  }
+
+  // Timers stop in the background and clocks get changed, so the time is looked at rather than waited for.
+  function heartbeat() {
+    const { today, scheduled, saveFailed, reminderFailed } = store.getState();
+    const now = new Date();
+    const isRetryBeat = ++beats % BEATS_BETWEEN_RETRIES === 0;
+    if (dayOf(now) !== today) actions.catchUpWithClock();
+    if (scheduled.some(({ at }) => at <= now) || (reminderFailed && isRetryBeat)) void reminders.replan();
+    if (saveFailed && isRetryBeat) void persistence.flush();
+  }
+
+  const stopFollowing = store.subscribe((state, previous) => {
+    const hasChanged = (['home', 'settings', 'today', 'revocations'] as const).some(
+      (part) => state[part] !== previous[part],
+    );
+    if (hasChanged) afterChange ??= setTimeout(followChanges, AFTER_CHANGE_MS);
+    if (state.settings.reminderEnabled !== previous.settings.reminderEnabled)
+      setBackgroundWork(state.settings.reminderEnabled);
+  });
+
+  const appStateChanges = NativeAppState.addEventListener('change', (status) => {
+    if (status === 'active') void followTimeZone(persistence.flush).then(comeToFront);
+    if (status !== 'background') return;
+    polling.pause();
+    void persistence.flush();
+    if (afterChange) followChanges();
+  });
+
+  const stopWatchingWindows = watchOtherWindows(persistence.noticeOutsideWrite);
+  const beating = setInterval(heartbeat, HEARTBEAT_MS);
+  setBackgroundWork(store.getState().settings.reminderEnabled);
+  comeToFront();
+
+  return () => {
+    isRunning = false;
+    polling.pause();
+    clearTimeout(afterChange);
+    clearInterval(beating);
+    stopFollowing();
+    stopWatchingWindows();
+    appStateChanges.remove();
+  };
+}

@@ -1,0 +1,14 @@
+import type { Notifier, ReminderScheduler, ScheduledReminder } from './scheduler';
+
+export function createMemoryScheduler(getPermission: Notifier['getPermission']): ReminderScheduler {
+  let entries: ScheduledReminder[] = [];
+  return {
+    async schedule(at, title, body) {
+      if ((await getPermission()) === 'granted') entries = [{ at, title, body }];
+    },
+    async cancelAll() {
+      entries = [];
+    },
+    getScheduled: async () => entries,
+  };
+}

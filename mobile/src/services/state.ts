@@ -1,0 +1,101 @@
+import {
+  type Chore,
+  type Day,
+  dayOf,
+  EMPTY_REMINDER_LOG,
+  type Home,
+  type HomeRecord,
+  initialSettings,
+  joinCodeSchema,
+  type ReminderLog,
+  type Settings,
+} from '@room-based-chore/core';
+import * as z from 'zod/mini';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ReminderPermission, ScheduledReminder } from './reminders/scheduler';
+
+/** A share to take off the server. It has no code if the reply to sharing never came. */
+export const revocationSchema = z.object({ ownerKey: z.string(), joinCode: z.nullable(joinCodeSchema) });
+
+export type Revocation = z.infer<typeof revocationSchema>;
+
+/** What outlives the process. */
+export interface StoredState {
+  /** Null until the user has started or joined a home. */
+  home: Home | null;
+  /** Names this copy of the home in storage. It changes whenever the home is replaced. */
+  slot: string | null;
+  settings: Settings;
+  reminderLog: ReminderLog;
+  revocations: Revocation[];
+}
+
+export interface LastTick {
+  before: Chore;
+  after: Chore;
+}
+
+export interface AppState extends StoredState {
+  phase: 'opening' | 'ready' | 'unreadable' | 'tooNew';
+  today: Day;
+  lastTick: LastTick | null;
+  saveFailed: boolean;
+  setAside: { total: number; unseen: number };
+  permission: ReminderPermission;
+  isAskingPermission: boolean;
+  scheduled: ScheduledReminder[];
+  reminderFailed: boolean;
+  offline: boolean;
+  /** Versions that the server turned down. They are sent again once edited, refreshed or relaunched. */
+  refused: ReadonlySet<HomeRecord>;
+}
+
+export type AppStore = StoreApi<AppState>;
+
+/** The clock and chance, which tests replace. */
+export interface World {
+  now(): Date;
+  newId(): string;
+}
+
+export const blankStoredState = (deviceId: string): StoredState => ({
+  home: null,
+  slot: null,
+  settings: initialSettings(deviceId),
+  reminderLog: EMPTY_REMINDER_LOG,
+  revocations: [],
+});
+
+export const createAppStore = (world: World): AppStore =>
+  createStore<AppState>(() => ({
+    ...blankStoredState(world.newId()),
+    phase: 'opening',
+    today: dayOf(world.now()),
+    lastTick: null,
+    saveFailed: false,
+    setAside: { total: 0, unseen: 0 },
+    permission: 'undetermined',
+    isAskingPermission: false,
+    scheduled: [],
+    reminderFailed: false,
+    offline: false,
+    refused: new Set(),
+  }));
+
+export function updateHome(store: AppStore, change: (home: Home) => Home): void {
+  const { home } = store.getState();
+  const next = home && change(home);
+  if (next !== home) store.setState({ home: next });
+}
+
+export const inNewSlot = (home: Home, world: World) => ({
+  home,
+  slot: world.newId().slice(-8),
+  lastTick: null,
+});
+
+/** The tick that Undo would reverse: none once that chore has changed again. */
+export const undoableTick = ({ home, lastTick }: AppState): LastTick | null =>
+  lastTick && home?.chores.get(lastTick.after.id)?.record.updatedAt === lastTick.after.updatedAt
+    ? lastTick
+    : null;

@@ -1,0 +1,43 @@
+import { choreSchema, householdSchema, roomSchema } from '@room-based-chore/core';
+import * as z from 'zod/mini';
+
+export const FORMAT_VERSION = 1;
+
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(pairs: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export const KEYS = {
+  all: 'rbc/',
+  head: 'rbc/head',
+  settings: 'rbc/settings',
+  reminderLog: 'rbc/reminderLog',
+  revocations: 'rbc/revocations',
+  homes: 'rbc/home/',
+  aside: 'rbc/aside/',
+} as const;
+
+export function homeKeys(slot: string) {
+  const all = `${KEYS.homes}${slot}/`;
+  return {
+    all,
+    household: `${all}household`,
+    membership: `${all}membership`,
+    rooms: `${all}room/`,
+    chores: `${all}chore/`,
+  };
+}
+
+/** Says which slot holds the home. Writing it is the one step that starts, replaces or deletes a home. */
+export const headSchema = z.object({ format: z.literal(FORMAT_VERSION), slot: z.nullable(z.string()) });
+export const laterHeadSchema = z.object({ format: z.int().check(z.gt(FORMAT_VERSION)) });
+
+const kept = <T>(record: z.ZodMiniType<T>) => z.object({ record, queued: z.boolean() });
+
+export const keptHouseholdSchema = kept(householdSchema);
+export const keptRoomSchema = kept(roomSchema);
+export const keptChoreSchema = kept(choreSchema);

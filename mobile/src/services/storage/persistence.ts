@@ -1,0 +1,80 @@
+import { oneAtATime } from '../oneAtATime';
+import type { AppState, AppStore, World } from '../state';
+import { decodeStored, LaterFormatError } from './decode';
+import { KEYS, type KeyValueStorage } from './format';
+import { type Entries, readEntries, sameEntries } from './readEntries';
+import { createWriteQueue } from './writeQueue';
+import { leftoverSteps, mendingSteps, stepsBetween } from './writeSteps';
+
+/** Fills the store from storage, then follows it and writes each change. */
+export function createPersistence(store: AppStore, storage: KeyValueStorage, world: World) {
+  const queue = createWriteQueue(storage, (saveFailed) => {
+    if (saveFailed !== store.getState().saveFailed) store.setState({ saveFailed });
+  });
+  let isLoading = false;
+  let localChanges = 0;
+  let lastRead: Entries | null = null;
+
+  store.subscribe((state, previous) => {
+    const steps = isLoading ? [] : stepsBetween(previous, state);
+    if (steps.length === 0) return;
+    localChanges++;
+    lastRead = null;
+    // On a full disk, writes for a home that is being deleted must not block its deletion.
+    if (previous.home && !state.home) queue.clear();
+    queue.add(steps);
+  });
+
+  function load(state: Partial<AppState>) {
+    isLoading = true;
+    try {
+      store.setState(state);
+    } finally {
+      isLoading = false;
+    }
+  }
+
+  async function readAll() {
+    const entries = await readEntries(storage);
+    const decoded = decodeStored(entries, world);
+    // Damage is believed only if it reads the same twice; otherwise it is the read that failed.
+    if (decoded.damaged.length > 0 && !sameEntries(entries, await readEntries(storage))) {
+      throw new Error('Storage gave two different answers.');
+    }
+    return { entries, ...decoded };
+  }
+
+  const open = oneAtATime(async () => {
+    if (store.getState().phase === 'ready') return;
+    try {
+      const { entries, stored, damaged } = await readAll();
+      const unseen = damaged.length;
+      const total = [...entries.keys()].filter((key) => key.startsWith(KEYS.aside)).length + unseen;
+      queue.add(
+        unseen > 0 ? mendingSteps(entries, damaged, stored, world.now()) : leftoverSteps(entries, stored),
+      );
+      load({ ...stored, setAside: { total, unseen }, phase: 'ready' });
+    } catch (error) {
+      store.setState({ phase: error instanceof LaterFormatError ? 'tooNew' : 'unreadable' });
+    }
+  });
+
+  const reread = oneAtATime(async () => {
+    if (store.getState().phase !== 'ready' || !(await queue.flush())) return;
+    const changesBefore = localChanges;
+    // If the read fails, what is in memory stands until the other window's next write.
+    const read = await readAll().catch(() => null);
+    if (!read) return;
+    if (localChanges !== changesBefore || !queue.isIdle()) return void reread();
+    lastRead = read.entries;
+    load(read.stored);
+  });
+
+  /** Another window wrote `key` (null: anything). One read covers a burst of its writes. */
+  function noticeOutsideWrite(key: string | null, value: string | null) {
+    const alreadyRead = key !== null && lastRead !== null && (lastRead.get(key) ?? null) === value;
+    if (!alreadyRead && (key ?? KEYS.all).startsWith(KEYS.all)) void reread();
+  }
+
+  return { open, flush: queue.flush, noticeOutsideWrite };
+}

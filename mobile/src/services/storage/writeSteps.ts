@@ -1,0 +1,124 @@
+import type { Home, Table } from '@room-based-chore/core';
+import type { StoredState } from '../state';
+import { FORMAT_VERSION, homeKeys, KEYS, type KeyValueStorage } from './format';
+import type { Entries } from './readEntries';
+
+/** Steps run in order, and the process may die inside or after any of them. Each is safe to repeat. */
+export type Step = (storage: KeyValueStorage) => Promise<void>;
+
+type Pair = [key: string, value: unknown];
+
+const setText = (pairs: [string, string][]): Step[] =>
+  pairs.length > 0 ? [(storage) => storage.multiSet(pairs)] : [];
+const set = (...pairs: Pair[]) => setText(pairs.map(([key, value]) => [key, JSON.stringify(value)]));
+const remove = (keys: string[]): Step[] => (keys.length > 0 ? [(storage) => storage.multiRemove(keys)] : []);
+
+const removeWhere =
+  (matches: (key: string) => boolean): Step =>
+  async (storage) => {
+    for (const step of remove((await storage.getAllKeys()).filter(matches))) await step(storage);
+  };
+
+const headFor = (slot: string | null): Pair => [KEYS.head, { format: FORMAT_VERSION, slot }];
+
+const belongsToOtherSlot = (key: string, slot: string) =>
+  key.startsWith(KEYS.homes) && !key.startsWith(homeKeys(slot).all);
+
+function changedRows<T>(prefix: string, previous: Table<T> | undefined, next: Table<T>): Pair[] {
+  const pairs: Pair[] = [];
+  if (previous !== next)
+    next.forEach((kept, id) => previous?.get(id) !== kept && pairs.push([prefix + id, kept]));
+  return pairs;
+}
+
+const droppedRows = <T>(prefix: string, previous: Table<T>, next: Table<T>) =>
+  previous === next ? [] : [...previous.keys()].filter((id) => !next.has(id)).map((id) => prefix + id);
+
+function changedRecords(slot: string, previous: Home | undefined, next: Home): Pair[] {
+  const keys = homeKeys(slot);
+  const household: Pair[] = previous?.household === next.household ? [] : [[keys.household, next.household]];
+  return [
+    ...household,
+    ...changedRows(keys.rooms, previous?.rooms, next.rooms),
+    ...changedRows(keys.chores, previous?.chores, next.chores),
+  ];
+}
+
+/** The cursor is in the membership, so that goes last: it never gets ahead of the records it covers. */
+function homeSteps(slot: string, previous: Home, next: Home): Step[] {
+  const keys = homeKeys(slot);
+  return [
+    ...set(...changedRecords(slot, previous, next)),
+    ...remove([
+      ...droppedRows(keys.chores, previous.chores, next.chores),
+      ...droppedRows(keys.rooms, previous.rooms, next.rooms),
+    ]),
+    ...(previous.membership === next.membership ? [] : set([keys.membership, next.membership])),
+  ];
+}
+
+const everything = (slot: string, home: Home, { settings, reminderLog }: StoredState): Pair[] => [
+  ...changedRecords(slot, undefined, home),
+  [homeKeys(slot).membership, home.membership],
+  [KEYS.settings, settings],
+  [KEYS.reminderLog, reminderLog],
+];
+
+const eraseSteps = (): Step[] => [
+  ...set(headFor(null)),
+  removeWhere((key) => key.startsWith(KEYS.all) && key !== KEYS.head && key !== KEYS.revocations),
+  ...remove([KEYS.head]),
+];
+
+const revocationSteps = ({ revocations }: StoredState) =>
+  revocations.length > 0 ? set([KEYS.revocations, revocations]) : remove([KEYS.revocations]);
+
+/** Only what changed is written. A revocation goes first, since what follows drops the key that it needs. */
+export function stepsBetween(previous: StoredState, next: StoredState): Step[] {
+  const { home, slot } = next;
+  const erases = previous.home !== null && home === null;
+  const steps = erases || previous.revocations !== next.revocations ? revocationSteps(next) : [];
+  if (!home || !slot) return erases ? [...steps, ...eraseSteps()] : steps;
+
+  if (!previous.home || previous.slot !== slot) {
+    // The new home is written beside the old one, and the head turns to it only once it is whole.
+    return [
+      ...steps,
+      ...set(headFor(previous.slot)),
+      ...set(...everything(slot, home, next)),
+      ...set(headFor(slot)),
+      removeWhere((key) => belongsToOtherSlot(key, slot)),
+    ];
+  }
+  const changed = (['settings', 'reminderLog'] as const).filter((part) => previous[part] !== next[part]);
+  return [
+    ...steps,
+    ...homeSteps(slot, previous.home, home),
+    ...set(...changed.map((part): Pair => [KEYS[part], next[part]])),
+  ];
+}
+
+/** Copies unreadable entries aside, and only then replaces them with their stand-ins or removes them. */
+export function mendingSteps(entries: Entries, damaged: string[], stored: StoredState, now: Date): Step[] {
+  const { home, slot } = stored;
+  const copies = damaged.map((key): [string, string] => [
+    `${KEYS.aside}${now.getTime()}/${key}`,
+    entries.get(key) ?? '',
+  ]);
+  if (!home || !slot) return [...setText(copies), ...remove(damaged)];
+  const standIns = new Map(
+    [headFor(slot), ...everything(slot, home, stored)].filter(([key]) => damaged.includes(key)),
+  );
+  return [
+    ...setText(copies),
+    ...set([homeKeys(slot).membership, home.membership]),
+    ...set(...standIns),
+    ...remove(damaged.filter((key) => !standIns.has(key))),
+  ];
+}
+
+/** Finishes a deletion or a replacement that was cut short. */
+export function leftoverSteps(entries: Entries, { slot }: StoredState): Step[] {
+  if (slot === null) return entries.has(KEYS.head) ? eraseSteps() : [];
+  return remove([...entries.keys()].filter((key) => belongsToOtherSlot(key, slot)));
+}

@@ -1,0 +1,11 @@
+export const timing = {
+  strike: 200,
+  /** From a tick to its sink: the strike and a breath. Each further tick starts it again. */
+  beforeSink: 260,
+  sink: 300,
+  doubleTap: 500,
+  sheet: 200,
+  undo: 5000,
+  /** Reaching the toast by swiping takes longer than by sight. */
+  undoWithScreenReader: 20_000,
+} as const;

@@ -1,0 +1,67 @@
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { EXPO, EXPO_ENV, inRoot, node } from './shell.mjs';
+import { stamp } from './stamp.mjs';
+
+const COMMON_INPUTS = ['package-lock.json', 'core/src', 'scripts/lib/build.mjs'];
+const WEB_INPUTS = ['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.config.ts', 'metro.config.js'].map(
+  (path) => `mobile/${path}`,
+);
+
+export function exportApp(platforms, folder, ...flags) {
+  rmSync(folder, { recursive: true, force: true });
+  node(
+    [
+      EXPO,
+      'export',
+      ...platforms.flatMap((platform) => ['--platform', platform]),
+      '--output-dir',
+      folder,
+      ...flags,
+    ],
+    {
+      cwd: inRoot('mobile'),
+      env: { ...EXPO_ENV, NODE_ENV: 'production' },
+      // `npm pack --json` runs this too, and must keep its own output clean.
+      stdio: ['ignore', process.stderr, process.stderr],
+    },
+  );
+}
+
+function buildWeb(folder) {
+  exportApp(['web'], folder);
+  for (const name of readdirSync(folder, { recursive: true }).filter((file) =>
+    /\.(js|ttf|html)$/.test(file),
+  )) {
+    const content = readFileSync(join(folder, name));
+    writeFileSync(join(folder, `${name}.br`), brotliCompressSync(content));
+    writeFileSync(join(folder, `${name}.gz`), gzipSync(content, { level: 9 }));
+  }
+}
+
+async function buildServer(outfile) {
+  const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(readFileSync(inRoot('package.json'), 'utf8'));
+  const entryPoints = [inRoot('backend/src/index.ts')];
+  await build({
+    entryPoints,
+    outfile,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(dependencies),
+  });
+}
+
+async function ensure(output, inputs, build) {
+  const made = stamp(`${output}.built-from`, [...COMMON_INPUTS, ...inputs]);
+  if (made.isFresh && existsSync(inRoot(output))) return;
+  await build(inRoot(output));
+  made.save();
+}
+
+export async function ensureBuilt() {
+  await ensure('dist/server.cjs', ['backend/src'], buildServer);
+  await ensure('dist/web', WEB_INPUTS, buildWeb);
+}

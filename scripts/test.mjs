@@ -1,0 +1,14 @@
+import { ensureBrowser } from './lib/browser.mjs';
+import { ensureBuilt } from './lib/build.mjs';
+import { ensureInstalled } from './lib/install.mjs';
+import { findOnPath, inRoot, JEST, node, PLAYWRIGHT } from './lib/shell.mjs';
+
+ensureInstalled();
+await ensureBuilt();
+await ensureBrowser();
+
+const MONGOD = process.env.MONGOD || findOnPath('mongod');
+node([JEST], { env: { MONGOD } });
+node([PLAYWRIGHT, 'test'], { cwd: inRoot('e2e') });
+if (!MONGOD)
+  console.log('\nThe MongoDB tests were skipped: there is no mongod on PATH, and MONGOD is not set.');

@@ -1,0 +1,84 @@
+const LONG_AGO = '2026-12-01T08:00:00.000Z';
+
+let serial = 0;
+const nextId = () => `00000000-0000-4000-8000-${String(++serial).padStart(12, '0')}`;
+
+const aHousehold = (fields) => ({ id: nextId(), name: 'Our home', updatedAt: LONG_AGO, ...fields });
+
+const aRoom = (fields) => ({
+  id: nextId(),
+  householdId: nextId(),
+  name: 'Kitchen',
+  type: 'kitchen',
+  color: '#2F7A4B',
+  icon: 'restaurant',
+  sortOrder: serial,
+  updatedAt: LONG_AGO,
+  deleted: false,
+  ...fields,
+});
+
+const aChore = (fields) => ({
+  id: nextId(),
+  roomId: nextId(),
+  name: 'Mop the floor',
+  note: null,
+  recurrence: 'weekly',
+  interval: 1,
+  anchorDay: null,
+  dueDate: '2027-01-06',
+  lastDoneAt: null,
+  lastDoneBy: null,
+  prevDueDate: null,
+  suggestionId: null,
+  updatedAt: LONG_AGO,
+  deleted: false,
+  ...fields,
+});
+
+/** `{ Kitchen: ['Mop', { name: 'Sweep', dueDate }], Hall: { color, chores: [] } }` as a whole home's records. */
+function homeRecords(plan) {
+  const household = aHousehold();
+  const rooms = [];
+  const chores = [];
+  for (const [name, contents] of Object.entries(plan)) {
+    const { chores: listed = [], ...fields } = Array.isArray(contents) ? { chores: contents } : contents;
+    const room = aRoom({ name, householdId: household.id, ...fields });
+    rooms.push(room);
+    for (const chore of listed)
+      chores.push(aChore({ roomId: room.id, ...(typeof chore === 'string' ? { name: chore } : chore) }));
+  }
+  return { household, rooms, chores };
+}
+
+/** The same records as storage holds them, in format 1. */
+function storedEntries({ household, rooms, chores }, settings) {
+  const kept = (record) => ({ record, queued: true });
+  const entries = {
+    'rbc/head': { format: 1, slot: 'test' },
+    'rbc/settings': {
+      reminderEnabled: false,
+      reminderTime: '09:00',
+      reminderOffered: true,
+      deviceId: nextId(),
+      ...settings,
+    },
+    'rbc/home/test/household': kept(household),
+    'rbc/home/test/membership': {
+      role: 'owner',
+      joinCode: null,
+      ownerKey: null,
+      remoteVersion: 0,
+      sharingLost: false,
+      createdAt: LONG_AGO,
+    },
+    ...Object.fromEntries(rooms.map((room) => [`rbc/home/test/room/${room.id}`, kept(room)])),
+    ...Object.fromEntries(chores.map((chore) => [`rbc/home/test/chore/${chore.id}`, kept(chore)])),
+  };
+  return Object.entries(entries).map(([key, value]) => [key, JSON.stringify(value)]);
+}
+
+const numbered = (count, prefix = 'Chore') =>
+  Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
+
+module.exports = { nextId, aHousehold, aRoom, aChore, homeRecords, storedEntries, numbered };
