@@ -1,2 +1,2 @@
-// For Jest's Node projects. The phone app has its own copy, where Metro looks for it.
-module.exports = { presets: ['babel-preset-expo'] };
+// For Jest, whose sandbox has no `import()`. Metro reads the phone app's own config.
+module.exports = { presets: ['babel-preset-expo'], plugins: ['@babel/plugin-transform-dynamic-import'] };

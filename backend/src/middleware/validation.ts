@@ -1,5 +1,5 @@
 import { LIMITS, type RecordSet, recordSetSchema } from '@room-based-chore/core';
-import englishMessages from 'zod/v4/locales/en.js';
+import { en as englishMessages } from 'zod/v4/locales';
 import * as z from 'zod/mini';
 import { ApiError } from '../services/apiError';
 import { tooManyRecords } from '../services/mergePush';

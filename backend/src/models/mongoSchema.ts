@@ -31,8 +31,8 @@ export async function connectToMongo(uri: string) {
     readPreference: 'primary',
     // Phones treat 503 as offline and retry, so an absent database is reported rather than waited for.
     serverSelectionTimeoutMS: 1500,
-    heartbeatFrequencyMS: 2000,
-    timeoutMS: 8000,
+    heartbeatFrequencyMS: 1000,
+    connectTimeoutMS: 2000,
   });
   await connection.asPromise();
 

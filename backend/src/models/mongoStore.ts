@@ -8,13 +8,15 @@ export async function openMongoStore(uri: string): Promise<ShareStore> {
   const { connection, Shares, Records } = await connectToMongo(uri);
   const lastWrites = new Map<string, Promise<unknown>>();
 
-  async function atomically<T>(work: (session: ClientSession) => Promise<T>): Promise<T> {
-    // A transaction would go on retrying until its time ran out.
-    if (connection.readyState !== mongoose.ConnectionStates.connected)
-      throw new Error('MongoDB is not connected');
+  function atomically<T>(work: (session: ClientSession) => Promise<T>): Promise<T> {
+    // The driver would go on retrying against an absent database for two minutes.
+    const attempt = async (session: ClientSession) => {
+      if (connection.readyState !== mongoose.ConnectionStates.connected) throw new Error('Not connected.');
+      return work(session);
+    };
     return connection
       .getClient()
-      .withSession((session) => session.withTransaction(work, { readConcern: { level: 'snapshot' } }));
+      .withSession((session) => session.withTransaction(attempt, { readConcern: { level: 'snapshot' } }));
   }
 
   /** Writers to one share always conflict, so those in this process take turns instead of retrying. */

@@ -1,0 +1,161 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import { apiCalls } from '../../test-support/apiCalls';
+import { startMongo } from '../../test-support/mongo';
+import { aChore } from '../../test-support/records';
+import { removeFolder, scratchFolder, startServer } from '../../test-support/server';
+import { describeWithMongo, failure, shareHome, sortedIds } from './support';
+
+let DATA_DIR;
+let running = [];
+
+async function start(environment) {
+  const server = await startServer({ DATA_DIR, ...environment });
+  running.push(server);
+  return { ...server, ...apiCalls(server.url) };
+}
+
+beforeEach(() => (DATA_DIR = scratchFolder()));
+afterEach(async () => {
+  await Promise.all(running.map((server) => server.stop('SIGKILL')));
+  running = [];
+  removeFolder(DATA_DIR);
+});
+
+const inDatabase = (sql) => new Sqlite(join(DATA_DIR, 'households.sqlite')).exec(sql).close();
+
+/** Eight writers push pairs of chores until each has sent `pushes` or is refused. */
+async function write(servers, code, pushes, onAcknowledged) {
+  const writer = async (_, index) => {
+    for (let sent = 0; sent < pushes; sent++) {
+      const chores = [aChore(), aChore()];
+      const reply = await servers[index % servers.length].push(code, { chores }).catch(() => null);
+      if (reply?.status !== 200) return;
+      onAcknowledged(chores);
+    }
+  };
+  await Promise.all(Array.from({ length: 8 }, writer));
+}
+
+test.each([
+  ['SIGKILL', null],
+  ['SIGTERM', 0],
+])('%s during writes loses nothing acknowledged, and splits no push', async (signal, exitCode) => {
+  let server = await start();
+  const { code } = await shareHome(server, {});
+  const acknowledged = [];
+  for (const stopAt of [100, 400, 900]) {
+    let stopped;
+    await write([server], code, 300, (chores) => {
+      if (acknowledged.push(...chores) >= stopAt) stopped ??= server.stop(signal);
+    });
+    expect(await stopped).toBe(exitCode);
+    expect(server.output()).not.toContain(code);
+    server = await start();
+    const { chores } = (await server.join(code)).body;
+    expect(sortedIds(chores)).toEqual(expect.arrayContaining(sortedIds(acknowledged)));
+    expect(chores.length % 2).toBe(0);
+  }
+});
+
+test('the owner key is never on disk, nor a revoked household', async () => {
+  const server = await start();
+  const { code, key } = await shareHome(server, { Kitchen: ['A private chore'] });
+  const onDisk = () =>
+    readdirSync(DATA_DIR)
+      .map((name) => readFileSync(join(DATA_DIR, name), 'latin1'))
+      .join();
+  expect([onDisk().includes('A private chore'), onDisk().includes(key)]).toEqual([true, false]);
+  await server.revoke(code, key);
+  expect(onDisk().includes('A private chore')).toBe(false);
+});
+
+test('a database of schema 1 opens whole, and its old tombstones are purged at start', async () => {
+  inDatabase(readFileSync(join(__dirname, 'fixtures/schema-1.sql'), 'utf8'));
+  const { body } = await (await start()).changes('ABCD2345', 1);
+  expect(body).toMatchObject({
+    remoteVersion: 2,
+    full: true,
+    household: { name: 'Our home' },
+    rooms: [{ name: 'Kitchen' }],
+    chores: [{ name: 'Mop the floor' }],
+  });
+});
+
+test('a database from a later release is left alone', async () => {
+  inDatabase('PRAGMA user_version = 2');
+  await expect(start()).rejects.toThrow(/DATA_DIR.*version 2/);
+});
+
+test.each([
+  ['PORT', 'eighty'],
+  ['PORT', '70000'],
+  ['HOST', 'not a host'],
+  ['DATA_DIR', __filename],
+  ['MONGODB_URI', 'postgres://127.0.0.1'],
+  ['TRUST_PROXY', 'true'],
+  ['REQUESTS_PER_MINUTE', '0'],
+  ['SHARES_PER_HOUR', '1.5'],
+])('a bad %s (%s) stops start-up with its name', async (name, value) => {
+  await expect(start({ [name]: value })).rejects.toThrow(new RegExp(`^Exit 1: .*${name}`));
+});
+
+test('the app is served compressed, its scripts cached for good and its page never stale', async () => {
+  const { url } = await start();
+  const page = await fetch(url);
+  const [, path] = (await page.text()).match(/<script src="([^"]+)"/);
+  const script = await fetch(url + path, { headers: { 'Accept-Encoding': 'gzip' } });
+  expect(page.headers.get('cache-control')).toBe('no-cache');
+  expect(page.headers.get('content-security-policy')).not.toContain('upgrade-insecure-requests');
+  expect(script.headers.get('content-encoding')).toBe('gzip');
+  expect(script.headers.get('cache-control')).toContain('immutable');
+  expect(Number(script.headers.get('content-length'))).toBeLessThan(500_000);
+  await script.text();
+});
+
+describeWithMongo('on MongoDB', () => {
+  let mongo;
+  beforeAll(async () => (mongo = await startMongo()));
+  afterAll(() => mongo.remove());
+
+  test('two processes with eight writers lose nothing for a polling reader', async () => {
+    const servers = await Promise.all([1, 2].map(() => start({ MONGODB_URI: mongo.uri('two') })));
+    const { code } = await shareHome(servers[0], {});
+    const [written, seen] = [[], []];
+    let cursor = 0;
+    let isWriting = true;
+
+    const poll = async () => {
+      const { body } = await servers[cursor % 2].changes(code, cursor);
+      seen.push(...body.chores);
+      cursor = body.remoteVersion;
+    };
+    const writing = write(servers, code, 25, (chores) => written.push(...chores)).finally(
+      () => (isWriting = false),
+    );
+    while (isWriting) await poll();
+    await writing.then(poll);
+
+    expect(written).toHaveLength(400);
+    expect(sortedIds(seen)).toEqual(sortedIds(written));
+  });
+
+  test('with MongoDB stopped the reply is 503, and service resumes when it is back', async () => {
+    const server = await start({ MONGODB_URI: mongo.uri('outage') });
+    const { code, chores } = await shareHome(server);
+    await mongo.stop();
+    for (const reply of await Promise.all([
+      server.changes(code, 0),
+      server.push(code, { chores }),
+      server.call('GET', '/health'),
+    ])) {
+      expect(reply).toMatchObject(failure(503, 'unavailable'));
+    }
+    await mongo.start();
+    while ((await server.join(code)).status !== 200) await sleep(200);
+    expect((await server.push(code, { chores: [aChore()] })).status).toBe(200);
+    expect((await server.join(code)).body.chores).toHaveLength(3);
+  });
+});

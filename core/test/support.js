@@ -1,0 +1,17 @@
+import { homeRecords, nextId } from '../../test-support/records';
+import { commit, emptyHome } from '../src';
+
+export const ZONES = ['UTC', 'America/New_York', 'America/Santiago', 'Pacific/Auckland'];
+
+/** A wall-clock time in the zone that the test has set. */
+export const local = (day, time = '10:00') => new Date(`${day}T${time}`);
+
+export const momentAt = (now) => ({ now, newId: nextId });
+
+export function homeOf(plan) {
+  const records = homeRecords(plan);
+  return commit(emptyHome(records.household, new Date(0)), records);
+}
+
+export const named = (table, name) =>
+  [...table.values()].map(({ record }) => record).find((record) => record.name === name);

@@ -1,0 +1,61 @@
+/** What the phone's system holds, behind the native modules. It follows each platform's source. */
+export const system = {};
+
+const isAndroid = () => require('react-native').Platform.OS === 'android';
+
+export function resetSystem() {
+  Object.assign(system, {
+    permission: { granted: false, canAskAgain: true },
+    answersPrompt: true,
+    prompts: 0,
+    channel: null,
+    requests: new Map(),
+    timesArmed: 0,
+    backgroundTasks: new Set(),
+    timeZone: 'UTC',
+  });
+}
+resetSystem();
+
+export const nativeModules = {
+  scheduler: {
+    async scheduleNotificationAsync(identifier, content, trigger) {
+      if (trigger.type !== 'date') throw new Error('Only a date trigger works on both platforms.');
+      const seconds = (trigger.timestamp - Date.now()) / 1000;
+      if (seconds <= 0 && !isAndroid()) throw new Error('The time interval must be greater than 0.');
+      const readBack = isAndroid()
+        ? { type: 'date', value: trigger.timestamp }
+        : { type: 'timeInterval', seconds };
+      // Android hands the data back as text.
+      const { data, ...rest } = content;
+      const stored = isAndroid() ? { ...rest, dataString: JSON.stringify(data) } : content;
+      system.requests.set(identifier, { identifier, content: stored, trigger: readBack, given: trigger });
+      system.timesArmed++;
+      return identifier;
+    },
+    cancelAllScheduledNotificationsAsync: async () => system.requests.clear(),
+    getAllScheduledNotificationsAsync: async () => [...system.requests.values()],
+  },
+  permissions: {
+    getPermissionsAsync: async () => system.permission,
+    async requestPermissionsAsync() {
+      if (!system.permission.granted && system.permission.canAskAgain && (!isAndroid() || system.channel)) {
+        system.prompts++;
+        system.permission = { granted: system.answersPrompt, canAskAgain: isAndroid() };
+      }
+      return system.permission;
+    },
+  },
+  channels: {
+    setNotificationChannelAsync: async (id, channel) => (system.channel ??= { id, ...channel }),
+    getNotificationChannelAsync: async () => system.channel,
+  },
+  emitter: { addListener() {}, removeListeners() {} },
+};
+
+export const scheduled = () =>
+  [...system.requests.values()].map(({ content, given }) => ({
+    at: new Date(given.timestamp),
+    title: content.title,
+    body: content.body,
+  }));

@@ -1,0 +1,24 @@
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { uniformInt } from 'pure-rand/distribution/uniformInt';
+
+export function seeded(seed) {
+  const generator = xoroshiro128plus(seed);
+  // Neighbouring seeds start out alike.
+  generator.jump();
+  const between = (least, most) => uniformInt(generator, least, most);
+  const pick = (list) => (list.length > 0 ? list[between(0, list.length - 1)] : undefined);
+  return {
+    between,
+    pick,
+    weighted: (choices) => pick(choices.flatMap(([weight, choice]) => Array(weight).fill(choice))),
+  };
+}
+
+/** Runs seeds in order until one goes wrong, and says how. Null if none does. */
+export async function firstFailure(simulate, seeds) {
+  for (let seed = 1; seed <= seeds; seed++) {
+    const fault = await simulate(seed);
+    if (fault) return `Seed ${seed}: ${fault}`;
+  }
+  return null;
+}

@@ -1,0 +1,30 @@
+import { createHouseholds } from '../../../backend/src/services/households';
+import { ApiError, found } from '../../../backend/src/services/apiError';
+import { createMemoryStore } from '../../../test-support/memoryStore';
+import { ApiFailure } from '../../src/api/client';
+
+/** The server's real merging on its in-memory store, called without HTTP. */
+export function directServer(now) {
+  const store = createMemoryStore();
+  const households = createHouseholds(store, now);
+  const find = async (code) => found(await store.findByCode(code));
+  const calls = {
+    share: households.share,
+    join: async (code) => JSON.parse(await households.fullSnapshot(code)),
+    changes: async (code, since) => JSON.parse(await households.changesSince(await find(code), since)),
+    push: async (code, records) => ({ remoteVersion: await households.push(code, records) }),
+    revoke: async (code, key) => households.revoke(await find(code), key),
+  };
+  const api = throughEachCall(calls, (call) =>
+    call().catch((error) =>
+      Promise.reject(new ApiFailure(error instanceof ApiError ? error.code : 'offline')),
+    ),
+  );
+  return { store, households, api };
+}
+
+/** An API whose every call goes through `carry(call, name, args)`. */
+export const throughEachCall = (api, carry) =>
+  Object.fromEntries(
+    Object.keys(api).map((name) => [name, (...args) => carry(() => api[name](...args), name, args)]),
+  );
