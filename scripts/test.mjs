@@ -1,13 +1,12 @@
 import { ensureBrowser } from './lib/browser.mjs';
 import { ensureBuilt } from './lib/build.mjs';
 import { ensureInstalled } from './lib/install.mjs';
-import { findOnPath, inRoot, JEST, node, PLAYWRIGHT } from './lib/shell.mjs';
+import { inRoot, JEST, MONGOD, node, PLAYWRIGHT } from './lib/shell.mjs';
 
 ensureInstalled();
 await ensureBuilt();
 await ensureBrowser();
 
-const MONGOD = process.env.MONGOD || findOnPath('mongod');
 node([JEST], { env: { MONGOD } });
 node([PLAYWRIGHT, 'test'], { cwd: inRoot('e2e') });
 if (!MONGOD)

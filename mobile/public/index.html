@@ -26,6 +26,10 @@
       [data-row] button:focus-visible {
         outline-offset: -3px;
       }
+      /* The list places its own rows, and the browser must not scroll to follow one. */
+      [data-row] {
+        overflow-anchor: none;
+      }
     </style>
   </head>
   <body>

@@ -33,3 +33,5 @@ export const findOnPath = (...names) =>
   names
     .flatMap((name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)))
     .find(existsSync);
+
+export const MONGOD = process.env.MONGOD || findOnPath('mongod');

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { UndoToast } from '../components/UndoToast';
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
@@ -19,6 +20,9 @@ import { ShareScreen } from '../screens/sharing/ShareScreen';
 import { PillTabBar } from './PillTabBar';
 import type { StackRoutes, TabRoutes } from './routes';
 
+// Phones do this by default. Without it, the web leaves the hidden tab within reach of the keyboard.
+enableScreens();
+
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -26,11 +30,7 @@ const NO_HEADER = { headerShown: false };
 
 function Tabs() {
   return (
-    <Tab.Navigator
-      screenOptions={NO_HEADER}
-      detachInactiveScreens
-      tabBar={(props) => <PillTabBar {...props} />}
-    >
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <PillTabBar {...props} />}>
       <Tab.Screen name="Rooms" component={RoomsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

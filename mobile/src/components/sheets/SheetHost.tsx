@@ -49,6 +49,7 @@ export function SheetHost() {
         style={[styles.stage, { paddingTop: insets.top + space.xl }]}
       >
         <View
+          aria-hidden={!isOpen}
           onAccessibilityEscape={dismiss}
           style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }]}
         >

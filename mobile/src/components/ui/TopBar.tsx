@@ -9,12 +9,11 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 interface Props {
-  backTo?: string;
   color?: string;
   children?: ReactNode;
 }
 
-export function TopBar({ backTo = t('common.back'), color, children }: Props) {
+export function TopBar({ color, children }: Props) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   return (
@@ -26,7 +25,7 @@ export function TopBar({ backTo = t('common.back'), color, children }: Props) {
       >
         <Icon name="chevron-back" size={24} color={color ?? colors.ink} />
         <AppText variant="bar" color={color}>
-          {backTo}
+          {t('common.back')}
         </AppText>
       </Tappable>
       {children}

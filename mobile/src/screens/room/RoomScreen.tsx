@@ -32,7 +32,7 @@ export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
 
   const tints = theme.tints[room.color];
   const topBar = (
-    <TopBar backTo={t('rooms.title')} color={WHITE}>
+    <TopBar color={WHITE}>
       <RefreshButton color={WHITE} />
       <IconButton
         icon="bulb-outline"

@@ -5,6 +5,10 @@ import { timing } from '../../theme/timing';
 export const QUIET_ROW = 'quiet';
 
 const TIME_TO_LAY_OUT_MS = 34;
+/** The list always draws at least this many rows below the screen. */
+const SPARE_ROWS = 2;
+/** Rows scrolled in one slide, above which the eye follows no single row. */
+const FLING_ROWS = 4;
 
 export interface RoomPage {
   choreIds: string[];
@@ -20,7 +24,6 @@ interface SinkState {
 const rowsOf = ({ choreIds, isQuiet }: RoomPage) => (isQuiet ? [QUIET_ROW, ...choreIds] : choreIds);
 
 function placeAt(rows: string[], ids: string[], index: number): string[] {
-  if (ids.length === 0) return rows;
   const moved = new Set(ids);
   const rest = rows.filter((id) => !moved.has(id));
   return [...rest.slice(0, index), ...ids, ...rest.slice(index)];
@@ -45,7 +48,7 @@ export function createSink(
   let nextStep: ReturnType<typeof setTimeout> | undefined;
   let isMoving = false;
 
-  const justOutOfSight = () => readVisibleRange().endIndex + 2;
+  const justOutOfSight = () => readVisibleRange().endIndex + SPARE_ROWS;
 
   function step(state: Partial<SinkState>, ms: number, then: () => void) {
     isMoving = true;
@@ -54,11 +57,12 @@ export function createSink(
     store.setState(state);
   }
 
-  function slide(page: RoomPage, movers: string[]) {
+  function slide(page: RoomPage, movers: string[], lead = 0) {
     const { rows } = store.getState();
     const hasQuietRow = rows[0] === QUIET_ROW && page.choreIds.length > 0;
     const target = rowsOf({ ...page, isQuiet: hasQuietRow });
-    const edge = justOutOfSight();
+    const startEdge = justOutOfSight();
+    const edge = startEdge + lead;
     const nearby = new Set(rows.slice(0, edge + movers.length));
     const parked = movers.filter((id) => nearby.has(id) && target.indexOf(id) > edge);
     step(
@@ -68,15 +72,17 @@ export function createSink(
         isQuietLeaving: hasQuietRow && !page.isQuiet,
       },
       timing.sink,
-      () => settle(page, parked),
+      () => settle(page, parked, justOutOfSight() - startEdge),
     );
   }
 
-  function settle(page: RoomPage, parked: string[]) {
+  function settle(page: RoomPage, parked: string[], rowsScrolled: number) {
     const { startIndex, endIndex } = readVisibleRange();
     const visible = store.getState().rows.slice(startIndex, endIndex + 1);
-    // The list scrolled meanwhile and brought a parked row back into sight.
-    if (parked.some((id) => visible.includes(id))) return slide(page, parked);
+    // Scrolling has caught up with a parked row, so it moves on, this time ahead of the scroll.
+    const isCaught =
+      rowsScrolled > 0 && rowsScrolled <= FLING_ROWS && parked.some((id) => visible.includes(id));
+    if (isCaught) return slide(page, parked, rowsScrolled);
     step(
       { rows: rowsOf(page), travelling: new Set(), isQuietLeaving: false },
       timing.sink,
@@ -95,7 +101,8 @@ export function createSink(
 
     const boundForSight = new Set(page.choreIds.slice(0, edge));
     const rising = movers.filter((id) => boundForSight.has(id) && rows.indexOf(id) >= edge + movers.length);
-    if (rising.length === 0) return slide(page, movers);
+    if (rising.length === 0 && movers.length <= SPARE_ROWS) return slide(page, movers);
+    // Rows about to come into sight must be drawn first, or they would appear rather than arrive.
     step({ rows: placeAt(rows, rising, edge), travelling: new Set(movers) }, TIME_TO_LAY_OUT_MS, () =>
       slide(page, movers),
     );

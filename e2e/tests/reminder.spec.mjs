@@ -1,0 +1,97 @@
+import { at, TODAY } from '../support/app.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+
+const ON = { settings: { reminderEnabled: true } };
+const dueOn = (dueDate) => [{ dueDate }];
+
+/** Returns the notifications that any of the context's pages raise. */
+async function catchNotifications(context) {
+  const shown = [];
+  await context.exposeFunction('noteShown', (notification) => shown.push(notification));
+  await context.addInitScript(() => {
+    window.Notification = class extends Notification {
+      constructor(title, options) {
+        super(title, options);
+        window.noteShown({ title, body: options.body });
+        window.lastNotification = this;
+      }
+    };
+  });
+  return shown;
+}
+
+test.describe('with permission', () => {
+  test.use({ permissions: ['notifications'] });
+
+  test('check 8: none for a day with nothing due', async ({ app }) => {
+    await app.launch({ Kitchen: dueOn('2027-01-09') }, ON);
+    await app.openTab('Settings');
+    await expect(app.text('Next reminder: Sat 9 Jan, 09:00 · 1 chore due today')).toBeVisible();
+    await app.openTab('Rooms');
+    await app.press('Options for Kitchen', 'Delete', 'Delete');
+    await app.openTab('Settings');
+    await expect(app.text('No reminder planned')).toBeVisible();
+  });
+
+  test('check 9: exactly one at the set time, however many tabs', async ({ app, context, newApp }) => {
+    const shown = await catchNotifications(context);
+    await app.launch({ Kitchen: dueOn('2027-01-07'), Hall: dueOn('2027-01-07') });
+    await app.openTab('Settings');
+    await expect(app.role('switch', 'Daily reminder')).not.toBeChecked();
+    await app.role('switch', 'Daily reminder').click();
+    await app.field('Reminder time').fill('07:30');
+    const otherTab = await newApp({ context });
+    await otherTab.launch(null, { time: null });
+    await otherTab.openTab('Settings');
+    for (const tab of [app, otherTab])
+      await expect(tab.text('Next reminder: Thu 7 Jan, 07:30 · 2 chores due today')).toBeVisible();
+
+    await context.clock.setSystemTime(at('2027-01-07', '07:29:58'));
+    for (const tab of [app, otherTab])
+      await expect(tab.text('Next reminder: Fri 8 Jan, 07:30 · 2 chores due today')).toBeVisible();
+    expect(shown).toEqual([{ title: '2 chores due today', body: 'Kitchen, Hall' }]);
+
+    await app.field('Reminder time').fill('18:00');
+    await expect(app.text('Next reminder: Fri 8 Jan, 18:00 · 2 chores due today')).toBeVisible();
+  });
+
+  test('it names three rooms as they were typed, and a click opens Rooms', async ({ app, context }) => {
+    const shown = await catchNotifications(context);
+    const rooms = ['<b>台所</b>', '%{count} $&', '🛁', 'Hall', 'Shed'];
+    await app.launch(Object.fromEntries(rooms.map((name) => [name, ['Dust']])), {
+      ...ON,
+      time: at(TODAY, '08:00'),
+    });
+    await app.openTab('Settings');
+    await expect(app.page.getByText('Next reminder: Wed 6 Jan')).toBeVisible();
+    await app.page.clock.fastForward('01:00:00');
+    await expect
+      .poll(() => shown)
+      .toEqual([{ title: '5 chores due today', body: '<b>台所</b>, %{count} $&, 🛁 and 2 more' }]);
+    await app.page.evaluate(() => window.lastNotification.dispatchEvent(new Event('click')));
+    await expect(app.button('%{count} $&, 1 due')).toBeVisible();
+  });
+
+  test('Rooms offers it once, after the first chores exist', async ({ app }) => {
+    await app.launch({ Kitchen: [] }, { settings: { reminderOffered: false } });
+    await expect(app.tile('Kitchen')).toBeVisible();
+    await expect(app.button('Remind me')).toHaveCount(0);
+    await app.openRoom('Kitchen');
+    await app.addChore('Mop');
+    await app.press('Back', 'Remind me');
+    await app.page.reload();
+    await expect(app.tile('Kitchen')).toBeVisible();
+    await expect(app.button('Remind me')).toHaveCount(0);
+    await app.openTab('Settings');
+    await expect(app.role('switch', 'Daily reminder')).toBeChecked();
+  });
+});
+
+test('without permission, Settings says so and nothing is planned', async ({ app, context }) => {
+  await context.grantPermissions([]);
+  await app.launch({ Kitchen: ['Mop'] });
+  await app.openTab('Settings');
+  await app.role('switch', 'Daily reminder').click();
+  await expect(app.text('Notifications are off in system settings')).toBeVisible();
+  await expect(app.text('No reminder planned')).toBeVisible();
+});

@@ -1,0 +1,137 @@
+import { numbered } from '../../test-support/records.js';
+import { expect, test } from '../support/fixtures.mjs';
+
+const idea = (app, name) => app.page.getByRole('dialog').getByRole('checkbox', { name: `${name}, ` });
+const radios = (app, group) => app.role('radiogroup', group).getByRole('radio');
+
+test('check 2: a green Kitchen with three suggestions shows three due', async ({ app }) => {
+  await app.launch();
+  await app.press('Start a home', 'Add room');
+  for (const name of ['Kitchen', 'Green']) await app.role('radio', name).click();
+  await app.press('Save');
+  await expect(idea(app, 'Empty the bin')).toHaveAccessibleName('Empty the bin, Every 2 days');
+  for (const name of ['Wash the dishes', 'Empty the bin', 'Mop the floor']) await idea(app, name).click();
+  await app.press('Add 3');
+  await expect(app.button('Kitchen, 3 due')).toHaveCSS('background-color', 'rgb(47, 122, 75)');
+});
+
+test('seven taps and no typing lead from first launch to the first tick', async ({ app }) => {
+  await app.launch();
+  await app.press('Start a home', 'Add room', 'Save');
+  await idea(app, 'Wash the dishes').click();
+  await app.press('Add 1', 'Kitchen, 1 due');
+  await app.box('Wash the dishes').click();
+  await expect(app.box('Wash the dishes')).toBeChecked();
+});
+
+test('a type fills in the name, icon and an unused colour, but not over the user’s choice', async ({
+  app,
+}) => {
+  await app.launch({ Kitchen: { color: '#256FA3' } });
+  await app.press('Add room');
+  await expect(radios(app, 'Room type')).toHaveCount(15);
+  await expect(radios(app, 'Colour')).toHaveCount(12);
+  await expect(radios(app, 'Icon')).toHaveCount(36);
+
+  await app.role('radio', 'Bathroom').click();
+  await expect(app.field('Name')).toHaveValue('Bathroom');
+  await expect(app.role('radio', 'Droplet')).toBeChecked();
+  await expect(app.role('radio', 'Sky')).not.toBeChecked();
+
+  await app.field('Name').fill('x'.repeat(31));
+  await app.role('radio', 'Teal').click();
+  await app.role('radio', 'Garden').click();
+  for (const name of ['Teal', 'Leaf']) await expect(app.role('radio', name)).toBeChecked();
+  await app.press('Save');
+  await expect(app.page.getByRole('alert')).toContainText('at most 30 characters');
+});
+
+test('suggestions open from an empty room and from the header, and hide what the room has', async ({
+  app,
+}) => {
+  await app.launch({ Kitchen: [] });
+  await app.openRoom('Kitchen');
+  await expect(app.text('Nothing here yet')).toBeVisible();
+  await expect(app.text('All done here')).toHaveCount(0);
+  await app.button('Suggestions').last().click();
+  await expect(idea(app, 'Wash the dishes')).toBeVisible();
+  await app.press('Skip');
+  await app.addChore('wash  THE dishes');
+  await app.press('Suggestions');
+  await expect(idea(app, 'Empty the bin')).toBeVisible();
+  await expect(idea(app, 'Wash the dishes')).toHaveCount(0);
+});
+
+test('a Custom room sees every type’s ideas, and a name picked twice is added once', async ({ app }) => {
+  await app.launch({ Shed: { type: 'custom' } });
+  await app.openRoom('Shed');
+  await app.button('Suggestions').first().click();
+  const scrollTo = (locator) =>
+    expect(async () => {
+      await app.page.mouse.wheel(0, 300);
+      await expect(locator).toBeInViewport({ timeout: 50 });
+    }).toPass({ intervals: [0] });
+
+  await idea(app, 'Mop the floor').click();
+  await scrollTo(app.role('heading', 'Bathroom'));
+  await idea(app, 'Mop the floor')
+    .and(app.page.getByRole('checkbox', { checked: false }))
+    .click();
+  await scrollTo(idea(app, 'Drain the outside tap for winter'));
+  await app.press('Add 1');
+  await app.expectChores(['Mop the floor']);
+});
+
+test('a long press offers reorder, rename and delete', async ({ app }) => {
+  await app.launch({ Kitchen: ['Mop', 'Sweep'], Shed: [], Hall: ['Dust'] });
+  await app.tile('Hall').click({ delay: 800 });
+  await expect(app.button('Move down')).toBeDisabled();
+  await app.press('Move up');
+  await app.expectTiles(['Hall, 1 due', 'Kitchen, 2 due', 'Shed, all quiet']);
+
+  await app.press('Options for Hall', 'Rename');
+  await app.field('Name').fill('Porch');
+  for (const name of ['Purple', 'Key']) await app.role('radio', name).click();
+  await app.press('Save');
+  await expect(app.button('Porch, 1 due')).toHaveCSS('background-color', 'rgb(123, 79, 173)');
+
+  await app.press('Options for Kitchen', 'Delete');
+  await expect(app.text('Its 2 chores will be deleted too.')).toBeVisible();
+  await app.press('Delete');
+  await app.expectTiles(['Porch, 1 due', 'Shed, all quiet']);
+});
+
+test('the 101st room is refused', async ({ app }) => {
+  await app.launch(Object.fromEntries(numbered(100, 'Room').map((name) => [name, []])));
+  await app.press('Add room', 'Save');
+  await expect(app.page.getByRole('alert')).toContainText('at most 100 rooms');
+});
+
+test('the household is renamed as it is typed, and a bad name changes nothing', async ({ app }) => {
+  await app.launch({});
+  await app.openTab('Settings');
+  await expect(app.page.getByText('Nothing is collected')).toBeVisible();
+  await app.field('Household name').fill('<b>Flat</b> %{count}');
+  await app.field('Household name').blur();
+  await app.field('Household name').pressSequentially('x'.repeat(30));
+  await expect(app.page.getByRole('alert')).toContainText('at most 40 characters');
+  await app.page.reload();
+  await expect(app.role('heading', '<b>Flat</b> %{count}')).toBeVisible();
+});
+
+test('deleting the household cancels the reminder and leaves nothing in storage', async ({
+  app,
+  context,
+}) => {
+  await context.grantPermissions(['notifications']);
+  await app.launch({ Kitchen: ['Mop'] }, { settings: { reminderEnabled: true } });
+  await app.openTab('Settings');
+  await expect(app.page.getByText('Next reminder:')).toBeVisible();
+  await app.press('Delete household', 'Delete');
+  await app.sheetClosed();
+  await expect(app.button('Start a home')).toBeVisible();
+  expect(await app.storedKeys()).toEqual([]);
+  await app.press('Start a home');
+  await app.openTab('Settings');
+  await expect(app.text('No reminder planned')).toBeVisible();
+});
