@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { LAUNCH, PHONE } from './support/browser.mjs';
 
 export default defineConfig({
-  testDir: 'tests',
+  projects: [
+    { name: 'app', testDir: 'tests' },
+    { name: 'install', testDir: 'install', timeout: 30 * 60_000 },
+  ],
   fullyParallel: true,
   workers: 2,
   timeout: 90_000,

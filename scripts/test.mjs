@@ -8,6 +8,6 @@ await ensureBuilt();
 await ensureBrowser();
 
 node([JEST], { env: { MONGOD } });
-node([PLAYWRIGHT, 'test'], { cwd: inRoot('e2e') });
+node([PLAYWRIGHT, 'test', '--project', 'app'], { cwd: inRoot('e2e') });
 if (!MONGOD)
   console.log('\nThe MongoDB tests were skipped: there is no mongod on PATH, and MONGOD is not set.');

@@ -5,7 +5,7 @@ const { setTimeout: sleep } = require('node:timers/promises');
 const { MongoClient } = require('mongoose').mongo;
 const { removeFolder, scratchFolder } = require('./server');
 
-const { MONGOD } = process.env;
+const MONGOD = process.env.MONGOD;
 
 async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');

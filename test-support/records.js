@@ -81,4 +81,4 @@ function storedEntries({ household, rooms, chores }, settings) {
 const numbered = (count, prefix = 'Chore') =>
   Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
 
-module.exports = { nextId, aHousehold, aRoom, aChore, homeRecords, storedEntries, numbered };
+module.exports = { nextId, aChore, homeRecords, storedEntries, numbered };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createMemoryStore } from '../../test-support/memoryStore';
 import { aChore, homeRecords, numbered } from '../../test-support/records';
 import { failure, serve, shareHome } from './support';

@@ -97,6 +97,8 @@ test('Undo lasts five seconds, reverses only its own tick, and goes if the chore
 
   await app.page.clock.pauseAt(at(TODAY, '10:05'));
   await app.box('B').click();
+  await expect(app.button('Undo')).toHaveCount(1);
+  await app.page.waitForTimeout(100);
   await app.page.clock.runFor(4900);
   await expect(app.button('Undo')).toHaveCount(1);
   await app.page.clock.runFor(200);

@@ -9,28 +9,18 @@ const WEB_INPUTS = ['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.confi
   (path) => `mobile/${path}`,
 );
 
-export function exportApp(platforms, folder, ...flags) {
+export function exportApp(platform, folder, ...flags) {
   rmSync(folder, { recursive: true, force: true });
-  node(
-    [
-      EXPO,
-      'export',
-      ...platforms.flatMap((platform) => ['--platform', platform]),
-      '--output-dir',
-      folder,
-      ...flags,
-    ],
-    {
-      cwd: inRoot('mobile'),
-      env: { ...EXPO_ENV, NODE_ENV: 'production' },
-      // `npm pack --json` runs this too, and must keep its own output clean.
-      stdio: ['ignore', process.stderr, process.stderr],
-    },
-  );
+  node([EXPO, 'export', '--platform', platform, '--output-dir', folder, ...flags], {
+    cwd: inRoot('mobile'),
+    env: { ...EXPO_ENV, NODE_ENV: 'production' },
+    // `npm pack --json` runs this too, and must keep its own output clean.
+    stdio: ['ignore', process.stderr, process.stderr],
+  });
 }
 
 function buildWeb(folder) {
-  exportApp(['web'], folder);
+  exportApp('web', folder);
   for (const name of readdirSync(folder, { recursive: true }).filter((file) =>
     /\.(js|ttf|html)$/.test(file),
   )) {

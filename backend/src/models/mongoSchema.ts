@@ -29,6 +29,7 @@ export async function connectToMongo(uri: string) {
     writeConcern: { w: 'majority', journal: true },
     readConcern: { level: 'majority' },
     readPreference: 'primary',
+    maxPoolSize: 10,
     // Phones treat 503 as offline and retry, so an absent database is reported rather than waited for.
     serverSelectionTimeoutMS: 1500,
     heartbeatFrequencyMS: 1000,

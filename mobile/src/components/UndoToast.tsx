@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { useAppState, useServices } from '../context/ServicesContext';
+import { useServices, useTrailingState } from '../context/ServicesContext';
 import { useReducedMotion, useTheme } from '../context/ThemeContext';
 import { t } from '../locales';
 import { isScreenReaderOn } from '../services/device/feedback';
@@ -15,7 +15,7 @@ import { Tappable } from './ui/Tappable';
 function UndoBar() {
   const { actions } = useServices();
   const { colors } = useTheme();
-  const name = useAppState((state) => undoableTick(state)?.after.name);
+  const name = undoableTick(useTrailingState())?.after.name;
   return (
     <View role="status" style={styles.region}>
       {name !== undefined && (
@@ -38,7 +38,7 @@ const CONFIG: ToastConfig = { undo: () => <UndoBar /> };
 
 export function UndoToast({ aboveTabBar }: { aboveTabBar: boolean }) {
   const { actions } = useServices();
-  const tick = useAppState(undoableTick);
+  const tick = undoableTick(useTrailingState());
   const { bottom } = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : timing.sheet;
   const bottomOffset = aboveTabBar ? bottom + size.tabBar + space.xs : Math.max(bottom, space.sm) + space.lg;
@@ -51,16 +51,12 @@ export function UndoToast({ aboveTabBar }: { aboveTabBar: boolean }) {
 
   useEffect(() => {
     if (!tick) return;
-    let isCurrent = true;
-    const expire = () => isCurrent && actions.forgetLastTick();
+    const expire = () => actions.expireUndo(tick);
     const timers = [
       setTimeout(() => void isScreenReaderOn().then((isOn) => isOn || expire()), timing.undo),
       setTimeout(expire, timing.undoWithScreenReader),
     ];
-    return () => {
-      isCurrent = false;
-      timers.forEach(clearTimeout);
-    };
+    return () => timers.forEach(clearTimeout);
   }, [tick, actions]);
 
   return (

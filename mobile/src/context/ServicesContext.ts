@@ -1,5 +1,5 @@
 import type { Home } from '@room-based-chore/core';
-import { createContext } from 'react';
+import { createContext, startTransition, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Services } from '../services/createServices';
 import type { AppState } from '../services/state';
@@ -19,3 +19,15 @@ export const useHome = <T>(select: (home: Home, today: string) => T): T | undefi
 export const useToday = () => useAppState((state) => state.today);
 
 export const useIsShared = () => useHome((home) => home.membership.joinCode !== null) ?? false;
+
+/** The state, a moment late, for parts that need not hold up a tick's own frame. */
+export function useTrailingState(): AppState {
+  const { store } = useServices();
+  const [state, setState] = useState(store.getState);
+  useEffect(() => {
+    const catchUp = () => startTransition(() => setState(store.getState));
+    catchUp();
+    return store.subscribe(catchUp);
+  }, [store]);
+  return state;
+}

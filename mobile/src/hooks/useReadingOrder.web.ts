@@ -7,16 +7,22 @@ export const readingOrderProps = (index: number, id: string) => ({ dataSet: { ro
 
 const placeOf = (cell: Element) => Number(cell.getAttribute('data-row'));
 
-/** Moving a node drops its focus and its click, so the focused cell stays and the rest go round it. */
+const comesBefore = (a: Element, b: Element) =>
+  (a.compareDocumentPosition(b) & Node.DOCUMENT_POSITION_FOLLOWING) !== 0;
+
+/** Moves only the cells that are out of order, and never the focused one, which would lose its focus. */
 function sortCells(list: Element) {
   const cells = [...list.children].sort((a, b) => placeOf(a) - placeOf(b));
-  if (cells.every((cell, index) => cell === list.children[index])) return;
-  const fixed = Math.max(
-    0,
-    cells.findIndex((cell) => cell.matches(':focus-within')),
-  );
-  cells[fixed]?.before(...cells.slice(0, fixed));
-  cells[fixed]?.after(...cells.slice(fixed + 1));
+  const focused = cells.findIndex((cell) => cell.matches(':focus-within'));
+  const fixed = focused < 0 ? Math.floor(cells.length / 2) : focused;
+  cells.slice(fixed).reduce((previous, cell) => {
+    if (!comesBefore(previous, cell)) previous.after(cell);
+    return cell;
+  });
+  cells.slice(0, fixed + 1).reduceRight((next, cell) => {
+    if (!comesBefore(cell, next)) next.before(cell);
+    return cell;
+  });
 }
 
 function sortLists() {

@@ -18,7 +18,7 @@ function OpenHome() {
   const isCovered = useStore(sheets.store, (state) => state.isOpen);
 
   useEffect(() => runWhileShown(services), [services]);
-  useEffect(sheets.close, [sheets, slot]);
+  useEffect(() => sheets.close(), [sheets, slot]);
 
   return (
     <SheetContext value={sheets}>

@@ -1,6 +1,6 @@
 import * as core from '@room-based-chore/core';
 import { t } from '../locales';
-import { type AppStore, inNewSlot, undoableTick, updateHome, type World } from './state';
+import { type AppStore, inNewSlot, type LastTick, undoableTick, updateHome, type World } from './state';
 
 /** What a tap can do to the home. `core` works out the changed records, and they are committed here. */
 export function createActions(store: AppStore, world: World) {
@@ -58,7 +58,8 @@ export function createActions(store: AppStore, world: World) {
       const before = undoableTick(store.getState())?.before;
       if (before) changeChore(before.id, (chore, now) => core.undoTick(chore, before, now));
     },
-    forgetLastTick: () => store.setState({ lastTick: null }),
+    expireUndo: (tick: LastTick) =>
+      store.setState((state) => (state.lastTick === tick ? { lastTick: null } : state)),
 
     /** A chore's state is derived from the day, so its return writes nothing. */
     catchUpWithClock() {
@@ -73,5 +74,3 @@ export function createActions(store: AppStore, world: World) {
     dismissSetAside: () => store.setState(({ setAside }) => ({ setAside: { ...setAside, unseen: 0 } })),
   };
 }
-
-export type Actions = ReturnType<typeof createActions>;

@@ -1,4 +1,5 @@
 import { type Question, useSheets } from '../../context/SheetContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../locales';
 import { AppText } from '../ui/AppText';
 import { SheetFrame } from './SheetFrame';
@@ -11,13 +12,16 @@ export function QuestionSheet({
   onConfirm,
 }: Question) {
   const { closeThen, dismiss } = useSheets();
+  useAnnouncement(`${title} ${message}`);
   return (
     <SheetFrame
       title={title}
       cancel={{ label: cancelLabel, onPress: dismiss }}
       confirm={{ label: confirmLabel, onPress: closeThen(onConfirm), destructive: true }}
     >
-      <AppText tone="grey">{message}</AppText>
+      <AppText tone="grey" role="alert">
+        {message}
+      </AppText>
     </SheetFrame>
   );
 }

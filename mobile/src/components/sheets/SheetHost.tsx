@@ -1,5 +1,12 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -14,6 +21,7 @@ export function SheetHost() {
   const { isOpen, content, question, serial } = useStore(store);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const reducedMotion = useReducedMotion();
   const openedAt = useRef(0);
 
@@ -28,6 +36,8 @@ export function SheetHost() {
   return (
     <Modal
       isVisible={isOpen}
+      deviceWidth={width}
+      deviceHeight={height}
       aria-label={t('common.sheet')}
       onBackButtonPress={dismiss}
       customBackdrop={

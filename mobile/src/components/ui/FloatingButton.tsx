@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppState } from '../../context/ServicesContext';
+import { useTrailingState } from '../../context/ServicesContext';
 import { useReducedMotion, useTheme } from '../../context/ThemeContext';
 import { undoableTick } from '../../services/state';
 import { radius, shadow, size, space, timing } from '../../theme';
@@ -15,9 +16,9 @@ interface Props {
 }
 
 /** Steps up out of the Undo toast's way. */
-export function FloatingButton({ label, color, bottom, onPress }: Props) {
+export const FloatingButton = memo(function FloatingButton({ label, color, bottom, onPress }: Props) {
   const { colors } = useTheme();
-  const isToastShown = useAppState((state) => undoableTick(state) !== null);
+  const isToastShown = undoableTick(useTrailingState()) !== null;
   const motion = glide(useReducedMotion() ? 0 : timing.sheet);
   return (
     <MotionView
@@ -28,7 +29,7 @@ export function FloatingButton({ label, color, bottom, onPress }: Props) {
       </Tappable>
     </MotionView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   place: { position: 'absolute', right: space.xl },

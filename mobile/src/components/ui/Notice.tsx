@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { space } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -13,6 +14,7 @@ interface Props {
 
 /** News that stays until the user acts on it. */
 export function Notice({ message, detail, actionLabel, onAction }: Props) {
+  useAnnouncement(message);
   return (
     <Card flush role="alert" style={styles.notice}>
       <View style={styles.text}>

@@ -1,13 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 /** A line of small print, or nothing. An error is also spoken. */
 export function Remark({ text, isError = false }: { text: string | false | undefined; isError?: boolean }) {
-  useEffect(() => {
-    if (isError && text) AccessibilityInfo.announceForAccessibility(text);
-  }, [isError, text]);
-
+  useAnnouncement(isError && text);
   return text ? (
     <AppText variant="caption" tone={isError ? 'late' : 'grey'} role={isError ? 'alert' : undefined}>
       {text}

@@ -4,9 +4,13 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { BlankRules } from '../../components/notebook/BlankRules';
 import { RULE_HEIGHT } from '../../components/notebook/metrics';
+import { FloatingButton } from '../../components/ui/FloatingButton';
+import { useSheets } from '../../context/SheetContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useReadingOrder } from '../../hooks/useReadingOrder';
+import { t } from '../../locales';
 import { size, space, type Tints } from '../../theme';
+import { ChoreEditor } from './ChoreEditor';
 import { ChoreRow } from './ChoreRow';
 import { EmptyRoom } from './EmptyRoom';
 import { QuietRow } from './QuietRow';
@@ -17,6 +21,9 @@ import { useSink } from './useSink';
 
 // The list would otherwise follow a ticked top row down the page.
 const HOLD_STILL = { disabled: true };
+
+// Each batch costs a layout, so a screenful is drawn in one.
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 const keyOf = (id: string) => id;
 const typeOf = (id: string) => (id === QUIET_ROW ? 'quiet' : 'chore');
@@ -33,6 +40,8 @@ export const ChoreList = memo(function ChoreList({
 }): ReactNode {
   const { sink, attachList } = useSink(roomId);
   const { rows, travelling } = useStore(sink.store);
+  const { open } = useSheets();
+  const addChore = useCallback(() => open(<ChoreEditor roomId={roomId} />), [open, roomId]);
   const actions = useRowActions();
   const refreshControl = usePullToRefresh();
   const afterLayout = useReadingOrder();
@@ -60,6 +69,7 @@ export const ChoreList = memo(function ChoreList({
         renderItem={renderRow}
         CellRendererComponent={SlidingCell}
         maintainVisibleContentPosition={HOLD_STILL}
+        overrideProps={FIRST_DRAW}
         drawDistance={drawDistanceFor(travelling.size)}
         onCommitLayoutEffect={afterLayout}
         refreshControl={refreshControl}
@@ -67,6 +77,7 @@ export const ChoreList = memo(function ChoreList({
         ListFooterComponent={blankRules}
         ListFooterComponentStyle={styles.footer}
       />
+      <FloatingButton label={t('room.addChore')} color={tints.accent} bottom={space.lg} onPress={addChore} />
     </CellContext>
   );
 });

@@ -1,9 +1,8 @@
-import { findRoom, liveChores } from '@room-based-chore/core';
+import { findRoom } from '@room-based-chore/core';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Notebook } from '../../components/notebook/Notebook';
 import { RefreshButton } from '../../components/RefreshButton';
-import { FloatingButton } from '../../components/ui/FloatingButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { TopBar } from '../../components/ui/TopBar';
 import { useHome } from '../../context/ServicesContext';
@@ -11,9 +10,8 @@ import { useSheets } from '../../context/SheetContext';
 import { useTheme } from '../../context/ThemeContext';
 import { t } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
-import { space, WHITE } from '../../theme';
+import { WHITE } from '../../theme';
 import { SuggestionsSheet } from '../suggestions/SuggestionsSheet';
-import { ChoreEditor } from './ChoreEditor';
 import { ChoreList } from './ChoreList';
 import { RoomTitle } from './RoomTitle';
 
@@ -22,7 +20,6 @@ export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
   const { open } = useSheets();
   const theme = useTheme();
   const room = useHome((home) => findRoom(home, roomId));
-  const hasChores = useHome((home) => liveChores(home).some((chore) => chore.roomId === roomId));
 
   // Someone else in the household deleted it.
   useEffect(() => {
@@ -48,14 +45,6 @@ export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
       <StatusBar style="light" />
       <RoomTitle room={room} tints={tints} />
       <ChoreList key={roomId} roomId={roomId} tints={tints} />
-      {hasChores && (
-        <FloatingButton
-          label={t('room.addChore')}
-          color={tints.accent}
-          bottom={space.lg}
-          onPress={() => open(<ChoreEditor roomId={roomId} />)}
-        />
-      )}
     </Notebook>
   );
 }

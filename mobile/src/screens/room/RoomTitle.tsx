@@ -4,14 +4,15 @@ import { BINDING, CHECKBOX_COLUMN } from '../../components/notebook/metrics';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { knownIcon } from '../../constants/rooms';
-import { useHome } from '../../context/ServicesContext';
+import { useTrailingState } from '../../context/ServicesContext';
 import { t } from '../../locales';
 import { space, type Tints } from '../../theme';
 
 const LONG_NAME = 14;
 
 function DueCount({ roomId }: { roomId: string }) {
-  const count = useHome((home, today) => countDue(home, today).get(roomId)) ?? 0;
+  const { home, today } = useTrailingState();
+  const count = (home && countDue(home, today).get(roomId)) ?? 0;
   return (
     <AppText variant="caption" tone="grey">
       {t('rooms.due', { count })}

@@ -90,9 +90,7 @@ export function createSink(
     );
   }
 
-  function depart() {
-    clearTimeout(holding);
-    const page = readPage();
+  function depart(page: RoomPage) {
     const { rows, travelling } = store.getState();
     const edge = justOutOfSight();
     const present = new Set(rows);
@@ -118,10 +116,14 @@ export function createSink(
       const edge = justOutOfSight();
       // Only a screenful can be seen to travel, however much a sync brings.
       for (const id of changedIds.slice(0, edge)) waiting.add(id);
-      if (!afterTick) return depart();
-      isMoving = true;
       clearTimeout(holding);
-      holding = setTimeout(depart, timing.beforeSink);
+      if (!afterTick) return depart(readPage());
+      isMoving = true;
+      // A large room is sorted halfway through the wait, in neither the tick's frame nor the slide's.
+      holding = setTimeout(() => {
+        const page = readPage();
+        holding = setTimeout(() => depart(page), timing.beforeSink / 2);
+      }, timing.beforeSink / 2);
     },
 
     stop() {

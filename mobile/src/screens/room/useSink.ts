@@ -1,6 +1,13 @@
-import { type Chore, choresInRoom, choreState, type Home, orderChores } from '@room-based-chore/core';
+import {
+  type Chore,
+  choresInRoom,
+  choreState,
+  compareVersions,
+  type Home,
+  orderChores,
+} from '@room-based-chore/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { AppState } from '../../services/state';
 import { createSink, type RoomPage } from './sink';
@@ -23,6 +30,8 @@ function changesIn(roomId: string, before: Home['chores'], after: Home['chores']
   after.forEach(({ record }, id) => {
     const old = before.get(id)?.record;
     if (old === record || (record.roomId !== roomId && old?.roomId !== roomId)) return;
+    // Another window's write reloads every record, changed or not.
+    if (old && compareVersions(old, record) === 0) return;
     ids.push(id);
     onlyTicks &&= old !== undefined && !record.deleted && isTick(old, record);
   });
@@ -43,7 +52,7 @@ export function useSink(roomId: string) {
     };
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const unsubscribe = store.subscribe(({ home, today }, previous) => {
       if (!home || !previous.home || (home.chores === previous.home.chores && today === previous.today))
         return;

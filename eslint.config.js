@@ -1,0 +1,60 @@
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const inMobile = (...folders) => folders.map((folder) => `mobile/src/${folder}`);
+const inBackend = (...folders) => folders.map((folder) => `backend/src/${folder}`);
+
+const UI = inMobile('screens', 'components', 'navigation', 'hooks', 'context');
+
+/** Each zone reads: nothing in `target` may import from `from`. */
+const IMPORT_DIRECTION = [
+  { target: 'core/src', from: ['mobile', 'backend'] },
+  { target: 'backend/src', from: 'mobile' },
+  { target: 'mobile/src', from: 'backend' },
+  { target: inBackend('models'), from: inBackend('config', 'middleware', 'routes', 'services') },
+  { target: inBackend('services'), from: inBackend('config', 'middleware', 'routes') },
+  { target: inMobile('api', 'locales', 'theme', 'constants'), from: [...UI, ...inMobile('services')] },
+  { target: inMobile('services'), from: UI },
+  { target: inMobile('components', 'hooks', 'context'), from: inMobile('screens', 'navigation') },
+  { target: UI, from: inMobile('api', 'services/storage', 'services/reminders') },
+];
+
+const banImports = (files, pattern) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [pattern] }] },
+});
+
+module.exports = [
+  { ignores: ['dist', '.cache', '**/.expo', '**/test-results', 'mobile/android', 'mobile/ios'] },
+  ...expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_DIRECTION }],
+    },
+  },
+  banImports(['core/src/**'], {
+    regex: '^(?!\\./|date-fns/|zod/mini$)',
+    message: 'The rules stay pure: no React, no I/O.',
+  }),
+  banImports(
+    UI.map((folder) => `${folder}/**`),
+    {
+      group: ['axios', 'expo-notifications', '@react-native-async-storage/*'],
+      message: 'Screens reach storage, reminders and the network through the services.',
+    },
+  ),
+  {
+    files: ['core/src/**', 'mobile/src/**'],
+    ignores: ['**/*.web.*'],
+    // The types offer these for the web twins' sake, but a phone has none of them.
+    rules: {
+      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage', 'crypto'],
+    },
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['*/test/**'], languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } } },
+];
