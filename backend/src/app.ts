@@ -1,14 +1,16 @@
+import type { Server } from 'node:http';
 import cors from 'cors';
-import express, { type Express } from 'express';
+import express from 'express';
 import helmet from 'helmet';
 import type { ServerSettings } from './config/settings';
+import { httpServerFor } from './httpServer';
 import { replyUnknownRoute, replyWithError } from './middleware/errors';
 import type { ShareStore } from './models/shareStore';
 import { householdRoutes } from './routes/households';
 import { webApp } from './routes/webApp';
 
-export const createApp = (store: ShareStore, settings: ServerSettings, webFolder: string): Express =>
-  express()
+export function createApp(store: ShareStore, settings: ServerSettings, webFolder: string): Server {
+  const app = express()
     .set('trust proxy', settings.TRUST_PROXY)
     .set('etag', false)
     // A household may open the app over plain HTTP on its own network, where the upgrade would break the page.
@@ -26,3 +28,5 @@ export const createApp = (store: ShareStore, settings: ServerSettings, webFolder
     .use(webApp(webFolder))
     .use(replyUnknownRoute)
     .use(replyWithError);
+  return httpServerFor(app);
+}

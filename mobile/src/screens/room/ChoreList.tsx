@@ -15,7 +15,7 @@ import { ChoreRow } from './ChoreRow';
 import { EmptyRoom } from './EmptyRoom';
 import { QuietRow } from './QuietRow';
 import { QUIET_ROW } from './sink';
-import { CellContext, SlidingCell } from './SlidingCell';
+import { SinkContext, SlidingCell } from './SlidingCell';
 import { useRowActions } from './useRowActions';
 import { useSink } from './useSink';
 
@@ -46,7 +46,6 @@ export const ChoreList = memo(function ChoreList({
   const refreshControl = usePullToRefresh();
   const afterLayout = useReadingOrder();
 
-  const cells = useMemo(() => ({ rows, travelling, isMoving: sink.isMoving }), [rows, travelling, sink]);
   const blankRules = useMemo(() => <BlankRules color={tints.rule} />, [tints]);
   const renderRow = useCallback(
     ({ item }: { item: string }) =>
@@ -60,7 +59,7 @@ export const ChoreList = memo(function ChoreList({
 
   if (rows.length === 0) return <EmptyRoom roomId={roomId} tints={tints} refreshControl={refreshControl} />;
   return (
-    <CellContext value={cells}>
+    <SinkContext value={sink}>
       <FlashList
         ref={attachList}
         data={rows}
@@ -78,7 +77,7 @@ export const ChoreList = memo(function ChoreList({
         ListFooterComponentStyle={styles.footer}
       />
       <FloatingButton label={t('room.addChore')} color={tints.accent} bottom={space.lg} onPress={addChore} />
-    </CellContext>
+    </SinkContext>
   );
 });
 

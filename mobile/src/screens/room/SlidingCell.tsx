@@ -1,19 +1,14 @@
 import { createContext, type Ref, useState } from 'react';
 import { StyleSheet, type View, type ViewProps, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
 import { glide, MotionView } from '../../components/ui/motion';
 import { useRequired } from '../../context/required';
 import { useReducedMotion } from '../../context/ThemeContext';
 import { readingOrderProps } from '../../hooks/useReadingOrder';
 import { timing } from '../../theme';
-import { QUIET_ROW } from './sink';
+import { QUIET_ROW, type Sink } from './sink';
 
-interface CellContextValue {
-  rows: string[];
-  travelling: ReadonlySet<string>;
-  isMoving: () => boolean;
-}
-
-export const CellContext = createContext<CellContextValue | null>(null);
+export const SinkContext = createContext<Sink | null>(null);
 
 const GLIDE = glide(timing.sink);
 const SNAP = glide(0);
@@ -26,9 +21,10 @@ interface Props extends Omit<ViewProps, 'style'> {
 
 /** Turns the list's `top` into a transform, which can be eased without laying anything out again. */
 export function SlidingCell({ index, style, ...rest }: Props) {
-  const { rows, travelling, isMoving } = useRequired(CellContext);
+  const { store, isMoving } = useRequired(SinkContext);
   const reducedMotion = useReducedMotion();
-  const id = rows[index] ?? '';
+  const id = useStore(store, ({ rows }) => rows[index] ?? '');
+  const isTravelling = useStore(store, ({ travelling }) => travelling.has(id));
   const { top } = style;
 
   // A cell that now holds another chore was recycled, and must not fly in from its old place.
@@ -37,11 +33,7 @@ export function SlidingCell({ index, style, ...rest }: Props) {
     setPlaced({ id, top, glides: placed.id === id && isMoving() && !reducedMotion });
 
   const layer =
-    travelling.has(id) && !reducedMotion
-      ? styles.travelling
-      : id === QUIET_ROW
-        ? styles.beneath
-        : styles.resting;
+    isTravelling && !reducedMotion ? styles.travelling : id === QUIET_ROW ? styles.beneath : styles.resting;
   return (
     <MotionView
       {...rest}
