@@ -191,3 +191,24 @@ test('a month in a five-room home on two devices', async ({ newApp }) => {
   await devices[1].openRoom('Garden');
   await expect(devices[1].text('Nothing here yet')).toBeVisible();
 });
+
+test('on plain HTTP, as on a home network, a home can be made, ticked and shared', async ({
+  newApp,
+  server,
+}) => {
+  const app = await newApp({ url: 'http://chores.test' });
+  await app.page.route('**', async (route) => {
+    const url = route.request().url().replace(app.url, server.url);
+    await route.fulfill({ response: await route.fetch({ url }) });
+  });
+  await app.launch();
+  expect(await app.page.evaluate(() => window.isSecureContext)).toBe(false);
+  await app.press('Start a home', 'Add room', 'Save', 'Skip');
+  await app.openRoom('Kitchen');
+  await app.addChore('Mop');
+  await app.tick('Mop');
+  await app.press('Back', 'Remind me');
+  const { body } = await apiCalls(server.url).join(await app.share());
+  expect(body.chores).toMatchObject([{ name: 'Mop', dueDate: '2027-01-13' }]);
+  await app.page.unrouteAll({ behavior: 'ignoreErrors' });
+});
