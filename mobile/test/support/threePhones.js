@@ -97,10 +97,11 @@ function createNetwork(chance) {
   return network;
 }
 
-function randomEdit(chance, { actions, state }) {
+function randomEdit(chance, { actions, state }, chosenChore) {
   const { home, today } = state();
-  const chore = chance.pick(liveChores(home))?.id;
-  const room = chance.pick(liveRooms(home))?.id;
+  // With none left, an unknown id stands for one that has just been deleted.
+  const chore = chosenChore ?? chance.pick(liveChores(home))?.id ?? nextId();
+  const room = chance.pick(liveRooms(home))?.id ?? nextId();
   const name = `Name ${chance.between(1, 999)}`;
   const recurrence = chance.pick(['once', 'daily', 'monthly']);
   chance.weighted([
@@ -129,7 +130,7 @@ export async function simulateSharing(seed) {
 
   const phones = [storedEntries(records), [], []].map((entries) => ({
     storage: fakeStorage(entries),
-    skew: chance.between(-48, 48) * HOUR,
+    skew: chance.pick([-48, -1, 0, 0, 48]) * HOUR,
   }));
 
   async function restart(phone) {
@@ -164,6 +165,12 @@ export async function simulateSharing(seed) {
     await server.households.purgeTombstones();
   }
 
+  // Equal stamps need two phones on one chore at one moment, which chance alone seldom arranges.
+  function allEditOneChore() {
+    const chore = chance.pick(liveChores(phones[0].app.state().home));
+    for (const { app } of phones) randomEdit(chance, app, chore?.id);
+  }
+
   const failFor = async (moves) => {
     server.store.switches.fail = true;
     await Promise.resolve(moves()).then(settle);
@@ -183,6 +190,7 @@ export async function simulateSharing(seed) {
     now += chance.between(0, 600_000);
     await chance.weighted([
       [22, () => randomEdit(chance, phone.app)],
+      [3, allEditOneChore],
       [18, () => void phone.app.sync.run()],
       [48, network.moveOne],
       [2, () => failFor(network.moveOne)],
