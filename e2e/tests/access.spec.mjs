@@ -103,6 +103,17 @@ for (const percent of [100, 200]) {
   });
 }
 
+test('a name of one long word pushes nothing off the screen', async ({ app }) => {
+  const word = 'W'.repeat(60);
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.launch({ Kitchen: [word] });
+  await app.openRoom('Kitchen');
+  await app.tick(word);
+  await expect(app.button('Undo')).toBeInViewport({ ratio: 1 });
+  await app.box(word).click();
+  await expect(app.role('heading', word)).toBeInViewport({ ratio: 1 });
+});
+
 test('a wide window keeps a centred, phone-wide column', async ({ app }) => {
   await app.page.setViewportSize({ width: 1280, height: 800 });
   await app.launch({});

@@ -70,6 +70,17 @@ test.describe('in a small home', () => {
     await app.expectTiles(['Kitchen, 1 due', 'Hall, all quiet']);
   });
 
+  test('with the keyboard taking half of the screen, Save and the field at fault stay in sight', async ({
+    app,
+  }) => {
+    await app.page.setViewportSize({ width: 320, height: 300 });
+    await app.press('Add chore');
+    await app.field('Note').fill('A note, far below the name');
+    await expect(app.button('Save')).toBeInViewport({ ratio: 1 });
+    await app.press('Save');
+    await expect(app.text('Enter a name.')).toBeInViewport({ ratio: 1 });
+  });
+
   test('Escape asks before dropping typed text', async ({ app }) => {
     await app.press('Add chore');
     await app.field('Name').fill('Half a tho');

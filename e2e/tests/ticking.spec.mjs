@@ -131,6 +131,15 @@ for (const gap of [120, 450]) {
   });
 }
 
+test('a double click on a tile opens the room and ticks nothing', async ({ app }) => {
+  await openKitchen(app, ['A']);
+  const spot = await app.centreOf(app.box('A'));
+  await app.press('Back');
+  await app.page.mouse.dblclick(...spot, { delay: 150 });
+  await app.expectChores(['A']);
+  expect(await tickedNames(app)).toEqual([]);
+});
+
 test('five quick taps tick exactly those five', async ({ app }) => {
   await openKitchen(app, numbered(8));
   const spots = await Promise.all(numbered(5).map((name) => app.centreOf(app.box(name))));

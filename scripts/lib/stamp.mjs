@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { inRoot } from './shell.mjs';
+import { join, relative } from 'node:path';
+import { inRoot, root } from './shell.mjs';
 
 const filesUnder = (path) =>
   statSync(path).isDirectory()
@@ -14,7 +14,7 @@ const filesUnder = (path) =>
 export function stamp(file, inputs) {
   const hash = createHash('sha256').update(process.versions.modules);
   for (const path of inputs.flatMap((input) => filesUnder(inRoot(input))))
-    hash.update(path).update(readFileSync(path));
+    hash.update(relative(root, path)).update(readFileSync(path));
   const digest = hash.digest('hex');
   return {
     isFresh: existsSync(inRoot(file)) && readFileSync(inRoot(file), 'utf8') === digest,

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { UndoToast } from '../components/UndoToast';
 import { useServices } from '../context/ServicesContext';
@@ -21,7 +22,7 @@ import { PillTabBar } from './PillTabBar';
 import type { StackRoutes, TabRoutes } from './routes';
 
 // Phones do this by default. Without it, the web leaves the hidden tab within reach of the keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();

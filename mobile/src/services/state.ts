@@ -42,7 +42,6 @@ export interface AppState extends StoredState {
   saveFailed: boolean;
   setAside: { total: number; unseen: number };
   permission: ReminderPermission;
-  isAskingPermission: boolean;
   scheduled: ScheduledReminder[];
   reminderFailed: boolean;
   offline: boolean;
@@ -75,7 +74,6 @@ export const createAppStore = (world: World): AppStore =>
     saveFailed: false,
     setAside: { total: 0, unseen: 0 },
     permission: 'undetermined',
-    isAskingPermission: false,
     scheduled: [],
     reminderFailed: false,
     offline: false,

@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { type TextVariant, type } from '../../theme';
 
@@ -16,6 +16,7 @@ export function AppText({ variant = 'body', tone = 'ink', color, centered, style
     <Text
       maxFontSizeMultiplier={type[variant].mostScale}
       style={[
+        styles.text,
         type[variant].style,
         { color: color ?? colors[tone] },
         centered && { textAlign: 'center' },
@@ -25,3 +26,6 @@ export function AppText({ variant = 'body', tone = 'ink', color, centered, style
     />
   );
 }
+
+// In a row on the web, one long word would otherwise push its neighbours off the screen.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

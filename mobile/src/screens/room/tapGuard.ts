@@ -7,6 +7,8 @@ export interface Tap {
   /** Absent or zero for a keyboard or a screen reader. */
   pageX?: number;
   pageY?: number;
+  /** A browser's count of clicks in a row, which also catches a double click on the tile that led here. */
+  detail?: number;
 }
 
 const isNear = (a: Tap, b: Tap) =>
@@ -24,8 +26,9 @@ export function createTapGuard() {
       last = null;
     },
     isRepeat: (tap: Tap) =>
-      last !== null &&
-      Math.abs(Date.now() - last.at) < timing.doubleTap &&
-      (last.choreId === tap.choreId || isNear(last, tap)),
+      (tap.detail ?? 1) > 1 ||
+      (last !== null &&
+        Math.abs(Date.now() - last.at) < timing.doubleTap &&
+        (last.choreId === tap.choreId || isNear(last, tap))),
   };
 }

@@ -14,6 +14,7 @@ const tapOn = (chore: Chore, event?: GestureResponderEvent): Tap => ({
   choreId: chore.id,
   pageX: event?.nativeEvent.pageX,
   pageY: event?.nativeEvent.pageY,
+  detail: (event?.nativeEvent as Pick<Tap, 'detail'> | undefined)?.detail,
 });
 
 export function useRowActions() {

@@ -16,8 +16,7 @@ export function ReminderSection() {
   const { reminderEnabled, reminderTime } = useAppState((state) => state.settings);
   const [next] = useAppState((state) => state.scheduled);
   const failed = useAppState((state) => state.reminderFailed);
-  const isBlocked =
-    useAppState((state) => state.permission !== 'granted' && !state.isAskingPermission) && reminderEnabled;
+  const isBlocked = useAppState((state) => state.permission !== 'granted') && reminderEnabled;
   const [isTimeUnfinished, setTimeUnfinished] = useState(false);
 
   function changeTime(time: string) {

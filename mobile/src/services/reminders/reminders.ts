@@ -58,12 +58,10 @@ export function createReminders(
     async setEnabled(reminderEnabled: boolean) {
       store.setState(({ settings }) => ({
         settings: { ...settings, reminderEnabled, reminderOffered: true },
-        isAskingPermission: reminderEnabled,
       }));
       // A prompt that fails counts as a refusal, which Settings then shows.
       if (reminderEnabled) await notifier.requestPermission().catch(() => undefined);
       await replan();
-      store.setState({ isAskingPermission: false });
     },
 
     onOpened: notifier.onOpened,
