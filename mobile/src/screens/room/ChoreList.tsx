@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactNode, useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { BlankRules } from '../../components/notebook/BlankRules';
@@ -31,13 +31,12 @@ const typeOf = (id: string) => (id === QUIET_ROW ? 'quiet' : 'chore');
 /** Sinking rows park just out of sight and must still be drawn there. As little as 0.6 of this lies below. */
 const drawDistanceFor = (travellers: number) => (5 + 2 * Math.max(0, travellers - 1)) * RULE_HEIGHT;
 
-export const ChoreList = memo(function ChoreList({
-  roomId,
-  tints,
-}: {
+interface Props {
   roomId: string;
   tints: Tints;
-}): ReactNode {
+}
+
+export const ChoreList = memo(function ChoreList({ roomId, tints }: Props) {
   const { sink, attachList } = useSink(roomId);
   const { rows, travelling } = useStore(sink.store);
   const { open } = useSheets();
