@@ -4,6 +4,7 @@ import type { Home, Moment } from './home';
 import { LIMITS } from './limits';
 import {
   changedFields,
+  hasProblems,
   isEmpty,
   lengthProblem,
   nameProblem,
@@ -67,9 +68,7 @@ export function addChores(
     return { problems: { form: { kind: 'tooManyChores', limit: LIMITS.chores } } };
   }
   const drafts = typed.map(tidyDraft);
-  const problems = drafts
-    .map((draft) => draftProblems(home, draft))
-    .find((found) => Object.values(found).some(Boolean));
+  const problems = drafts.map((draft) => draftProblems(home, draft)).find(hasProblems);
   return unlessProblems(problems ?? {}, () => ({
     chores: drafts.map((draft) => ({
       ...draft,

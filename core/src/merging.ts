@@ -19,8 +19,12 @@ export const wholeHome = (home: Home): WholeHome => ({
   chores: recordsOf(home.chores),
 });
 
-/** Rooms come before chores, so a queue sent in parts never shows another phone a chore with no room. */
-export function queuedRecords(home: Home): HomeRecord[] {
+/**
+ * What the others have yet to hear of: nothing, unless the home is shared. Rooms come before chores, so a
+ * queue sent in parts never shows another phone a chore with no room.
+ */
+export function queuedRecords(home: Home | null): HomeRecord[] {
+  if (!home?.membership.joinCode) return [];
   const queuedIn = (table: Table<HomeRecord>) => [...table.values()].filter((kept) => kept.queued);
   const household = home.household.queued ? [home.household] : [];
   return [...household, ...queuedIn(home.rooms), ...queuedIn(home.chores)].map((kept) => kept.record);

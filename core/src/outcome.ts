@@ -22,8 +22,10 @@ export const lengthProblem = (text: string, limit: number): Problem | undefined 
 export const nameProblem = (name: string, limit: number): Problem | undefined =>
   name === '' ? { kind: 'emptyName' } : lengthProblem(name, limit);
 
+export const hasProblems = (problems: Problems): boolean => Object.values(problems).some(Boolean);
+
 export const unlessProblems = (problems: Problems, changes: () => Partial<RecordSet>): Outcome =>
-  Object.values(problems).some(Boolean) ? { problems } : { changes: changes() };
+  hasProblems(problems) ? { problems } : { changes: changes() };
 
 /** The fields of `next` that differ from `previous`. */
 export const changedFields = <T extends object>(previous: NoInfer<T>, next: T): Partial<T> =>

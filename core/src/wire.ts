@@ -1,24 +1,27 @@
 import * as z from 'zod/mini';
 import { joinCodeSchema } from './joinCode';
-import { choreSchema, householdSchema, roomSchema } from './records';
+import { type Chore, choreSchema, type Household, householdSchema, type Room, roomSchema } from './records';
 
 export const OWNER_KEY_HEADER = 'X-Owner-Key';
 
 export const versionSchema = z.int().check(z.gte(0));
 
-const lists = { rooms: z.array(roomSchema), chores: z.array(choreSchema) };
+/** The body of a new share. The server checks it a record at a time. */
+export interface WholeHome {
+  household: Household;
+  rooms: Room[];
+  chores: Chore[];
+}
 
 /** The body of a push. */
-export const recordSetSchema = z.object({ household: z.nullish(householdSchema), ...lists });
-
-/** The body of a new share. */
-export const wholeHomeSchema = z.object({ household: householdSchema, ...lists });
+export type RecordSet = Omit<WholeHome, 'household'> & { household?: Household | null };
 
 export const snapshotSchema = z.object({
   remoteVersion: versionSchema,
   full: z.boolean(),
   household: z.nullable(householdSchema),
-  ...lists,
+  rooms: z.array(roomSchema),
+  chores: z.array(choreSchema),
 });
 
 export const joinReplySchema = z.extend(snapshotSchema, { household: householdSchema });
@@ -41,8 +44,6 @@ export const errorReplySchema = z.object({
   error: z.object({ code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]), message: z.string() }),
 });
 
-export type RecordSet = z.infer<typeof recordSetSchema>;
-export type WholeHome = z.infer<typeof wholeHomeSchema>;
 export type Snapshot = z.infer<typeof snapshotSchema>;
 export type JoinReply = z.infer<typeof joinReplySchema>;
 export type ShareReply = z.infer<typeof shareReplySchema>;

@@ -1,4 +1,4 @@
-import { LIMITS, type RecordSet, recordSetSchema } from '@room-based-chore/core';
+import { choreSchema, householdSchema, LIMITS, type RecordSet, roomSchema } from '@room-based-chore/core';
 import { en as englishMessages } from 'zod/v4/locales';
 import * as z from 'zod/mini';
 import { ApiError } from '../services/apiError';
@@ -15,6 +15,8 @@ export function checked<T>(schema: z.ZodMiniType<T>, value: unknown, ...within: 
   throw new ApiError('invalid', `${field}: ${issue?.message}`);
 }
 
+const optionalHouseholdSchema = z.nullish(householdSchema);
+
 const envelopeSchema = z.object({
   household: z.optional(z.unknown()),
   rooms: z.array(z.unknown()),
@@ -25,10 +27,9 @@ const envelopeSchema = z.object({
 export function checkedRecords(body: unknown): RecordSet {
   const { household, rooms, chores } = checked(envelopeSchema, body);
   if (rooms.length + chores.length > LIMITS.sharedRecords) throw tooManyRecords();
-  const { shape } = recordSetSchema;
   return {
-    household: checked(shape.household, household, 'household'),
-    rooms: rooms.map((room, index) => checked(shape.rooms.def.element, room, 'rooms', index)),
-    chores: chores.map((chore, index) => checked(shape.chores.def.element, chore, 'chores', index)),
+    household: checked(optionalHouseholdSchema, household, 'household'),
+    rooms: rooms.map((room, index) => checked(roomSchema, room, 'rooms', index)),
+    chores: chores.map((chore, index) => checked(choreSchema, chore, 'chores', index)),
   };
 }

@@ -8,7 +8,7 @@ export function SyncStatus() {
   const { home } = useHomeWhileFocused();
   const refusedVersions = useAppState((state) => state.refused);
   const isRevoking = useAppState(({ revocations }) => revocations.length > 0);
-  const queue = home?.membership.joinCode ? queuedRecords(home) : [];
+  const queue = queuedRecords(home);
   const refused = queue.filter((record) => refusedVersions.has(record)).length;
   const waiting = queue.length - refused;
   return (

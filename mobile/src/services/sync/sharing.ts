@@ -72,8 +72,7 @@ export function createSharing(
   /** Syncs, and resolves to how many changes the others would still miss. */
   async function sendWhatIsLeft(): Promise<number> {
     await sync.refresh();
-    const { home } = store.getState();
-    return home?.membership.joinCode ? queuedRecords(home).length : 0;
+    return queuedRecords(store.getState().home).length;
   }
 
   return {

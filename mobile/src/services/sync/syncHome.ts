@@ -15,7 +15,7 @@ const RECORDS_PER_PUSH = 500;
 
 /** The queue, less what the server has turned down. */
 export const sendableRecords = ({ home, refused }: AppState): HomeRecord[] =>
-  home?.membership.joinCode ? queuedRecords(home).filter((record) => !refused.has(record)) : [];
+  queuedRecords(home).filter((record) => !refused.has(record));
 
 /** Whether the device is still in the same home, under the same code, as when `before` was taken. */
 export const isSameShare = (before: AppState, now: AppState): boolean =>
