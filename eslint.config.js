@@ -55,6 +55,20 @@ module.exports = [
       'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage', 'crypto'],
     },
   },
+  {
+    files: ['mobile/src/**'],
+    ignores: ['mobile/src/components/taps/**', 'mobile/src/components/ui/Toggle.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ImportDeclaration[source.value="react-native"] ImportSpecifier[imported.name=/^(Pressable|Button|Switch|Touchable.*)$/]',
+          message: 'Use Tappable or Toggle, which ignore stray taps.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['*/test/**'], languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } } },
 ];

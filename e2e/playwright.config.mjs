@@ -7,7 +7,7 @@ export default defineConfig({
     { name: 'install', testDir: 'install', timeout: 30 * 60_000 },
   ],
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   timeout: 90_000,
   expect: { timeout: 10_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -1,6 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapGuardProvider } from './src/components/taps/useTap';
 import { Column } from './src/components/ui/Column';
+import { ScreenReaderProvider } from './src/context/ScreenReaderContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { Shell } from './src/navigation/Shell';
@@ -13,11 +15,15 @@ export function App({ services }: { services: Services }) {
       <ThemeProvider>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
-          <Column>
-            <ErrorBoundary>
-              <Shell />
-            </ErrorBoundary>
-          </Column>
+          <ScreenReaderProvider>
+            <TapGuardProvider>
+              <Column>
+                <ErrorBoundary>
+                  <Shell />
+                </ErrorBoundary>
+              </Column>
+            </TapGuardProvider>
+          </ScreenReaderProvider>
         </SafeAreaProvider>
       </ThemeProvider>
     </ServicesContext>

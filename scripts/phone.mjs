@@ -13,11 +13,10 @@ const api = spawn(process.execPath, [inRoot('dist/server.cjs')], {
   env: { HOST: '0.0.0.0', ...process.env, PORT },
 });
 
-try {
-  node([EXPO, 'start', ...process.argv.slice(2)], {
-    cwd: inRoot('mobile'),
-    env: { ...EXPO_ENV, EXPO_PUBLIC_API_PORT: PORT },
-  });
-} finally {
-  api.kill();
-}
+process.on('exit', () => api.kill());
+
+node([EXPO, 'start', ...process.argv.slice(2)], {
+  cwd: inRoot('mobile'),
+  env: { ...EXPO_ENV, EXPO_PUBLIC_API_PORT: PORT },
+});
+api.kill();

@@ -1,5 +1,5 @@
-import type { Day } from './days';
-import { anchorFor } from './dueDates';
+import { type Day, dayOf } from './days';
+import { anchorFor, nextDueDate } from './dueDates';
 import type { Home, Moment } from './home';
 import { LIMITS } from './limits';
 import {
@@ -14,7 +14,7 @@ import {
 } from './outcome';
 import { type Chore, daySchema } from './records';
 import { nameKey, tidyName } from './text';
-import { NO_TICK } from './ticking';
+import { doneOn, NO_TICK } from './ticking';
 import { revise } from './versions';
 import { choresInRoom, findChore, findRoom, liveChores } from './views';
 
@@ -61,7 +61,7 @@ const draftProblems = (home: Home, { name, note, dueDate, roomId }: Partial<Chor
 /** Adds all of the drafts, or none. */
 export function addChores(
   home: Home,
-  typed: (ChoreDraft & { suggestionId?: string })[],
+  typed: (ChoreDraft & Partial<Pick<Chore, 'id' | 'suggestionId'>>)[],
   moment: Moment,
 ): Outcome {
   if (liveChores(home).length + typed.length > LIMITS.chores) {
@@ -73,7 +73,7 @@ export function addChores(
     chores: drafts.map((draft) => ({
       ...draft,
       ...NO_TICK,
-      id: moment.newId(),
+      id: draft.id ?? moment.newId(),
       anchorDay: anchorFor(draft.recurrence, draft.dueDate),
       suggestionId: draft.suggestionId ?? null,
       updatedAt: moment.now.toISOString(),
@@ -82,22 +82,40 @@ export function addChores(
   }));
 }
 
+/**
+ * The dates that an edit leads to. A date that the user gave wins; without one, a done chore with a new
+ * rhythm is worked out afresh from the day of its tick.
+ */
+export function scheduleAfter(
+  chore: Chore,
+  edited: Partial<ChoreDraft>,
+  today: Day,
+): Partial<Chore> & { dueDate: Day } {
+  const { recurrence, interval, dueDate } = { ...chore, ...edited };
+  const isNewKind = recurrence !== chore.recurrence;
+  if (dueDate !== chore.dueDate || (recurrence === 'once') !== (chore.recurrence === 'once'))
+    return { ...NO_TICK, dueDate, anchorDay: anchorFor(recurrence, dueDate) };
+
+  const isNewRhythm = isNewKind || interval !== chore.interval;
+  const from = isNewRhythm && edited.dueDate === undefined ? doneOn(chore, today) : null;
+  const anchorDay = isNewKind ? anchorFor(recurrence, from ?? dueDate) : chore.anchorDay;
+  return {
+    anchorDay,
+    dueDate: from ? nextDueDate({ recurrence, interval, anchorDay, dueDate: from }, from) : dueDate,
+  };
+}
+
 /** Puts only the `edited` fields onto the chore as it is now, so a tick made meanwhile stands. */
 export function editChore(home: Home, id: string, edited: Partial<ChoreDraft>, now: Date): Outcome {
   const chore = findChore(home, id);
   if (!chore) return { problems: { form: { kind: 'choreGone' } } };
   const fields = changedFields(chore, tidyDraft({ ...draftOf(chore), ...edited }));
   if (isEmpty(fields)) return { changes: {} };
-
-  const { recurrence, dueDate } = { ...chore, ...fields };
-  const startsNewCycle = 'dueDate' in fields || (recurrence === 'once') !== (chore.recurrence === 'once');
-  const movesAnchor = 'dueDate' in fields || 'recurrence' in fields;
-  const revision: Partial<Chore> = {
-    ...fields,
-    ...(startsNewCycle && NO_TICK),
-    ...(movesAnchor && { anchorDay: anchorFor(recurrence, dueDate) }),
-  };
-  return unlessProblems(draftProblems(home, fields), () => ({ chores: [revise(chore, revision, now)] }));
+  return unlessProblems(draftProblems(home, fields), () => ({
+    chores: [
+      revise(chore, { ...fields, ...scheduleAfter(chore, { ...edited, ...fields }, dayOf(now)) }, now),
+    ],
+  }));
 }
 
 export function deleteChore(home: Home, id: string, now: Date): Outcome {

@@ -64,14 +64,30 @@ export type Resolver = <T extends HomeRecord, K extends Kept<T> | undefined>(
   record: T,
 ) => K | Kept<T>;
 
+// For each table, the ids by which those made from it differ.
+const editsOf = new WeakMap<Table<unknown>, WeakMap<Table<unknown>, readonly string[]>>();
+
 function resolveTable<T extends Room | Chore>(table: Table<T>, records: T[], resolve: Resolver): Table<T> {
   let copy: Map<string, Kept<T>> | undefined;
+  const ids: string[] = [];
   for (const record of records) {
     const kept = table.get(record.id);
     const next = resolve(kept, record);
-    if (next && next !== kept) (copy ??= new Map(table)).set(record.id, next);
+    if (!next || next === kept) continue;
+    (copy ??= new Map(table)).set(record.id, next);
+    ids.push(record.id);
   }
+  if (copy) editsOf.set(table, new WeakMap([[copy, ids]]));
   return copy ?? table;
+}
+
+/** What was added, changed or dropped. An edit notes its own ids; only tables further apart are compared. */
+export function changedIds<T>(before: Table<T>, after: Table<T>): readonly string[] {
+  if (before === after) return [];
+  return (
+    editsOf.get(before)?.get(after) ??
+    [...new Set([...before.keys(), ...after.keys()])].filter((id) => before.get(id) !== after.get(id))
+  );
 }
 
 /** Whatever is unchanged keeps its identity, which is how screens and storage see what to skip. */

@@ -20,12 +20,17 @@ export function renameHousehold(home: Home, typed: string, now: Date): Outcome {
 // Stamped as early as can be, so that the clean-up can't beat someone's later undo.
 const JUST_AFTER_ITS_LAST_CHANGE = new Date(0);
 
-/** Deletes the one-offs ticked before today, and forgets old tombstones that nobody still has to hear of. */
-export function tidyHome(home: Home, now: Date): Home {
+/**
+ * Deletes the one-offs ticked before today, bar those `inUse`, and forgets old tombstones that nobody still
+ * has to hear of.
+ */
+export function tidyHome(home: Home, now: Date, inUse: readonly string[] = []): Home {
   const today = dayOf(now);
   const oldest = new Date(now.getTime() - TOMBSTONE_LIFE_MS).toISOString();
   const shared = home.membership.joinCode !== null;
-  const expired = recordsOf(home.chores).filter((chore) => !chore.deleted && hasExpired(chore, today));
+  const expired = recordsOf(home.chores).filter(
+    (chore) => !chore.deleted && hasExpired(chore, today) && !inUse.includes(chore.id),
+  );
   return dropRecords(
     commit(home, {
       chores: expired.map((chore) => revise(chore, { deleted: true }, JUST_AFTER_ITS_LAST_CHANGE)),

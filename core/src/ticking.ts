@@ -24,25 +24,27 @@ export function choreState(chore: Chore, today: Day): ChoreState {
   return isTicked(chore) ? 'done' : 'upcoming';
 }
 
-export const tick = (chore: Chore, deviceId: string, now: Date): Chore =>
-  revise(
+/** The day of the tick that stands, if the chore is done on `today`. */
+export const doneOn = (chore: Chore, today: Day): Day | null =>
+  isTicked(chore) && choreState(chore, today) === 'done' ? dayOf(new Date(chore.lastDoneAt)) : null;
+
+export function tick(chore: Chore, deviceId: string, now: Date): Chore {
+  const today = dayOf(now);
+  return revise(
     chore,
     {
       lastDoneAt: now.toISOString(),
       lastDoneBy: deviceId,
-      prevDueDate: chore.dueDate,
-      dueDate: nextDueDate(chore, dayOf(now)),
+      // Two ticks on one day are taken back together.
+      prevDueDate: doneOn(chore, today) === today ? chore.prevDueDate : chore.dueDate,
+      dueDate: nextDueDate(chore, today),
       anchorDay: chore.anchorDay ?? anchorFor(chore.recurrence, chore.dueDate),
     },
     now,
   );
+}
+
+export const dateBeforeTick = (chore: Chore): Day => chore.prevDueDate ?? chore.dueDate;
 
 export const untick = (chore: Chore, now: Date): Chore =>
-  revise(chore, { ...NO_TICK, dueDate: chore.prevDueDate ?? chore.dueDate }, now);
-
-/** Reverses one tick. If the chore was already done `before` it, that earlier tick comes back. */
-export function undoTick(chore: Chore, before: Chore, now: Date): Chore {
-  if (choreState(before, dayOf(now)) !== 'done') return untick(chore, now);
-  const { dueDate, prevDueDate, lastDoneAt, lastDoneBy } = before;
-  return revise(chore, { dueDate, prevDueDate, lastDoneAt, lastDoneBy }, now);
-}
+  revise(chore, { ...NO_TICK, dueDate: dateBeforeTick(chore) }, now);

@@ -9,6 +9,10 @@ export function revise<T extends HomeRecord>(record: T, fields: Partial<T>, now:
   return { ...record, ...fields, updatedAt: new Date(Math.min(stamp, LAST_INSTANT)).toISOString() };
 }
 
+/** Undo: every field as it was `before`, in a version that replaces `record`. */
+export const revertTo = <T extends HomeRecord>(before: T, record: T, now: Date): T =>
+  revise(record, before, now);
+
 export const isDeleted = (record: HomeRecord): boolean => 'deleted' in record && record.deleted;
 
 const content = (record: HomeRecord) => JSON.stringify(record, Object.keys(record).sort());

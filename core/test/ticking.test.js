@@ -7,10 +7,10 @@ import {
   countDue,
   editChore,
   orderChores,
+  revertTo,
   shiftDay,
   tick,
   tidyHome,
-  undoTick,
   untick,
 } from '../src';
 import ticks from './fixtures/ticks.json';
@@ -50,10 +50,7 @@ describe.each(ZONES)('in %s', (zone) => {
       expect(choreState(after, today)).toBe('done');
       expect(choreState(after, after.dueDate)).toBe('due');
       expect(after.dueDate > before.dueDate).toBe(true);
-      expect(undoTick(after, before, local(today))).toMatchObject({
-        dueDate: before.dueDate,
-        lastDoneAt: null,
-      });
+      expect(revertTo(before, after, local(today))).toEqual({ ...before, updatedAt: expect.any(String) });
     });
     fc.assert(property, { seed: 1, numRuns: 300 });
   });
@@ -84,7 +81,7 @@ describe('real life', () => {
 
   test('undo keeps the anchor', () => {
     const before = monthly('2027-01-31', 31);
-    const undone = undoTick(tickOn(before, '2027-01-31'), before, local('2027-01-31'));
+    const undone = revertTo(before, tickOn(before, '2027-01-31'), local('2027-01-31'));
     expect(undone.dueDate).toBe('2027-01-31');
     expect(tickOn(undone, '2027-01-31')).toMatchObject({ dueDate: '2027-02-28', anchorDay: 31 });
   });
@@ -118,6 +115,7 @@ test('a ticked one-off is done until midnight, then deleted a millisecond after 
     0,
   ]);
   expect(tidyHome(home, local('2027-01-06', '23:59'))).toBe(home);
+  expect(tidyHome(home, local('2027-01-07', '00:00'), [ticked.id])).toBe(home);
   expect(named(tidyHome(home, local('2027-01-07', '00:00')).chores, 'Fix the bell')).toMatchObject({
     deleted: true,
     updatedAt: '2027-01-06T23:58:00.001Z',
@@ -126,7 +124,7 @@ test('a ticked one-off is done until midnight, then deleted a millisecond after 
 
 test('undoing "Done again" puts the first tick back, and "Not done" clears it', () => {
   const first = tickOn(monthly('2027-01-31'), '2027-01-31');
-  const undone = undoTick(tickOn(first, '2027-01-31', '11:00'), first, local('2027-01-31', '11:00'));
+  const undone = revertTo(first, tickOn(first, '2027-01-31', '11:00'), local('2027-01-31', '11:00'));
   expect(undone).toEqual({ ...first, updatedAt: '2027-01-31T11:00:00.001Z' });
   expect(untick(undone, local('2027-01-31'))).toMatchObject({
     dueDate: '2027-01-31',

@@ -6,15 +6,20 @@ export const TODAY = '2027-01-06';
 /** An instant on New York's winter clock, which is the one that the tests' browser keeps. */
 export const at = (day, time = '10:00') => new Date(`${day}T${time}-05:00`);
 
-/** The app in one page, worked as a person would: by role and name. */
+const PAST_A_DOUBLE_TAP_MS = 510;
+/** The wait, the slide, the entry of "All done here", and the time that aiming takes. */
+const UNTIL_ROWS_ARE_STILL_MS = 1000 + 34 + 300 + 300 + 250 + 50;
+
+/** The app in one page, worked by role and name, at a pace at which every tap is taken as meant. */
 export class App {
   constructor(page, url) {
     this.page = page;
     this.url = url;
   }
 
-  async store(entries) {
+  async store(entries, { replacing } = {}) {
     await this.page.goto(`${this.url}/health`);
+    if (replacing) await this.page.evaluate(() => localStorage.clear());
     await this.page.evaluate(
       (pairs) => pairs.forEach(([key, value]) => localStorage.setItem(key, value)),
       entries,
@@ -24,6 +29,7 @@ export class App {
   /** With no `plan`, as a fresh install. `time: null` leaves the real clock. */
   async launch(plan, { time = at(TODAY), settings } = {}) {
     if (time) await this.page.clock.install({ time });
+    this.hasClock ||= Boolean(time);
     if (plan) await this.store(storedEntries(homeRecords(plan), settings));
     await this.page.goto(this.url);
   }
@@ -41,18 +47,41 @@ export class App {
   row = (name) => this.page.getByRole('button', { name: `Edit ${name}, ` });
   tile = (name) => this.page.getByRole('button', { name: `${name}, ` });
 
-  async press(...names) {
-    for (const name of names) await this.button(name).click();
+  pause = (ms) => (this.hasClock ? this.page.clock.runFor(ms) : this.page.waitForTimeout(ms));
+
+  async tap(locator, options) {
+    await locator.click(options);
+    await this.pause(PAST_A_DOUBLE_TAP_MS);
   }
 
-  openRoom = (name) => this.tile(name).click();
-  openTab = (name) => this.role('tab', name).click();
-  sheetClosed = () => expect(this.page.getByRole('dialog')).toHaveCount(0);
+  async press(...names) {
+    for (const name of names) await this.tap(this.button(name));
+  }
 
-  /** Waits out the sink, so that the next tap is not taken for half of a double one. */
+  /** Waits for the question first, since the sheet that raises it may have a button of the same name. */
+  async answer(name) {
+    await this.tap(this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }));
+  }
+
+  openRoom = (name) => this.tap(this.tile(name));
+  openTab = (name) => this.tap(this.role('tab', name));
+  sheetClosed = () => expect(this.page.getByRole('dialog')).toHaveCount(0);
+  rowsStill = () => this.pause(UNTIL_ROWS_ARE_STILL_MS);
+
+  async tapInRow(locator) {
+    await locator.waitFor();
+    await this.rowsStill();
+    await this.tap(locator);
+  }
+
+  edit = (name) => this.tapInRow(this.row(name));
+  openDoneMenu = (name) => this.tapInRow(this.box(name));
+  choice = (label) => this.page.getByRole('button', { name: new RegExp(`^${label}, `) });
+  choose = (label) => this.tap(this.choice(label));
+
   async tick(name) {
-    await this.box(name).click();
-    await this.page.waitForTimeout(700);
+    await this.tapInRow(this.box(name));
+    await this.pause(UNTIL_ROWS_ARE_STILL_MS - PAST_A_DOUBLE_TAP_MS);
   }
 
   async addChore(name, { repeat, every, due, note } = {}) {
@@ -84,6 +113,12 @@ export class App {
     const { x, y, width, height } = await locator.boundingBox();
     return [x + width / 2, y + height / 2];
   }
+
+  tickedNames = async () =>
+    (await this.storedChores())
+      .filter((chore) => chore.lastDoneAt)
+      .map(({ name }) => name)
+      .sort();
 
   storedKeys = () => this.page.evaluate(() => Object.keys(localStorage));
 

@@ -5,6 +5,7 @@ export const LAUNCH = { channel: 'chromium', executablePath: findBrowser() };
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
+  hasTouch: true,
   timezoneId: 'America/New_York',
   locale: 'en-GB',
 };

@@ -7,7 +7,7 @@ const LONGEST_STEP_PX = 110;
  * Records every drawn row's place in its list, frame by frame. The page's timers and the browser's own
  * transitions are stopped and stepped together, so the result doesn't depend on how busy the machine is.
  */
-export async function filmRows(app) {
+export async function filmRows(app, frameMs = FRAME_MS) {
   const { page } = app;
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Animation.setPlaybackRate', { playbackRate: 0 });
@@ -26,10 +26,15 @@ export async function filmRows(app) {
       while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
       const view = scroller.getBoundingClientRect();
       const rows = [...list.querySelectorAll('[role="checkbox"]')].map((box) => {
-        const { top, bottom } = box.getBoundingClientRect();
+        const { top, bottom, left, right } = box.getBoundingClientRect();
         return [
           box.ariaLabel,
-          { y: top - view.top + scroller.scrollTop, inSight: bottom > view.top && top < view.bottom },
+          {
+            y: top - view.top + scroller.scrollTop,
+            inSight: bottom > view.top && top < view.bottom,
+            centre: [(left + right) / 2, (top + bottom) / 2],
+            isChecked: box.ariaChecked === 'true',
+          },
         ];
       });
       return { scrollTop: scroller.scrollTop, rows: Object.fromEntries(rows) };
@@ -39,10 +44,10 @@ export async function filmRows(app) {
   return {
     frames,
     async run(ms, eachFrame) {
-      for (let left = ms; left > 0; left -= FRAME_MS) {
+      for (let left = ms; left > 0; left -= frameMs) {
         await eachFrame?.();
-        await page.clock.runFor(FRAME_MS);
-        frames.push(await snap(FRAME_MS));
+        await page.clock.runFor(frameMs);
+        frames.push(await snap(frameMs));
       }
     },
     placesOf: (name) => [

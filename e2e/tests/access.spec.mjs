@@ -110,7 +110,7 @@ test('a name of one long word pushes nothing off the screen', async ({ app }) =>
   await app.openRoom('Kitchen');
   await app.tick(word);
   await expect(app.button('Undo')).toBeInViewport({ ratio: 1 });
-  await app.box(word).click();
+  await app.openDoneMenu(word);
   await expect(app.role('heading', word)).toBeInViewport({ ratio: 1 });
 });
 

@@ -51,20 +51,42 @@ test.describe('in a small home', () => {
   });
 
   test('a chore moves to another room', async ({ app }) => {
-    await app.row('Mop').click();
+    await app.edit('Mop');
     await app.field('Room').selectOption({ label: 'Hall' });
     await app.press('Save');
     await app.expectChores(['Sweep']);
+    await expect(app.page.getByRole('status')).toContainText('Moved: MopNow in Hall');
     await app.press('Back');
     await app.expectTiles(['Kitchen, 1 due', 'Hall, 1 due']);
+    await app.press('Undo');
+    await app.expectTiles(['Kitchen, 2 due', 'Hall, all quiet']);
+  });
+
+  test('a done chore’s new rhythm shows its date before Save, and a date that is set wins', async ({
+    app,
+  }) => {
+    await app.tick('Mop');
+    await app.edit('Mop');
+    await app.field('Repeat').selectOption({ label: 'Yearly' });
+    await expect(app.field('Next due')).toHaveValue('2028-01-06');
+    await app.press('Save');
+    await app.expectRow('Mop', 'Yearly · next: 6 Jan 2028');
+
+    await app.edit('Mop');
+    await app.field('Repeat').selectOption({ label: 'Weekly' });
+    await expect(app.field('Next due')).toHaveValue('2027-01-13');
+    await app.field('Next due').fill('2028-01-06');
+    await app.press('Save');
+    await app.expectRow('Mop', 'Weekly · next: 6 Jan 2028');
   });
 
   test('check 12, on one device: Delete asks first', async ({ app }) => {
-    await app.row('Mop').click();
+    await app.edit('Mop');
     await app.field('Note').fill('Still here');
     await app.press('Delete', 'Cancel');
     await expect(app.field('Note')).toHaveValue('Still here');
-    await app.press('Delete', 'Delete');
+    await app.press('Delete');
+    await app.answer('Delete');
     await app.expectChores(['Sweep']);
     await app.page.reload();
     await app.expectTiles(['Kitchen, 1 due', 'Hall, all quiet']);
@@ -100,7 +122,7 @@ test.describe('in a small home', () => {
     const otherTab = await newApp({ context });
     await otherTab.launch(null, { time: null });
     await otherTab.openRoom('Kitchen');
-    await app.row('Mop').click();
+    await app.edit('Mop');
     await app.field('Name').fill('Mop well');
     await otherTab.tick('Mop');
     await otherTab.addChore('Dust');
@@ -133,6 +155,17 @@ test.describe('in a small home', () => {
     await expect(app.page.getByRole('alert')).toContainText('1 saved record could not be read');
     await expect(app.button('Kitchen, 1 due')).toBeVisible();
   });
+});
+
+test('a chore saved out of view is scrolled to', async ({ app }) => {
+  await app.launch({ Kitchen: numbered(80) });
+  await app.openRoom('Kitchen');
+  await app.addChore('Windows');
+  await expect(app.box('Windows')).toBeInViewport({ ratio: 1 });
+  await app.edit('Windows');
+  await app.field('Name').fill('Air the room');
+  await app.press('Save');
+  await expect(app.box('Air the room')).toBeInViewport({ ratio: 1 });
 });
 
 test('the 2,001st chore is refused', async ({ app }) => {

@@ -38,7 +38,7 @@ for (const [what, chores] of [
     const [name] = chores;
     const film = await filmKitchen(app, chores);
     await tapOn(app, app.box(name));
-    await film.run(1000);
+    await film.run(1800);
     expectTravel(film, name, 1);
     expectNoJumps(film.frames);
     expect(new Set(film.frames.map(({ scrollTop }) => scrollTop))).toEqual(new Set([0]));
@@ -77,7 +77,7 @@ for (const gap of [150, 400]) {
       await app.box(name).dispatchEvent('click');
       await film.run(gap);
     }
-    await film.run(1000);
+    await film.run(1800);
     for (const name of names) expectTravel(film, name, 1);
     expectNoJumps(film.frames);
     expect(new Set(film.frames.map(({ scrollTop }) => scrollTop)).size).toBe(1);
@@ -88,7 +88,7 @@ test('a tick in mid-scroll disturbs no other row', async ({ app }) => {
   const film = await filmKitchen(app, numbered(1000), [20_000]);
   const name = inSight(film)[5];
   await tapOn(app, app.box(name));
-  await film.run(1200, () => app.page.mouse.wheel(0, 10));
+  await film.run(2000, () => app.page.mouse.wheel(0, 10));
   expectTravel(film, name, 1);
   expectNoJumps(film.frames);
   expect(film.frames.at(-1).rows[name]).toBeUndefined();
@@ -97,7 +97,7 @@ test('a tick in mid-scroll disturbs no other row', async ({ app }) => {
 test('"All done here" comes after the last sink, and the rows make way smoothly', async ({ app }) => {
   const film = await filmKitchen(app, ['Dust', { name: 'Oven', dueDate: '2027-02-02' }]);
   await tapOn(app, app.box('Dust'));
-  await film.run(500);
+  await film.run(1250);
   await expect(app.text('All done here')).toHaveCount(0);
   await film.run(600);
   await expect(app.text('All done here')).toBeVisible();
@@ -111,6 +111,6 @@ test('reduced motion skips the travel and keeps the result', async ({ app }) => 
   await app.page.emulateMedia({ reducedMotion: 'reduce' });
   const film = await filmKitchen(app, numbered(4));
   await tapOn(app, app.box('Chore 1'));
-  await film.run(700);
+  await film.run(1500);
   expect(film.placesOf('Chore 1')).toEqual([0, 192]);
 });

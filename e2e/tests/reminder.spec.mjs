@@ -28,7 +28,8 @@ test.describe('with permission', () => {
     await app.openTab('Settings');
     await expect(app.text('Next reminder: Sat 9 Jan, 09:00 · 1 chore due today')).toBeVisible();
     await app.openTab('Rooms');
-    await app.press('Options for Kitchen', 'Delete', 'Delete');
+    await app.press('Options for Kitchen', 'Delete');
+    await app.answer('Delete');
     await app.openTab('Settings');
     await expect(app.text('No reminder planned')).toBeVisible();
   });
@@ -38,7 +39,7 @@ test.describe('with permission', () => {
     await app.launch({ Kitchen: dueOn('2027-01-07'), Hall: dueOn('2027-01-07') });
     await app.openTab('Settings');
     await expect(app.role('switch', 'Daily reminder')).not.toBeChecked();
-    await app.role('switch', 'Daily reminder').click();
+    await app.tap(app.role('switch', 'Daily reminder'));
     await app.field('Reminder time').fill('07:30');
     const otherTab = await newApp({ context });
     await otherTab.launch(null, { time: null });
@@ -91,7 +92,7 @@ test('without permission, Settings says so and nothing is planned', async ({ app
   await context.grantPermissions([]);
   await app.launch({ Kitchen: ['Mop'] });
   await app.openTab('Settings');
-  await app.role('switch', 'Daily reminder').click();
+  await app.tap(app.role('switch', 'Daily reminder'));
   await expect(app.text('Notifications are off in system settings')).toBeVisible();
   await expect(app.text('No reminder planned')).toBeVisible();
 });

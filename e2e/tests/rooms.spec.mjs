@@ -7,10 +7,10 @@ const radios = (app, group) => app.role('radiogroup', group).getByRole('radio');
 test('check 2: a green Kitchen with three suggestions shows three due', async ({ app }) => {
   await app.launch();
   await app.press('Start a home', 'Add room');
-  for (const name of ['Kitchen', 'Green']) await app.role('radio', name).click();
+  for (const name of ['Kitchen', 'Green']) await app.tap(app.role('radio', name));
   await app.press('Save');
   await expect(idea(app, 'Empty the bin')).toHaveAccessibleName('Empty the bin, Every 2 days');
-  for (const name of ['Wash the dishes', 'Empty the bin', 'Mop the floor']) await idea(app, name).click();
+  for (const name of ['Wash the dishes', 'Empty the bin', 'Mop the floor']) await app.tap(idea(app, name));
   await app.press('Add 3');
   await expect(app.button('Kitchen, 3 due')).toHaveCSS('background-color', 'rgb(47, 122, 75)');
 });
@@ -18,7 +18,7 @@ test('check 2: a green Kitchen with three suggestions shows three due', async ({
 test('seven taps and no typing lead from first launch to the first tick', async ({ app }) => {
   await app.launch();
   await app.press('Start a home', 'Add room', 'Save');
-  await idea(app, 'Wash the dishes').click();
+  await app.tap(idea(app, 'Wash the dishes'));
   await app.press('Add 1', 'Kitchen, 1 due');
   await app.box('Wash the dishes').click();
   await expect(app.box('Wash the dishes')).toBeChecked();
@@ -33,14 +33,14 @@ test('a type fills in the name, icon and an unused colour, but not over the user
   await expect(radios(app, 'Colour')).toHaveCount(12);
   await expect(radios(app, 'Icon')).toHaveCount(36);
 
-  await app.role('radio', 'Bathroom').click();
+  await app.tap(app.role('radio', 'Bathroom'));
   await expect(app.field('Name')).toHaveValue('Bathroom');
   await expect(app.role('radio', 'Droplet')).toBeChecked();
   await expect(app.role('radio', 'Sky')).not.toBeChecked();
 
   await app.field('Name').fill('x'.repeat(31));
-  await app.role('radio', 'Teal').click();
-  await app.role('radio', 'Garden').click();
+  await app.tap(app.role('radio', 'Teal'));
+  await app.tap(app.role('radio', 'Garden'));
   for (const name of ['Teal', 'Leaf']) await expect(app.role('radio', name)).toBeChecked();
   await app.press('Save');
   await expect(app.page.getByRole('alert')).toContainText('at most 30 characters');
@@ -53,7 +53,7 @@ test('suggestions open from an empty room and from the header, and hide what the
   await app.openRoom('Kitchen');
   await expect(app.text('Nothing here yet')).toBeVisible();
   await expect(app.text('All done here')).toHaveCount(0);
-  await app.button('Suggestions').last().click();
+  await app.tap(app.button('Suggestions').last());
   await expect(idea(app, 'Wash the dishes')).toBeVisible();
   await app.press('Skip');
   await app.addChore('wash  THE dishes');
@@ -65,14 +65,14 @@ test('suggestions open from an empty room and from the header, and hide what the
 test('a Custom room sees every type’s ideas, and a name picked twice is added once', async ({ app }) => {
   await app.launch({ Shed: { type: 'custom' } });
   await app.openRoom('Shed');
-  await app.button('Suggestions').first().click();
+  await app.tap(app.button('Suggestions').first());
   const scrollTo = (locator) =>
     expect(async () => {
       await app.page.mouse.wheel(0, 300);
       await expect(locator).toBeInViewport({ timeout: 50 });
     }).toPass({ intervals: [0] });
 
-  await idea(app, 'Mop the floor').click();
+  await app.tap(idea(app, 'Mop the floor'));
   await scrollTo(app.role('heading', 'Bathroom'));
   await idea(app, 'Mop the floor')
     .and(app.page.getByRole('checkbox', { checked: false }))
@@ -84,20 +84,20 @@ test('a Custom room sees every type’s ideas, and a name picked twice is added 
 
 test('a long press offers reorder, rename and delete', async ({ app }) => {
   await app.launch({ Kitchen: ['Mop', 'Sweep'], Shed: [], Hall: ['Dust'] });
-  await app.tile('Hall').click({ delay: 800 });
+  await app.tap(app.tile('Hall'), { delay: 800 });
   await expect(app.button('Move down')).toBeDisabled();
   await app.press('Move up');
   await app.expectTiles(['Hall, 1 due', 'Kitchen, 2 due', 'Shed, all quiet']);
 
   await app.press('Options for Hall', 'Rename');
   await app.field('Name').fill('Porch');
-  for (const name of ['Purple', 'Key']) await app.role('radio', name).click();
+  for (const name of ['Purple', 'Key']) await app.tap(app.role('radio', name));
   await app.press('Save');
   await expect(app.button('Porch, 1 due')).toHaveCSS('background-color', 'rgb(123, 79, 173)');
 
   await app.press('Options for Kitchen', 'Delete');
   await expect(app.text('Its 2 chores will be deleted too.')).toBeVisible();
-  await app.press('Delete');
+  await app.answer('Delete');
   await app.expectTiles(['Porch, 1 due', 'Shed, all quiet']);
 });
 
@@ -127,7 +127,8 @@ test('deleting the household cancels the reminder and leaves nothing in storage'
   await app.launch({ Kitchen: ['Mop'] }, { settings: { reminderEnabled: true } });
   await app.openTab('Settings');
   await expect(app.page.getByText('Next reminder:')).toBeVisible();
-  await app.press('Delete household', 'Delete');
+  await app.press('Delete household');
+  await app.answer('Delete');
   await app.sheetClosed();
   await expect(app.button('Start a home')).toBeVisible();
   expect(await app.storedKeys()).toEqual([]);

@@ -33,15 +33,17 @@ test('checks 10 and 12: ticks and deletions cross to the other device, and to it
   await owner.press('Refresh');
   await expect(owner.text('All done here')).toBeVisible();
 
-  await member.row('Mop').click();
-  await member.press('Delete', 'Delete');
+  await member.edit('Mop');
+  await member.press('Delete');
+  await member.answer('Delete');
   await owner.expectChores(['Sweep']);
   await owner.press('Back');
   await owner.openTab('Settings');
   await expect(owner.text('Next reminder: Wed 13 Jan, 09:00 · 1 chore due today')).toBeVisible();
 
   await owner.openTab('Rooms');
-  await owner.press('Options for Kitchen', 'Delete', 'Delete');
+  await owner.press('Options for Kitchen', 'Delete');
+  await owner.answer('Delete');
   await member.expectTiles(['Hall, all quiet']);
 });
 
@@ -75,7 +77,7 @@ test('offline changes wait, are owned up to before leaving, and arrive later', a
   await setOffline(member, false);
   await member.press('Leave household');
   await expect(member.page.getByRole('dialog')).not.toContainText('not been sent');
-  await member.press('Leave household');
+  await member.answer('Leave household');
   await member.openTab('Rooms');
   for (const app of [owner, member]) await app.expectTiles(['Kitchen, 1 due', 'Hall, all quiet']);
   await expect(member.button('Refresh')).toHaveCount(0);
@@ -85,7 +87,7 @@ test('Stop sharing revokes the code, and everyone keeps a copy', async ({ newApp
   const { owner, member, code } = await sharedPair(newApp);
   await owner.openTab('Settings');
   await owner.press('Share', 'Stop sharing');
-  await owner.page.getByRole('dialog').getByRole('button', { name: 'Stop sharing' }).click();
+  await owner.answer('Stop sharing');
   await expect(member.text(LOST)).toBeVisible();
   expect((await apiCalls(server.url).join(code)).status).toBe(404);
 
@@ -183,7 +185,7 @@ test('a month in a five-room home on two devices', async ({ newApp }) => {
     for (const room of due) {
       await app.openRoom(room);
       const pushed = app.page.waitForResponse((reply) => reply.request().method() === 'PUT');
-      await app.box(rooms[room][0].name).click();
+      await app.tapInRow(app.box(rooms[room][0].name));
       await pushed;
       await app.press('Back');
     }

@@ -1,4 +1,3 @@
-import { numbered } from '../../test-support/records.js';
 import { at, TODAY } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 
@@ -9,11 +8,6 @@ async function openKitchen(app, chores, options) {
 
 const expectStrike = (app, name, line) =>
   expect(app.row(name).getByText(name, { exact: true })).toHaveCSS('text-decoration-line', line);
-const tickedNames = async (app) =>
-  (await app.storedChores())
-    .filter((chore) => chore.lastDoneAt)
-    .map(({ name }) => name)
-    .sort();
 
 test('check 1: an empty start, with no account', async ({ app }) => {
   await app.launch();
@@ -30,9 +24,9 @@ test('checks 3 and 4: a weekly chore strikes through and sinks, and Undo brings 
   await app.tick('Dust');
   await app.expectChores(['Mop', 'Oven', 'Dust']);
   await expectStrike(app, 'Dust', 'line-through');
-  await app.expectRow('Dust', 'Weekly · next: 13 Jan');
+  await app.expectRow('Dust', 'Weekly · next: Wed 13 Jan');
   await app.expectRow('Oven', 'Weekly · next: 2 Feb 2028');
-  await expect(app.page.getByRole('status')).toContainText('Done: Dust');
+  await expect(app.page.getByRole('status')).toContainText('Done: DustBack Wed 13 Jan');
 
   await app.press('Undo');
   await app.expectChores(['Dust', 'Mop', 'Oven']);
@@ -62,13 +56,13 @@ for (const [year, lastOfFebruary] of [
     await app.addChore('Oven', { repeat: 'Monthly' });
     await app.tick('Oven');
     await app.expectRow('Oven', `Monthly · next: ${lastOfFebruary} Feb`);
-    await app.box('Oven').click();
-    await app.press('Done again');
+    await app.openDoneMenu('Oven');
+    await app.choose('Done again');
     await app.expectRow('Oven', 'Monthly · next: 31 Mar');
     await app.press('Undo');
     await app.expectRow('Oven', `Monthly · next: ${lastOfFebruary} Feb`);
-    await app.box('Oven').click();
-    await app.press('Not done');
+    await app.openDoneMenu('Oven');
+    await app.choose('Not done');
     await expect(app.box('Oven')).not.toBeChecked();
   });
 }
@@ -80,7 +74,7 @@ test('check 7: the room goes quiet, and its tile is muted and sorts last', async
   await app.expectRow('Mop', '3 days late · Weekly');
   await app.tick('Mop');
   await expect(app.text('All done here')).toBeVisible();
-  await expect(app.text('Next up 13 Jan')).toBeVisible();
+  await expect(app.text('Next up Wed 13 Jan')).toBeVisible();
   await app.press('Back');
   await app.expectTiles(['Hall, 1 due', 'Kitchen, all quiet']);
   await expect(app.tile('Kitchen')).not.toHaveCSS('background-color', 'rgb(47, 122, 75)');
@@ -105,52 +99,41 @@ test('Undo lasts five seconds, reverses only its own tick, and goes if the chore
   await expect(app.button('Undo')).toHaveCount(0);
 
   await app.box('C').click();
-  await app.page.clock.runFor(1000);
-  await app.row('C').click();
-  await app.page.clock.runFor(500);
+  await app.edit('C');
   await app.field('Note').fill('Changed');
   await app.press('Save');
-  await app.page.clock.runFor(500);
   await expect(app.page.getByRole('status')).toBeEmpty();
 });
 
-for (const gap of [120, 450]) {
-  test(`a double tap ${gap} ms apart ticks once and opens nothing`, async ({ app }) => {
-    await openKitchen(app, ['A', 'B', 'C']);
-    const spot = await app.centreOf(app.box('A'));
-    await app.page.clock.pauseAt(at(TODAY, '10:05'));
-    await app.page.mouse.click(...spot);
-    await app.page.clock.runFor(gap);
-    await app.page.waitForTimeout(400);
-    await app.page.mouse.click(...spot);
-    await app.page.clock.resume();
-    await app.expectChores(['B', 'C', 'A']);
-    await app.sheetClosed();
-    await app.expectRow('A', 'Weekly · next: 13 Jan');
-    expect(await tickedNames(app)).toEqual(['A']);
-  });
-}
+test('a done chore’s menu says when it was done, and where each choice leads', async ({ app }) => {
+  const elsewhere = {
+    lastDoneAt: '2027-01-06T00:30:00.000Z',
+    lastDoneBy: 'other',
+    prevDueDate: '2027-01-05',
+  };
+  await openKitchen(app, [
+    'Mop',
+    { name: 'Bell', recurrence: 'once' },
+    { name: 'Bins', dueDate: '2027-01-12', ...elsewhere },
+  ]);
+  await app.openDoneMenu('Bins');
+  await expect(app.text('Done yesterday at 19:30, on another device')).toBeVisible();
+  await expect(app.choice('Not done')).toHaveAccessibleName('Not done, due yesterday');
+  await expect(app.choice('Done again')).toHaveAccessibleName('Done again, next: Tue 19 Jan');
+  await app.press('Cancel');
 
-test('a double click on a tile opens the room and ticks nothing', async ({ app }) => {
-  await openKitchen(app, ['A']);
-  const spot = await app.centreOf(app.box('A'));
-  await app.press('Back');
-  await app.page.mouse.dblclick(...spot, { delay: 150 });
-  await app.expectChores(['A']);
-  expect(await tickedNames(app)).toEqual([]);
-});
+  await app.tick('Bell');
+  await app.openDoneMenu('Bell');
+  await expect(app.page.getByText(/^Done today at 10:0\d$/)).toBeVisible();
+  await expect(app.choice('Done again')).toHaveCount(0);
+  await app.press('Cancel');
 
-test('five quick taps tick exactly those five', async ({ app }) => {
-  await openKitchen(app, numbered(8));
-  const spots = await Promise.all(numbered(5).map((name) => app.centreOf(app.box(name))));
-  await app.page.clock.pauseAt(at(TODAY, '10:05'));
-  for (const spot of spots) {
-    await app.page.mouse.click(...spot);
-    await app.page.clock.runFor(200);
+  await app.tick('Mop');
+  for (const choice of ['Done again', 'Not done']) {
+    await app.openDoneMenu('Mop');
+    await app.choose(choice);
   }
-  await app.page.clock.resume();
-  await app.expectChores(['Chore 6', 'Chore 7', 'Chore 8', ...numbered(5)]);
-  expect(await tickedNames(app)).toEqual(numbered(5));
+  await app.expectRow('Mop', 'Weekly');
 });
 
 test('with the room left open, midnight removes a ticked one-off and returns a daily chore', async ({

@@ -13,7 +13,7 @@ export const PLAYWRIGHT = inRoot('node_modules/@playwright/test/cli.js');
 /** Expo needs no account and no network here, and is told to send nothing. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-/** Runs a command in the foreground, and throws if it fails. */
+/** Runs a command in the foreground. If it fails, so does this script, and its output stays the last word. */
 export function run(command, args, { cwd = root, env, ...options } = {}) {
   const { status, error } = spawnSync(command, args, {
     cwd,
@@ -21,7 +21,8 @@ export function run(command, args, { cwd = root, env, ...options } = {}) {
     env: { ...process.env, ...env },
     ...options,
   });
-  if (status !== 0) throw new Error(`${[command, ...args].join(' ')} failed`, { cause: error });
+  if (error) console.error(`${command} could not be run: ${error.message}`);
+  if (status !== 0) process.exit(status ?? 1);
 }
 
 export const node = (args, options) => run(process.execPath, args, options);

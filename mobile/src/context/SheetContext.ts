@@ -58,10 +58,7 @@ export function createSheets() {
       close();
       action?.();
     },
-    /** Wraps an action so that a second tap or Enter, while the sheet slides away, does nothing. */
-    whileOpen: (action: () => void) => () => {
-      if (store.getState().isOpen) action();
-    },
+    isOpen: () => store.getState().isOpen,
   };
 }
 

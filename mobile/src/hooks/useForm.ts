@@ -15,6 +15,7 @@ export function useForm<T extends object>(initial: T | (() => T)) {
   const [opened] = useState(initial);
   const [draft, setDraft] = useState(opened);
   const [problems, setProblems] = useState<Problems>({});
+  const [refusals, setRefusals] = useState(0);
   const edited = changedFields(opened, draft);
   useUnsavedInput(!isEmpty(edited));
 
@@ -28,8 +29,9 @@ export function useForm<T extends object>(initial: T | (() => T)) {
   /** Takes an action's result, and returns whether it went through. */
   function accept(refusal: Problems | null): boolean {
     setProblems(refusal ?? {});
+    if (refusal) setRefusals((count) => count + 1);
     return refusal === null;
   }
 
-  return { draft, edited, problems, change, accept };
+  return { draft, edited, problems, refusals, change, accept };
 }

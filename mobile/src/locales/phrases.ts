@@ -10,18 +10,34 @@ import {
   type Problem,
 } from '@room-based-chore/core';
 import { format } from 'date-fns/format';
-import { t } from '.';
+import { t, type TextKey } from '.';
 
 const ROOMS_NAMED = 3;
+const DAYS_WITH_WEEKDAY = 14;
 
 export const fullDate = (day: Day): string => format(noonOf(day), 'EEE d MMM yyyy');
 
 export const dayAndTime = (at: Date): string => format(at, 'EEE d MMM, HH:mm');
 
-export function comingDay(day: Day, today: Day): string {
-  if (daysBetween(today, day) === 1) return t('room.tomorrow');
+export const timeOfDay = (at: Date, is24Hour: boolean): string => format(at, is24Hour ? 'HH:mm' : 'h:mm a');
+
+const DAYS_BY_NAME = new Map<number, TextKey>([
+  [-1, 'day.yesterday'],
+  [0, 'day.today'],
+  [1, 'day.tomorrow'],
+]);
+
+export function dayName(day: Day, today: Day): string {
+  const distance = daysBetween(today, day);
+  const name = DAYS_BY_NAME.get(distance);
+  if (name) return t(name);
+  if (Math.abs(distance) <= DAYS_WITH_WEEKDAY) return format(noonOf(day), 'EEE d MMM');
   return format(noonOf(day), day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
 }
+
+/** Where a choice leaves a chore. */
+export const dueText = (day: Day, today: Day): string =>
+  t(day > today ? 'room.next' : 'room.dueOn', { day: dayName(day, today) });
 
 export const rhythmOf = ({ recurrence, interval: count }: Pick<Chore, 'recurrence' | 'interval'>): string =>
   recurrence === 'once' || count === 1
@@ -35,9 +51,7 @@ export const lateness = (chore: Chore, today: Day): string | null =>
 
 export function scheduleOf(chore: Chore, today: Day): string {
   if (choreState(chore, today) === 'due') return rhythmOf(chore);
-  const when = isFinished(chore)
-    ? t('room.doneToday')
-    : t('room.next', { day: comingDay(chore.dueDate, today) });
+  const when = isFinished(chore) ? t('room.doneToday') : dueText(chore.dueDate, today);
   return `${rhythmOf(chore)} · ${when}`;
 }
 

@@ -9,7 +9,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { UndoToast } from '../components/UndoToast';
+import { IsLiveContext } from '../components/taps/useTap';
+import { UndoToast } from '../components/toast/UndoToast';
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -57,7 +58,12 @@ export function AppNavigator({ hasHome }: { hasHome: boolean }) {
         documentTitle={{ enabled: false }}
         onStateChange={(state) => setShowsTabBar(state?.index === 0)}
       >
-        <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Navigator
+          screenOptions={NO_HEADER}
+          screenLayout={(screen) => (
+            <IsLiveContext value={screen.navigation.isFocused}>{screen.children}</IsLiveContext>
+          )}
+        >
           {hasHome ? (
             <>
               <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,32 +1,40 @@
 import * as core from '@room-based-chore/core';
 import { t } from '../locales';
-import { type AppStore, inNewSlot, type LastTick, undoableTick, updateHome, type World } from './state';
+import { type AppStore, inNewSlot, type Undoable, undoableAction, updateHome, type World } from './state';
+
+type NewChore = Omit<core.ChoreDraft, 'dueDate'> & Partial<Pick<core.Chore, 'id' | 'dueDate'>>;
 
 /** What a tap can do to the home. `core` works out the changed records, and they are committed here. */
 export function createActions(store: AppStore, world: World) {
   const moment = (): core.Moment => ({ now: world.now(), newId: world.newId });
 
-  /** Returns null once the edit is committed, or else why it was refused. */
-  function apply(edit: (home: core.Home) => core.Outcome): core.Problems | null {
+  /** Returns null once the edit is committed, or else why it was refused. With a `kind`, Undo is offered. */
+  function apply(edit: (home: core.Home) => core.Outcome, kind?: Undoable['kind']): core.Problems | null {
     const { home } = store.getState();
     if (!home) return { form: { kind: 'roomGone' } };
     const { changes, problems } = edit(home);
     if (problems) return problems;
-    store.setState({ home: core.commit(home, changes), today: core.dayOf(world.now()) });
+    const pairs = (kind ? (changes.chores ?? []) : []).flatMap((after) => {
+      const before = core.findChore(home, after.id);
+      return before ? { before, after } : [];
+    });
+    store.setState({
+      home: core.commit(home, changes),
+      today: core.dayOf(world.now()),
+      ...(kind && pairs.length > 0 && { lastAction: { kind, changes: pairs } }),
+    });
     return null;
   }
 
-  function changeChore(id: string, change: (chore: core.Chore, now: Date) => core.Chore, undoable = false) {
-    const { home } = store.getState();
-    const before = home && core.findChore(home, id);
-    if (!home || !before) return;
-    const now = world.now();
-    const after = change(before, now);
-    store.setState({
-      home: core.commit(home, { chores: [after] }),
-      today: core.dayOf(now),
-      ...(undoable && { lastTick: { before, after } }),
-    });
+  function changeChore(
+    id: string,
+    change: (chore: core.Chore, now: Date) => core.Chore,
+    kind?: Undoable['kind'],
+  ) {
+    apply((home) => {
+      const chore = core.findChore(home, id);
+      return { changes: { chores: chore ? [change(chore, world.now())] : [] } };
+    }, kind);
   }
 
   return {
@@ -44,28 +52,39 @@ export function createActions(store: AppStore, world: World) {
       apply((home) => core.moveRoom(home, id, direction, world.now())),
     deleteRoom: (id: string) => apply((home) => core.deleteRoom(home, id, world.now())),
 
-    addChore: (draft: core.ChoreDraft) => apply((home) => core.addChores(home, [draft], moment())),
+    /** Without a date, it is due on the day that it is saved. */
+    addChore: ({ dueDate = core.dayOf(world.now()), ...draft }: NewChore) =>
+      apply((home) => core.addChores(home, [{ ...draft, dueDate }], moment())),
     addSuggestions: (roomId: string, picked: core.Suggestion[]) =>
       apply((home) => core.addSuggestions(home, roomId, picked, moment())),
     editChore: (id: string, edited: Partial<core.ChoreDraft>) =>
-      apply((home) => core.editChore(home, id, edited, world.now())),
+      apply(
+        (home) => core.editChore(home, id, edited, world.now()),
+        edited.roomId ? 'changeOfRoom' : undefined,
+      ),
     deleteChore: (id: string) => apply((home) => core.deleteChore(home, id, world.now())),
 
     tick: (id: string) =>
-      changeChore(id, (chore, now) => core.tick(chore, store.getState().settings.deviceId, now), true),
+      changeChore(id, (chore, now) => core.tick(chore, store.getState().settings.deviceId, now), 'tick'),
     untick: (id: string) => changeChore(id, core.untick),
-    undoLastTick() {
-      const before = undoableTick(store.getState())?.before;
-      if (before) changeChore(before.id, (chore, now) => core.undoTick(chore, before, now));
+    undo() {
+      const changes = undoableAction(store.getState())?.changes ?? [];
+      const chores = changes.map(({ before, after }) => core.revertTo(before, after, world.now()));
+      apply(() => ({ changes: { chores } }));
     },
-    expireUndo: (tick: LastTick) =>
-      store.setState((state) => (state.lastTick === tick ? { lastTick: null } : state)),
+    expireUndo: (action: Undoable) =>
+      store.setState((state) => (state.lastAction === action ? { lastAction: null } : state)),
+    setOpenChore: (openChoreId: string | null) => store.setState({ openChoreId }),
 
     /** A chore's state is derived from the day, so its return writes nothing. */
     catchUpWithClock() {
       const now = world.now();
-      store.setState({ today: core.dayOf(now) });
-      updateHome(store, (home) => core.tidyHome(home, now));
+      const state = store.getState();
+      const inUse = [state.openChoreId, undoableAction(state)?.changes[0]?.after.id].flatMap(
+        (id) => id ?? [],
+      );
+      if (state.today !== core.dayOf(now)) store.setState({ today: core.dayOf(now) });
+      updateHome(store, (home) => core.tidyHome(home, now, inUse));
     },
 
     changeSettings: (fields: Partial<core.Settings>) =>

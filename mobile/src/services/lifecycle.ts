@@ -9,6 +9,8 @@ import { sendableRecords } from './sync/syncHome';
 
 /** Long enough for the tap's own frame to be painted first. */
 const AFTER_CHANGE_MS = 60;
+/** The last two hold back a finished one-off's deletion. */
+const FOLLOWED = ['home', 'settings', 'today', 'revocations', 'lastAction', 'openChoreId'] as const;
 const HEARTBEAT_MS = 1000;
 const BEATS_BETWEEN_RETRIES = 5;
 
@@ -21,6 +23,7 @@ export function runWhileShown({ store, actions, persistence, reminders, sync }: 
   let beats = 0;
 
   function followChanges() {
+    actions.catchUpWithClock();
     clearTimeout(afterChange);
     afterChange = undefined;
     void reminders.replan();
@@ -45,9 +48,7 @@ export function runWhileShown({ store, actions, persistence, reminders, sync }: 
   }
 
   const stopFollowing = store.subscribe((state, previous) => {
-    const hasChanged = (['home', 'settings', 'today', 'revocations'] as const).some(
-      (part) => state[part] !== previous[part],
-    );
+    const hasChanged = FOLLOWED.some((part) => state[part] !== previous[part]);
     if (hasChanged) afterChange ??= setTimeout(followChanges, AFTER_CHANGE_MS);
     if (state.settings.reminderEnabled !== previous.settings.reminderEnabled)
       setBackgroundWork(state.settings.reminderEnabled);

@@ -30,15 +30,18 @@ export interface StoredState {
   revocations: Revocation[];
 }
 
-export interface LastTick {
-  before: Chore;
-  after: Chore;
+/** An action that the toast offers to take back. */
+export interface Undoable {
+  kind: 'tick' | 'changeOfRoom';
+  changes: { before: Chore; after: Chore }[];
 }
 
 export interface AppState extends StoredState {
   phase: 'opening' | 'ready' | 'unreadable' | 'tooNew';
   today: Day;
-  lastTick: LastTick | null;
+  lastAction: Undoable | null;
+  /** The chore whose editor or menu is open. */
+  openChoreId: string | null;
   saveFailed: boolean;
   setAside: { total: number; unseen: number };
   permission: ReminderPermission;
@@ -70,7 +73,8 @@ export const createAppStore = (world: World): AppStore =>
     ...blankStoredState(world.newId()),
     phase: 'opening',
     today: dayOf(world.now()),
-    lastTick: null,
+    lastAction: null,
+    openChoreId: null,
     saveFailed: false,
     setAside: { total: 0, unseen: 0 },
     permission: 'undetermined',
@@ -89,11 +93,11 @@ export function updateHome(store: AppStore, change: (home: Home) => Home): void 
 export const inNewSlot = (home: Home, world: World) => ({
   home,
   slot: world.newId().slice(-8),
-  lastTick: null,
+  lastAction: null,
 });
 
-/** The tick that Undo would reverse: none once that chore has changed again. */
-export const undoableTick = ({ home, lastTick }: AppState): LastTick | null =>
-  lastTick && home?.chores.get(lastTick.after.id)?.record.updatedAt === lastTick.after.updatedAt
-    ? lastTick
+/** The action that Undo would reverse: none once one of its chores has changed again. */
+export const undoableAction = ({ home, lastAction }: AppState): Undoable | null =>
+  lastAction?.changes.every(({ after }) => home?.chores.get(after.id)?.record.updatedAt === after.updatedAt)
+    ? lastAction
     : null;

@@ -9,6 +9,4 @@ export const size = {
   column: 480,
   /** Room for the floating tab bar. */
   tabBar: 76,
-  /** Room for the Undo toast. */
-  toast: 68,
 } as const;

@@ -1,7 +1,9 @@
 export const timing = {
   strike: 200,
-  /** From a tick to its sink: the strike and a breath. Each further tick starts it again. */
-  beforeSink: 260,
+  /** From a tick to its sink. Each further tick starts it again. */
+  beforeSink: 1000,
+  /** People tap where a thing was this long ago. */
+  aim: 250,
   sink: 300,
   doubleTap: 500,
   sheet: 200,

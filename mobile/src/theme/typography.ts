@@ -35,6 +35,8 @@ export const type = {
   label: sized(13, 18, '600'),
   /** For the tab bar, the toast and top bars, whose height other things rely on. */
   bar: sized(16, 21, '600', undefined, 1.25),
+  toast: sized(15, 20, '500', undefined, 1.25),
+  toastDetail: sized(13, 18, '400', undefined, 1.25),
 };
 
 export type TextVariant = keyof typeof type;

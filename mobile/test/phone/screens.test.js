@@ -42,7 +42,7 @@ test('from first launch to a first tick, and on to deleting the household', asyn
   await press('Add 1');
   await tap(box('Wash the dishes'));
   await tap(box('Wash the dishes'));
-  await press('Not done', 'Back');
+  await press(/^Not done/, 'Back');
 
   fireEvent(button('Kitchen, 1 due'), 'longPress');
   await wait();

@@ -64,6 +64,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 beforeEach(async () => {
   resetSystem();
   jest.clearAllMocks();
+  require('react-native').AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
   jest.useFakeTimers({ now: new Date(2027, 0, 6, 10) });
   await require('@react-native-async-storage/async-storage').clear();
 });

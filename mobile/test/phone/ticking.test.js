@@ -31,10 +31,10 @@ test('a tick is felt, spoken and struck through, then sinks, and Undo brings it 
   ).toHaveBeenCalledTimes(1);
   expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls[0][0]).toMatch(/^Done: Dust/);
 
-  await wait();
+  await wait(1600);
   expect(order()).toEqual(['Mop', 'Sweep', 'Dust']);
   expect(screen.getByText('Dust')).toHaveStyle({ textDecorationLine: 'line-through' });
-  expect(button('Edit Dust, Weekly · next: 13 Jan')).toBeOnTheScreen();
+  expect(button('Edit Dust, Weekly · next: Wed 13 Jan')).toBeOnTheScreen();
 
   await press('Undo');
   expect(box('Dust')).not.toBeChecked();
@@ -62,7 +62,7 @@ test('a tick draws its own row again and no other', async () => {
 
 test('the room goes quiet, and the chore is back on returning the next day', async () => {
   await openKitchen([{ name: 'Wipe', recurrence: 'daily' }]);
-  await tap(box('Wipe'));
+  await tap(box('Wipe'), 1600);
   expect(screen.getByText('All done here')).toBeOnTheScreen();
   await leaveAndReturn(() => jest.setSystemTime(new Date(2027, 0, 7, 8)));
   expect(box('Wipe')).not.toBeChecked();

@@ -1,4 +1,4 @@
-import { firstFailure } from '../support/chance';
+import { firstFailure } from '../../../test-support/chance';
 import { withRuleRemoved } from '../support/mutant';
 import { simulateSharing } from '../support/threePhones';
 

@@ -58,7 +58,7 @@ test('the clean-up of a one-off does not beat a later undo', async () => {
   const { owner, member } = await aSharedHome({ Hall: [{ name: 'Bell', recurrence: 'once' }] });
   owner.actions.tick(owner.chore('Bell').id);
   await syncAll(owner, member);
-  owner.actions.undoLastTick();
+  owner.actions.undo();
   now += DAY;
   member.actions.catchUpWithClock();
   await syncAll(member, owner);

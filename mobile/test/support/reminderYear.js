@@ -1,6 +1,6 @@
 import { blankChoreDraft, liveChores } from '@room-based-chore/core';
 import { homeRecords, storedEntries } from '../../../test-support/records';
-import { seeded } from './chance';
+import { seeded } from '../../../test-support/chance';
 import { fakeNotifier, fakeStorage, launch, settle } from './fakeDevice';
 
 const MINUTE = 60_000;

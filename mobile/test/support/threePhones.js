@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { blankChoreDraft, liveChores, liveRooms } from '@room-based-chore/core';
 import { homeRecords, nextId, storedEntries } from '../../../test-support/records';
 import { ApiFailure } from '../../src/api/client';
-import { seeded } from './chance';
+import { seeded } from '../../../test-support/chance';
 import { directServer, throughEachCall } from './directApi';
 import { fakeStorage, launch, settle } from './fakeDevice';
 
@@ -106,7 +106,7 @@ function randomEdit(chance, { actions, state }, chosenChore) {
   const recurrence = chance.pick(['once', 'daily', 'monthly']);
   chance.weighted([
     [16, () => actions.tick(chore)],
-    [4, actions.undoLastTick],
+    [4, actions.undo],
     [4, () => actions.untick(chore)],
     [8, () => actions.editChore(chore, { name })],
     [8, () => actions.deleteChore(chore)],

@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { dayOf, instantOn, noonOf } from '@room-based-chore/core';
 import { lightFormat } from 'date-fns/lightFormat';
-import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { fullDate } from '../../locales/phrases';
+import { GuardedInput } from '../taps/GuardedInput';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';
 
@@ -31,9 +32,9 @@ export function DateTimeInput({ mode, label, value, onChange, style }: DateTimeI
 
   if (Platform.OS === 'ios') {
     return (
-      <View style={styles.compact}>
+      <GuardedInput style={styles.compact}>
         <DateTimePicker {...picker} display="compact" accentColor={brand.accent} accessibilityLabel={label} />
-      </View>
+      </GuardedInput>
     );
   }
 

@@ -1,9 +1,10 @@
-import { createContext, type ReactNode, use, useEffect, useRef } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { radius, space, type } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Remark } from '../ui/Remark';
+import { RevealContext } from './FormScroll';
 
 export interface FieldProps {
   label: string;
@@ -11,17 +12,14 @@ export interface FieldProps {
   hint?: string | false;
 }
 
-/** How a field asks the form around it to scroll it into view. */
-export const RevealContext = createContext<((field: View) => void) | null>(null);
-
 /** The control inside carries the label for screen readers, so the visible one is hidden from them. */
 export function Field({ label, error, hint, children }: FieldProps & { children: ReactNode }) {
   const view = useRef<View>(null);
-  const reveal = use(RevealContext);
+  const revealer = use(RevealContext);
 
   useEffect(() => {
-    if (error && view.current) reveal?.(view.current);
-  }, [error, reveal]);
+    if (error && view.current) revealer?.reveal(view.current);
+  }, [error, revealer]);
 
   return (
     <View ref={view} collapsable={false} style={styles.field}>

@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { GuardedInput } from '../taps/GuardedInput';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';
 import { Field, type FieldProps, useInputStyle } from './Field';
@@ -19,19 +20,21 @@ export function SelectField<T extends string | number>({ options, value, onChang
 
   // The choice is read by index, because the web hands numbers back as strings.
   const picker = (
-    <Picker
-      accessibilityLabel={field.label}
-      selectedValue={value}
-      onValueChange={(_value, index) => onChange(options[index]?.value ?? value)}
-      mode="dropdown"
-      dropdownIconColor={colors.grey}
-      itemStyle={{ color: colors.ink }}
-      style={Platform.OS === 'web' ? inputStyle : { color: colors.ink }}
-    >
-      {options.map((option) => (
-        <Picker.Item key={option.value} {...option} />
-      ))}
-    </Picker>
+    <GuardedInput>
+      <Picker
+        accessibilityLabel={field.label}
+        selectedValue={value}
+        onValueChange={(_value, index) => onChange(options[index]?.value ?? value)}
+        mode="dropdown"
+        dropdownIconColor={colors.grey}
+        itemStyle={{ color: colors.ink }}
+        style={Platform.OS === 'web' ? inputStyle : { color: colors.ink }}
+      >
+        {options.map((option) => (
+          <Picker.Item key={option.value} {...option} />
+        ))}
+      </Picker>
+    </GuardedInput>
   );
 
   if (Platform.OS === 'web') return <Field {...field}>{picker}</Field>;
@@ -55,6 +58,7 @@ export function SelectField<T extends string | number>({ options, value, onChang
         aria-label={field.label}
         aria-valuetext={chosen}
         aria-expanded={isUnfolded}
+        repeats
         onPress={toggleWheel}
         style={inputStyle}
       >

@@ -10,7 +10,7 @@ interface Props {
   /** True while the line is being drawn or rubbed out. */
   changing: boolean;
   inkColor: string;
-  strikeColor: string;
+  lineColor: string;
 }
 
 const at = (percent: number) => ({ transform: `translateX(${percent}%)` });
@@ -20,10 +20,14 @@ const DRAW = { clip: play(at(-100), at(0), timing.strike), content: play(at(100)
 const RUB_OUT = { clip: play(at(0), at(-100), timing.strike), content: play(at(0), at(100), timing.strike) };
 
 /** The line is a struck copy of the text, revealed from the left, so it crosses every line of a long name. */
-export function StruckName({ name, struck, changing, inkColor, strikeColor }: Props) {
+export function StruckName({ name, struck, changing, inkColor, lineColor }: Props) {
   const { colors } = useTheme();
   const text = (isStruck: boolean) => (
-    <AppText variant="item" color={isStruck ? strikeColor : inkColor} style={isStruck && styles.struck}>
+    <AppText
+      variant="item"
+      color={isStruck ? colors.faded : inkColor}
+      style={isStruck && [styles.struck, { textDecorationColor: lineColor }]}
+    >
       {name}
     </AppText>
   );

@@ -47,13 +47,7 @@ export function Row({
 export function ActionRow({ onPress, busy, ...row }: RowProps & { onPress: () => void; busy?: boolean }) {
   const { colors } = useTheme();
   return (
-    <Tappable
-      aria-label={row.label}
-      aria-busy={busy}
-      disabled={busy}
-      onPress={() => onPress()}
-      style={styles.action}
-    >
+    <Tappable aria-label={row.label} aria-busy={busy} disabled={busy} onPress={onPress} style={styles.action}>
       <Row {...row} />
       {busy && <ActivityIndicator color={colors.grey} aria-hidden />}
       {!row.destructive && <Icon name="chevron-forward" size={18} color={colors.grey} />}

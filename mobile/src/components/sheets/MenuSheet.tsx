@@ -11,12 +11,12 @@ interface Props {
 }
 
 export function MenuSheet({ title, note, actions }: Props) {
-  const { close, whileOpen } = useSheets();
+  const { close } = useSheets();
   return (
     <SheetFrame title={title} cancel={{ label: t('common.cancel'), onPress: close }}>
       <Remark text={note} />
       {actions.map((action) => (
-        <Button key={action.label} {...action} kind="soft" onPress={whileOpen(action.onPress)} />
+        <Button key={action.label} {...action} kind="soft" />
       ))}
     </SheetFrame>
   );

@@ -1,12 +1,5 @@
-import { useEffect, useRef } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -14,24 +7,25 @@ import { useSheets } from '../../context/SheetContext';
 import { useReducedMotion, useTheme } from '../../context/ThemeContext';
 import { t } from '../../locales';
 import { radius, size, space, timing } from '../../theme';
+import { GuardedPressable } from '../taps/GuardedPressable';
+import { IsLiveContext } from '../taps/useTap';
+import { guardEscapeKey } from './escapeKey';
 import { QuestionSheet } from './QuestionSheet';
 
 export function SheetHost() {
-  const { store, dismiss } = useSheets();
+  const sheets = useSheets();
+  const { store, dismiss } = sheets;
   const { isOpen, content, question, serial } = useStore(store);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const reducedMotion = useReducedMotion();
-  const openedAt = useRef(0);
 
   useEffect(() => {
-    if (isOpen) openedAt.current = performance.now();
     if (!isOpen || question) Keyboard.dismiss();
   }, [isOpen, question]);
 
-  // The second half of a double tap lands on the backdrop that the first half raised.
-  const onBackdrop = () => performance.now() - openedAt.current > timing.doubleTap && dismiss();
+  useEffect(() => guardEscapeKey(), []);
 
   return (
     <Modal
@@ -41,7 +35,7 @@ export function SheetHost() {
       aria-label={t('common.sheet')}
       onBackButtonPress={dismiss}
       customBackdrop={
-        <Pressable onPress={onBackdrop} accessible={false} tabIndex={-1} style={styles.backdrop} />
+        <GuardedPressable onPress={dismiss} accessible={false} tabIndex={-1} style={styles.backdrop} />
       }
       backdropOpacity={0.45}
       animationIn={reducedMotion ? 'fadeIn' : 'slideInUp'}
@@ -63,10 +57,16 @@ export function SheetHost() {
           onAccessibilityEscape={dismiss}
           style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }]}
         >
-          <View key={serial} style={question ? styles.covered : styles.shown}>
-            {content}
-          </View>
-          {question && <QuestionSheet {...question} />}
+          <IsLiveContext value={sheets.isOpen}>
+            <View key={serial} style={question ? styles.covered : styles.shown}>
+              {content}
+            </View>
+            {question && (
+              <View role="alertdialog" aria-label={question.title} style={styles.shown}>
+                <QuestionSheet {...question} />
+              </View>
+            )}
+          </IsLiveContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -4,7 +4,7 @@ import { type TextVariant, type } from '../../theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
-  tone?: 'ink' | 'grey' | 'late';
+  tone?: 'ink' | 'grey' | 'faded' | 'late';
   /** Overrides the tone. */
   color?: string;
   centered?: boolean;

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { radius, space, type Tints } from '../../theme';
 import { AppText } from './AppText';
@@ -6,6 +6,8 @@ import { Tappable, type TappableProps } from './Tappable';
 
 interface Props extends Pick<TappableProps, 'style' | 'disabled'> {
   label: string;
+  /** A second line, which is also part of the name. */
+  detail?: string;
   onPress: () => void;
   kind?: 'filled' | 'soft' | 'plain';
   destructive?: boolean;
@@ -15,6 +17,7 @@ interface Props extends Pick<TappableProps, 'style' | 'disabled'> {
 
 export function Button({
   label,
+  detail,
   onPress,
   kind = 'filled',
   destructive,
@@ -34,16 +37,23 @@ export function Button({
 
   return (
     <Tappable
-      aria-label={label}
+      aria-label={detail ? `${label}, ${detail}` : label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, kind !== 'plain' && styles.solid, { backgroundColor: background }, style]}
     >
       {busy && <ActivityIndicator color={text} aria-hidden />}
-      <AppText variant="action" color={text} centered style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.label}>
+        <AppText variant="action" color={text} centered>
+          {label}
+        </AppText>
+        {detail && (
+          <AppText variant="caption" color={text} centered>
+            {detail}
+          </AppText>
+        )}
+      </View>
     </Tappable>
   );
 }
@@ -58,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   solid: { minHeight: 50, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -2,12 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { Icon } from './Icon';
 
+interface Props {
+  checked: boolean;
+  color: string;
+  /** Fills a checked box instead of `color`, where checked should be the quieter state. */
+  softFill?: string;
+}
+
 /** Only the drawing; the control around it has the role. */
-export function CheckMark({ checked, color }: { checked: boolean; color: string }) {
+export function CheckMark({ checked, color, softFill }: Props) {
   const { colors } = useTheme();
+  const fill = softFill ?? color;
   return (
-    <View style={[styles.box, { borderColor: color }, checked && { backgroundColor: color, opacity: 0.82 }]}>
-      {checked && <Icon name="checkmark" size={19} color={colors.onAccent} />}
+    <View
+      style={[styles.box, checked ? { borderColor: fill, backgroundColor: fill } : { borderColor: color }]}
+    >
+      {checked && <Icon name="checkmark" size={19} color={softFill ? color : colors.onAccent} />}
     </View>
   );
 }

@@ -1,11 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTrailingState } from '../../context/ServicesContext';
-import { useReducedMotion, useTheme } from '../../context/ThemeContext';
-import { undoableTick } from '../../services/state';
-import { radius, shadow, size, space, timing } from '../../theme';
+import { useTheme } from '../../context/ThemeContext';
+import { radius, shadow, size, space } from '../../theme';
 import { Icon } from './Icon';
-import { glide, MotionView } from './motion';
 import { Tappable } from './Tappable';
 
 interface Props {
@@ -15,25 +12,23 @@ interface Props {
   onPress: () => void;
 }
 
-/** Steps up out of the Undo toast's way. */
 export const FloatingButton = memo(function FloatingButton({ label, color, bottom, onPress }: Props) {
   const { colors } = useTheme();
-  const isToastShown = undoableTick(useTrailingState()) !== null;
-  const motion = glide(useReducedMotion() ? 0 : timing.sheet);
   return (
-    <MotionView
-      style={[styles.place, motion, { bottom, transform: [{ translateY: isToastShown ? -size.toast : 0 }] }]}
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: color, bottom }]}
     >
-      <Tappable aria-label={label} onPress={onPress} style={[styles.button, { backgroundColor: color }]}>
-        <Icon name="add" size={30} color={colors.onAccent} />
-      </Tappable>
-    </MotionView>
+      <Icon name="add" size={30} color={colors.onAccent} />
+    </Tappable>
   );
 });
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', right: space.xl },
   button: {
+    position: 'absolute',
+    right: space.xl,
     width: size.floatingButton,
     height: size.floatingButton,
     borderRadius: radius.pill,

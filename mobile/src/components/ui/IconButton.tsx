@@ -12,7 +12,7 @@ interface Props extends Pick<TappableProps, 'style'> {
 
 export function IconButton({ icon, label, color, size = 23, onPress, style }: Props) {
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} style={[styles.button, style]}>
+    <Tappable aria-label={label} onPress={onPress} style={[styles.button, style]}>
       <Icon name={icon} size={size} color={color} />
     </Tappable>
   );

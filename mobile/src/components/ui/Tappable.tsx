@@ -1,15 +1,16 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { size } from '../../theme';
+import { GuardedPressable, type GuardedPressableProps } from '../taps/GuardedPressable';
 import { spaceKeyProps } from './spaceKey';
 
-export interface TappableProps extends Omit<PressableProps, 'style'> {
+export interface TappableProps extends Omit<GuardedPressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** Everything that can be tapped: big enough for a thumb, and dimmed while pressed. */
 export function Tappable({ role = 'button', style, disabled, ...rest }: TappableProps) {
   return (
-    <Pressable
+    <GuardedPressable
       role={role}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}

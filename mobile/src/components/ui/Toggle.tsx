@@ -1,6 +1,7 @@
 import { Switch } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { WHITE } from '../../theme';
+import { useTap } from '../taps/useTap';
 
 export interface ToggleProps {
   label: string;
@@ -10,11 +11,15 @@ export interface ToggleProps {
 
 export function Toggle({ label, value, onChange }: ToggleProps) {
   const { colors, brand } = useTheme();
+  const { touchProps, isMeant } = useTap({ repeats: true });
   return (
     <Switch
       aria-label={label}
       value={value}
-      onValueChange={onChange}
+      {...touchProps}
+      onValueChange={(isOn) => {
+        if (isMeant()) onChange(isOn);
+      }}
       hitSlop={10}
       thumbColor={WHITE}
       trackColor={{ true: brand.tile, false: colors.fieldBorder }}

@@ -10,6 +10,7 @@ export function Toggle({ label, value, onChange }: ToggleProps) {
   return (
     <Tappable
       role="switch"
+      repeats
       aria-label={label}
       aria-checked={value}
       onPress={() => onChange(!value)}

@@ -18,11 +18,7 @@ export function TopBar({ color, children }: Props) {
   const { colors } = useTheme();
   return (
     <View style={styles.bar}>
-      <Tappable
-        aria-label={t('common.back')}
-        onPress={() => navigation.isFocused() && navigation.goBack()}
-        style={styles.back}
-      >
+      <Tappable aria-label={t('common.back')} onPress={() => navigation.goBack()} style={styles.back}>
         <Icon name="chevron-back" size={24} color={color ?? colors.ink} />
         <AppText variant="bar" color={color}>
           {t('common.back')}

@@ -1,13 +1,4 @@
-import {
-  blankChoreDraft,
-  type Chore,
-  draftOf,
-  LIMITS,
-  liveRooms,
-  nameKey,
-  namesInRoom,
-  RECURRENCES,
-} from '@room-based-chore/core';
+import { type Chore, LIMITS, liveRooms, nameKey, namesInRoom, RECURRENCES } from '@room-based-chore/core';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeInput } from '../../components/forms/DateTimeInput';
@@ -18,25 +9,30 @@ import { SheetFrame } from '../../components/sheets/SheetFrame';
 import { Button } from '../../components/ui/Button';
 import { useAppState, useServices, useToday } from '../../context/ServicesContext';
 import { useSheets } from '../../context/SheetContext';
-import { useForm } from '../../hooks/useForm';
 import { t } from '../../locales';
 import { problemText, rhythmOf } from '../../locales/phrases';
 import { space, useTextScale } from '../../theme';
+import { useChoreForm } from './useChoreForm';
 
 const INTERVALS = Array.from({ length: LIMITS.interval }, (_, index) => ({
   value: index + 1,
   label: String(index + 1),
 }));
 
-/** Edits `chore`, or without one adds a chore to the room. */
-export function ChoreEditor({ roomId, chore }: { roomId: string; chore?: Chore }) {
+interface Props {
+  roomId: string;
+  /** Without one, it adds a chore to the room. */
+  chore?: Chore;
+  onSaved?: (id: string) => void;
+}
+
+export function ChoreEditor({ roomId, chore, onSaved }: Props) {
   const { actions } = useServices();
-  const { close, ask, whileOpen } = useSheets();
+  const { close, ask } = useSheets();
   const home = useAppState((state) => state.home);
   const today = useToday();
-  const { draft, edited, problems, change, accept } = useForm(
-    chore ? draftOf(chore) : blankChoreDraft(roomId, today),
-  );
+  const form = useChoreForm(roomId, chore);
+  const { draft, problems, change } = form;
   const dateError = problemText(problems.dueDate);
   const dateStyle = useInputStyle(dateError);
   const half = { flexGrow: 1, flexShrink: 1, flexBasis: 130 * useTextScale() };
@@ -51,7 +47,11 @@ export function ChoreEditor({ roomId, chore }: { roomId: string; chore?: Chore }
   );
   const isRoomGone = !rooms.some(({ value }) => value === draft.roomId);
 
-  const save = () => accept(chore ? actions.editChore(chore.id, edited) : actions.addChore(draft)) && close();
+  function save() {
+    if (!form.save()) return;
+    close();
+    onSaved?.(form.id);
+  }
   const askToDelete = ({ id, name }: Chore) =>
     ask({
       title: t('editor.deleteTitle', { name }),
@@ -71,12 +71,13 @@ export function ChoreEditor({ roomId, chore }: { roomId: string; chore?: Chore }
       cancel={{ label: t('common.cancel'), onPress: close }}
       confirm={{ label: t('common.save'), onPress: save }}
       error={problemText(problems.form)}
+      refusals={form.refusals}
     >
       <TextField
         label={t('common.name')}
         value={draft.name}
         onChangeText={(name) => change({ name })}
-        onSubmitEditing={whileOpen(save)}
+        onSubmitEditing={save}
         returnKeyType="done"
         autoFocus={!chore}
         error={problemText(problems.name)}
@@ -107,8 +108,8 @@ export function ChoreEditor({ roomId, chore }: { roomId: string; chore?: Chore }
         <DateTimeInput
           mode="date"
           label={t('editor.nextDue')}
-          value={draft.dueDate}
-          onChange={(dueDate) => change({ dueDate })}
+          value={form.dueDate}
+          onChange={form.changeDate}
           style={dateStyle}
         />
       </Field>

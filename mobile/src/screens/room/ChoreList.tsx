@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useCallback, useMemo, useRef } from 'react';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { BlankRules } from '../../components/notebook/BlankRules';
-import { RULE_HEIGHT } from '../../components/notebook/metrics';
 import { FloatingButton } from '../../components/ui/FloatingButton';
 import { useSheets } from '../../context/SheetContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -14,22 +13,17 @@ import { ChoreEditor } from './ChoreEditor';
 import { ChoreRow } from './ChoreRow';
 import { EmptyRoom } from './EmptyRoom';
 import { QuietRow } from './QuietRow';
-import { QUIET_ROW } from './sink';
-import { SinkContext, SlidingCell } from './SlidingCell';
+import { drawDistanceFor, FIRST_DRAW } from './sink/listLimits';
+import { QUIET_ROW } from './sink/order';
+import { SinkContext, SlidingCell } from './sink/SlidingCell';
+import { useSink } from './sink/useSink';
 import { useRowActions } from './useRowActions';
-import { useSink } from './useSink';
 
 // The list would otherwise follow a ticked top row down the page.
 const HOLD_STILL = { disabled: true };
 
-// Each batch costs a layout, so a screenful is drawn in one.
-const FIRST_DRAW = { initialDrawBatchSize: 12 };
-
 const keyOf = (id: string) => id;
 const typeOf = (id: string) => (id === QUIET_ROW ? 'quiet' : 'chore');
-
-/** Sinking rows park just out of sight and must still be drawn there. As little as 0.6 of this lies below. */
-const drawDistanceFor = (travellers: number) => (5 + 2 * Math.max(0, travellers - 1)) * RULE_HEIGHT;
 
 interface Props {
   roomId: string;
@@ -38,12 +32,23 @@ interface Props {
 
 export const ChoreList = memo(function ChoreList({ roomId, tints }: Props) {
   const { sink, attachList } = useSink(roomId);
-  const { rows, travelling } = useStore(sink.store);
+  const rows = useStore(sink.store, (state) => state.rows);
+  const travellers = useStore(sink.store, (state) => state.travelling.size);
   const { open } = useSheets();
-  const addChore = useCallback(() => open(<ChoreEditor roomId={roomId} />), [open, roomId]);
-  const actions = useRowActions();
+  const addChore = useCallback(
+    () => open(<ChoreEditor roomId={roomId} onSaved={sink.reveal} />),
+    [open, roomId, sink],
+  );
+  const actions = useRowActions(sink);
   const refreshControl = usePullToRefresh();
   const afterLayout = useReadingOrder();
+
+  // A notice or a longer title above the list moves every row.
+  const height = useRef<number>(undefined);
+  function noteResize({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height !== (height.current ?? layout.height)) sink.noteShift(0, 0);
+    height.current = layout.height;
+  }
 
   const blankRules = useMemo(() => <BlankRules color={tints.rule} />, [tints]);
   const renderRow = useCallback(
@@ -68,8 +73,9 @@ export const ChoreList = memo(function ChoreList({ roomId, tints }: Props) {
         CellRendererComponent={SlidingCell}
         maintainVisibleContentPosition={HOLD_STILL}
         overrideProps={FIRST_DRAW}
-        drawDistance={drawDistanceFor(travelling.size)}
+        drawDistance={drawDistanceFor(travellers)}
         onCommitLayoutEffect={afterLayout}
+        onLayout={noteResize}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         ListFooterComponent={blankRules}
@@ -84,7 +90,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   footer: {
     flexGrow: 1,
-    minHeight: size.floatingButton + size.toast + space.xl,
+    minHeight: size.floatingButton + space.xl * 2,
     overflow: 'hidden',
     zIndex: -1,
   },

@@ -34,6 +34,8 @@ export const ChoreRow = memo(function ChoreRow({ id, tints, actions }: Props) {
   const late = lateness(chore, today);
   const schedule = scheduleOf(chore, today);
   const details = [late, schedule, chore.note].filter(Boolean).join(' · ');
+  const smallPrint = isDone ? 'faded' : 'grey';
+  const aim = { subject: id, isSteady: () => actions.isSteady(id) };
 
   return (
     <View style={[styles.row, { backgroundColor: colors.paper, borderColor: tints.rule }]}>
@@ -41,14 +43,20 @@ export const ChoreRow = memo(function ChoreRow({ id, tints, actions }: Props) {
         role="checkbox"
         aria-label={chore.name}
         aria-checked={isDone}
-        onPress={(event) => actions.pressBox(chore, event)}
+        {...aim}
+        onPress={() => actions.pressBox(chore)}
         style={styles.box}
       >
-        <CheckMark checked={isDone} color={state === 'upcoming' ? colors.grey : tints.accent} />
+        <CheckMark
+          checked={isDone}
+          color={state === 'upcoming' ? colors.grey : tints.accent}
+          softFill={tints.rule}
+        />
       </Tappable>
       <Tappable
         aria-label={t('room.edit', { name: chore.name, details })}
-        onPress={(event) => actions.pressRow(chore, event)}
+        {...aim}
+        onPress={() => actions.pressRow(chore)}
         style={styles.text}
       >
         <StruckName
@@ -56,9 +64,9 @@ export const ChoreRow = memo(function ChoreRow({ id, tints, actions }: Props) {
           struck={isDone}
           changing={justChanged && !reducedMotion}
           inkColor={state === 'upcoming' ? colors.grey : colors.ink}
-          strikeColor={tints.accent}
+          lineColor={tints.accent}
         />
-        <AppText variant="caption" tone="grey">
+        <AppText variant="caption" tone={smallPrint}>
           {late && (
             <>
               <AppText variant="caption" tone="late">
@@ -70,7 +78,7 @@ export const ChoreRow = memo(function ChoreRow({ id, tints, actions }: Props) {
           {schedule}
         </AppText>
         {chore.note && (
-          <AppText variant="caption" tone="grey" numberOfLines={1} style={styles.note}>
+          <AppText variant="caption" tone={smallPrint} numberOfLines={1} style={styles.note}>
             {chore.note}
           </AppText>
         )}
@@ -80,7 +88,15 @@ export const ChoreRow = memo(function ChoreRow({ id, tints, actions }: Props) {
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', minHeight: RULE_HEIGHT, paddingLeft: BINDING, borderBottomWidth: 1 },
+  // It keeps to its cell's height while the sink holds that.
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    minHeight: RULE_HEIGHT,
+    paddingLeft: BINDING,
+    borderBottomWidth: 1,
+  },
   box: { width: CHECKBOX_COLUMN, alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1, justifyContent: 'center', gap: 1, paddingVertical: space.xs + 2, paddingRight: space.sm },
   note: { fontStyle: 'italic' },

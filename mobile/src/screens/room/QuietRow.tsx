@@ -7,9 +7,9 @@ import { AppText } from '../../components/ui/AppText';
 import { MotionView, play } from '../../components/ui/motion';
 import { useHome, useToday } from '../../context/ServicesContext';
 import { t } from '../../locales';
-import { comingDay } from '../../locales/phrases';
+import { dayName } from '../../locales/phrases';
 import { space, timing, type Tints } from '../../theme';
-import type { Sink } from './sink';
+import type { Sink } from './sink/sink';
 
 const FADE_IN = play({ opacity: 0 }, { opacity: 1 }, timing.sink * 1.5);
 const FADE_OUT = play({ opacity: 1 }, { opacity: 0 }, timing.strike);
@@ -29,7 +29,7 @@ export function QuietRow({ roomId, tints, sink }: { roomId: string; tints: Tints
           {t('room.quiet')}
         </AppText>
         <AppText variant="caption" tone="grey" centered>
-          {nextUp && nextUp > today ? t('room.nextUp', { day: comingDay(nextUp, today) }) : ' '}
+          {nextUp && nextUp > today ? t('room.nextUp', { day: dayName(nextUp, today) }) : ' '}
         </AppText>
       </MotionView>
     </View>

@@ -1,29 +1,16 @@
 import { type Chore, choreState } from '@room-based-chore/core';
-import { useEffect, useMemo, useState } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import { useMemo } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSheets } from '../../context/SheetContext';
 import { t } from '../../locales';
 import { confirmTick } from '../../services/device/feedback';
-import { undoableTick } from '../../services/state';
 import { ChoreEditor } from './ChoreEditor';
 import { DoneMenu } from './DoneMenu';
-import { createTapGuard, type Tap } from './tapGuard';
+import type { Sink } from './sink/sink';
 
-const tapOn = (chore: Chore, event?: GestureResponderEvent): Tap => ({
-  choreId: chore.id,
-  pageX: event?.nativeEvent.pageX,
-  pageY: event?.nativeEvent.pageY,
-  detail: (event?.nativeEvent as Pick<Tap, 'detail'> | undefined)?.detail,
-});
-
-export function useRowActions() {
+export function useRowActions({ isSteady, reveal }: Sink) {
   const { store, actions } = useServices();
-  const sheets = useSheets();
-  const [guard] = useState(createTapGuard);
-
-  // After an Undo, a tap on the same spot is meant.
-  useEffect(() => store.subscribe((state) => undoableTick(state) ?? guard.forget()), [store, guard]);
+  const { open } = useSheets();
 
   return useMemo(() => {
     function tick(chore: Chore) {
@@ -31,21 +18,14 @@ export function useRowActions() {
       confirmTick(t('room.tickedAloud', { name: chore.name }));
     }
     return {
-      pressBox(chore: Chore, event?: GestureResponderEvent) {
-        const tap = tapOn(chore, event);
-        if (guard.isRepeat(tap)) return;
-        if (choreState(chore, store.getState().today) === 'done') {
-          return sheets.open(<DoneMenu chore={chore} onDoneAgain={() => tick(chore)} />);
-        }
-        tick(chore);
-        guard.note(tap);
-      },
-      pressRow(chore: Chore, event?: GestureResponderEvent) {
-        const isStrayTap = guard.isRepeat({ ...tapOn(chore, event), choreId: '' });
-        if (!isStrayTap) sheets.open(<ChoreEditor roomId={chore.roomId} chore={chore} />);
-      },
+      isSteady,
+      pressBox: (chore: Chore) =>
+        choreState(chore, store.getState().today) === 'done'
+          ? open(<DoneMenu chore={chore} onDoneAgain={() => tick(chore)} />)
+          : tick(chore),
+      pressRow: (chore: Chore) => open(<ChoreEditor roomId={chore.roomId} chore={chore} onSaved={reveal} />),
     };
-  }, [store, actions, sheets, guard]);
+  }, [store, actions, open, isSteady, reveal]);
 }
 
 export type RowActions = ReturnType<typeof useRowActions>;

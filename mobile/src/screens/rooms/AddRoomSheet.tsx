@@ -39,7 +39,7 @@ export function AddRoomSheet({ home }: { home: Home }) {
   const [id] = useState(newId);
 
   // The form holds only what the user chose, and the type fills in the rest.
-  const { draft: chosen, problems, change, accept } = useForm<Partial<RoomDraft>>({});
+  const { draft: chosen, problems, refusals, change, accept } = useForm<Partial<RoomDraft>>({});
   const draft = { ...defaultsFor(home, chosen.type ?? firstUnusedType(home)), ...chosen };
   const save = () => accept(actions.addRoom(id, draft)) && open(<SuggestionsSheet roomId={id} />);
 
@@ -49,6 +49,7 @@ export function AddRoomSheet({ home }: { home: Home }) {
       cancel={{ label: t('common.cancel'), onPress: close }}
       confirm={{ label: t('common.save'), onPress: save }}
       error={problemText(problems.form)}
+      refusals={refusals}
     >
       <ChoiceField
         label={t('rooms.type')}

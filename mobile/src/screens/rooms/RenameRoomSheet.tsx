@@ -10,13 +10,14 @@ import { RoomFields } from './RoomFields';
 export function RenameRoomSheet({ room: { id, name, color, icon } }: { room: Room }) {
   const { actions } = useServices();
   const { close } = useSheets();
-  const { draft, edited, problems, change, accept } = useForm({ name, color, icon });
+  const { draft, edited, problems, refusals, change, accept } = useForm({ name, color, icon });
   return (
     <SheetFrame
       title={t('rooms.renameTitle')}
       cancel={{ label: t('common.cancel'), onPress: close }}
       confirm={{ label: t('common.save'), onPress: () => accept(actions.editRoom(id, edited)) && close() }}
       error={problemText(problems.form)}
+      refusals={refusals}
     >
       <RoomFields look={draft} problems={problems} onChange={change} />
     </SheetFrame>

@@ -2,6 +2,7 @@ import { PALETTE, type Problem } from '@room-based-chore/core';
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { Row } from '../../components/settings/Row';
+import { GuardedInput } from '../../components/taps/GuardedInput';
 import { useHome, useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { t } from '../../locales';
@@ -30,22 +31,23 @@ export function HouseholdNameRow() {
       label={t('settings.householdName')}
       error={problemText(typing?.problem)}
     >
-      <TextInput
-        aria-label={t('settings.householdName')}
-        value={typing?.text ?? name}
-        onChangeText={change}
-        onBlur={() => typing?.problem ?? setTyping(null)}
-        returnKeyType="done"
-        style={[styles.input, { color: colors.grey, width }]}
-      />
+      <GuardedInput style={[styles.slot, { width }]}>
+        <TextInput
+          aria-label={t('settings.householdName')}
+          value={typing?.text ?? name}
+          onChangeText={change}
+          onBlur={() => typing?.problem ?? setTyping(null)}
+          returnKeyType="done"
+          style={[styles.input, { color: colors.grey }]}
+        />
+      </GuardedInput>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  slot: { flexGrow: 1, flexShrink: 1 },
   input: {
-    flexGrow: 1,
-    flexShrink: 1,
     minHeight: size.touch,
     textAlign: 'right',
     fontSize: type.body.style.fontSize,

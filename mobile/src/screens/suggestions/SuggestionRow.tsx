@@ -29,6 +29,8 @@ export const SuggestionRow = memo(function SuggestionRow({ idea, startsGroup, pi
       )}
       <Tappable
         role="checkbox"
+        subject={idea.id}
+        repeats
         aria-checked={picked}
         aria-label={t('suggestions.idea', { name: idea.name, rhythm })}
         onPress={() => onToggle(idea)}

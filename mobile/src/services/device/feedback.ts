@@ -10,5 +10,3 @@ export function confirmTick(spoken: string): void {
   haptic.catch(console.warn);
   AccessibilityInfo.announceForAccessibilityWithOptions(spoken, { queue: true });
 }
-
-export const isScreenReaderOn = (): Promise<boolean> => AccessibilityInfo.isScreenReaderEnabled();

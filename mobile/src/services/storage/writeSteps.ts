@@ -1,4 +1,4 @@
-import type { Home, Table } from '@room-based-chore/core';
+import { changedIds, type Home, type Table } from '@room-based-chore/core';
 import type { StoredState } from '../state';
 import { FORMAT_VERSION, homeKeys, KEYS, type KeyValueStorage } from './format';
 import type { Entries } from './readEntries';
@@ -24,15 +24,15 @@ const headFor = (slot: string | null): Pair => [KEYS.head, { format: FORMAT_VERS
 const belongsToOtherSlot = (key: string, slot: string) =>
   key.startsWith(KEYS.homes) && !key.startsWith(homeKeys(slot).all);
 
-function changedRows<T>(prefix: string, previous: Table<T> | undefined, next: Table<T>): Pair[] {
-  const pairs: Pair[] = [];
-  if (previous !== next)
-    next.forEach((kept, id) => previous?.get(id) !== kept && pairs.push([prefix + id, kept]));
-  return pairs;
-}
+const changedRows = <T>(prefix: string, previous: Table<T> | undefined, next: Table<T>): Pair[] =>
+  (previous ? changedIds(previous, next) : [...next.keys()])
+    .filter((id) => next.has(id))
+    .map((id) => [prefix + id, next.get(id)]);
 
 const droppedRows = <T>(prefix: string, previous: Table<T>, next: Table<T>) =>
-  previous === next ? [] : [...previous.keys()].filter((id) => !next.has(id)).map((id) => prefix + id);
+  changedIds(previous, next)
+    .filter((id) => !next.has(id))
+    .map((id) => prefix + id);
 
 function changedRecords(slot: string, previous: Home | undefined, next: Home): Pair[] {
   const keys = homeKeys(slot);

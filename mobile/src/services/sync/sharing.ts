@@ -98,7 +98,7 @@ export function createSharing(
       store.setState((state) => ({
         home: null,
         slot: null,
-        lastTick: null,
+        lastAction: null,
         settings: initialSettings(world.newId()),
         setAside: { total: 0, unseen: 0 },
         revocations: withCurrentShare(state),

@@ -1,7 +1,7 @@
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
+const { xoroshiro128plus } = require('pure-rand/generator/xoroshiro128plus');
+const { uniformInt } = require('pure-rand/distribution/uniformInt');
 
-export function seeded(seed) {
+function seeded(seed) {
   const generator = xoroshiro128plus(seed);
   // Neighbouring seeds start out alike.
   generator.jump();
@@ -15,10 +15,12 @@ export function seeded(seed) {
 }
 
 /** Runs seeds in order until one goes wrong, and says how. Null if none does. */
-export async function firstFailure(simulate, seeds) {
+async function firstFailure(simulate, seeds) {
   for (let seed = 1; seed <= seeds; seed++) {
     const fault = await simulate(seed);
     if (fault) return `Seed ${seed}: ${fault}`;
   }
   return null;
 }
+
+module.exports = { seeded, firstFailure };

@@ -1,12 +1,13 @@
-import { createContext, type Ref, useState } from 'react';
+import { createContext, type Ref, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { StyleSheet, type View, type ViewProps, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
-import { glide, MotionView } from '../../components/ui/motion';
-import { useRequired } from '../../context/required';
-import { useReducedMotion } from '../../context/ThemeContext';
-import { readingOrderProps } from '../../hooks/useReadingOrder';
-import { timing } from '../../theme';
-import { QUIET_ROW, type Sink } from './sink';
+import { glide, MotionView } from '../../../components/ui/motion';
+import { useRequired } from '../../../context/required';
+import { useReducedMotion } from '../../../context/ThemeContext';
+import { readingOrderProps } from '../../../hooks/useReadingOrder';
+import { timing } from '../../../theme';
+import { QUIET_ROW } from './order';
+import type { Sink } from './sink';
 
 export const SinkContext = createContext<Sink | null>(null);
 
@@ -21,16 +22,23 @@ interface Props extends Omit<ViewProps, 'style'> {
 
 /** Turns the list's `top` into a transform, which can be eased without laying anything out again. */
 export function SlidingCell({ index, style, ...rest }: Props) {
-  const { store, isMoving } = useRequired(SinkContext);
+  const { store, phase, noteShift } = useRequired(SinkContext);
   const reducedMotion = useReducedMotion();
   const id = useStore(store, ({ rows }) => rows[index] ?? '');
   const isTravelling = useStore(store, ({ travelling }) => travelling.has(id));
+  const height = useStore(store, ({ heldHeights }) => heldHeights.get(id));
   const { top } = style;
 
   // A cell that now holds another chore was recycled, and must not fly in from its old place.
-  const [placed, setPlaced] = useState({ id, top, glides: false });
+  const [placed, setPlaced] = useState({ id, top, hasMoved: false });
   if (placed.id !== id || placed.top !== top)
-    setPlaced({ id, top, glides: placed.id === id && isMoving() && !reducedMotion });
+    setPlaced({ id, top, hasMoved: placed.id === id && phase() !== 'resting' });
+
+  // Only the cell knows when a row above it has changed height.
+  const reportMove = useEffectEvent(() => noteShift(index, timing.sink));
+  useLayoutEffect(() => {
+    if (placed.hasMoved) reportMove();
+  }, [placed]);
 
   const layer =
     isTravelling && !reducedMotion ? styles.travelling : id === QUIET_ROW ? styles.beneath : styles.resting;
@@ -38,7 +46,12 @@ export function SlidingCell({ index, style, ...rest }: Props) {
     <MotionView
       {...rest}
       {...readingOrderProps(index, id)}
-      style={[style, layer, placed.glides ? GLIDE : SNAP, { top: 0, transform: [{ translateY: top }] }]}
+      style={[
+        style,
+        layer,
+        placed.hasMoved && !reducedMotion ? GLIDE : SNAP,
+        { top: 0, height, transform: [{ translateY: top }] },
+      ]}
     />
   );
 }
@@ -46,6 +59,5 @@ export function SlidingCell({ index, style, ...rest }: Props) {
 const styles = StyleSheet.create({
   beneath: { zIndex: 0 },
   resting: { zIndex: 1 },
-  // It passes over other rows, and must not catch a tap meant for one of them.
-  travelling: { zIndex: 2, pointerEvents: 'none' },
+  travelling: { zIndex: 2 },
 });

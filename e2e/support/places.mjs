@@ -1,0 +1,51 @@
+const LONG_DUE = { dueDate: '2020-01-06' };
+const DONE = { dueDate: '2199-01-13', prevDueDate: '2020-01-06', lastDoneAt: '2020-01-06T14:00:00.000Z' };
+const due = (...names) => names.map((name) => ({ name, ...LONG_DUE }));
+
+/** A home that looks the same on any day. */
+const HOME = {
+  Kitchen: [
+    ...due('Dust', 'Mop', 'Oven', 'Sweep', 'Wipe', 'Zinc'),
+    { name: 'Bins', ...DONE },
+    { name: 'Sink', ...DONE },
+  ],
+  Hall: due('Mat'),
+  Porch: [{ name: 'Step', ...DONE }],
+  Shed: [],
+  Attic: [],
+};
+
+const IN_KITCHEN = ['Kitchen, '];
+const EDITOR = [...IN_KITCHEN, 'Edit Mop, '];
+
+/**
+ * Every screen and sheet: what is stored, and the controls that lead there, each by the start of its name. A
+ * pair types into a field. `only` narrows a place to the controls that it adds to another.
+ */
+export const PLACES = {
+  Onboarding: { home: null, path: [] },
+  'No rooms': { home: {}, path: [], only: /^Add room/ },
+  Rooms: { path: [], settings: { reminderOffered: false } },
+  'Add room': { path: ['Add room'] },
+  Suggestions: { path: ['Add room', 'Save', 'Wipe the sink'] },
+  'Room menu': { path: ['Options for Attic'] },
+  'Edit room': { path: ['Options for Hall', 'Rename'] },
+  'Delete room': { path: ['Options for Hall', 'Delete'] },
+  Room: { path: IN_KITCHEN },
+  Toast: { path: [...IN_KITCHEN, 'Zinc'], only: /^Undo/ },
+  'Empty room': { path: ['Shed, '] },
+  'Quiet room': { path: ['Porch, '], only: /Step|^Next/ },
+  'Done menu': { path: [...IN_KITCHEN, 'Bins'] },
+  'New chore': { path: [...IN_KITCHEN, 'Add chore', ['Name', 'Windows']], only: /^(Save|Cancel)/ },
+  Editor: { path: EDITOR },
+  'Delete chore': { path: [...EDITOR, 'Delete'] },
+  'Discard changes': { path: [...EDITOR, ['Note', 'Gloves'], 'Backdrop'] },
+  Settings: { path: ['Settings'] },
+  'Delete household': { path: ['Settings', 'Delete household'] },
+  Share: { path: ['Settings', 'Share'] },
+  Shared: { path: ['Settings', 'Share', 'Share'] },
+  'Stop sharing': { path: ['Settings', 'Share', 'Share', 'Stop sharing'] },
+  Join: { path: ['Settings', 'Join a household'] },
+};
+
+for (const place of Object.values(PLACES)) if (place.home === undefined) place.home = HOME;

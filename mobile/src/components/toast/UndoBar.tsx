@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { useServices, useTrailingState } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { t } from '../../locales';
+import { undoableAction } from '../../services/state';
+import { radius, shadow, size, space } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { Tappable } from '../ui/Tappable';
+import { toastText } from './toastText';
+
+/** Draws nothing once there is nothing to undo, so a toast that has left can't be reached or read out. */
+export function UndoBar({ isVisible }: { isVisible: boolean }) {
+  const { actions } = useServices();
+  const { colors } = useTheme();
+  const state = useTrailingState();
+  const action = undoableAction(state);
+  const text = action && state.home && toastText(action, state.home, state.today);
+  return (
+    <View style={styles.lane}>
+      <View role="status" collapsable={false} style={[styles.place, !isVisible && styles.vacated]}>
+        {text && (
+          <View style={[styles.bar, { backgroundColor: colors.toast }]}>
+            <View style={styles.message}>
+              <AppText variant="toast" color={colors.onToast} numberOfLines={2}>
+                {text.title}
+              </AppText>
+              {text.detail && (
+                <AppText variant="toastDetail" color={colors.onToast}>
+                  {text.detail}
+                </AppText>
+              )}
+            </View>
+            {/* The toast library asks for any touch that slides 3 px, even with swiping off. */}
+            <Tappable onPress={actions.undo} cancelable={false} style={styles.undo}>
+              <AppText variant="bar" color={colors.toastAction}>
+                {t('room.undo')}
+              </AppText>
+            </Tappable>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It ends short of the floating button, on the notebook's page too.
+  lane: {
+    alignSelf: 'stretch',
+    paddingLeft: space.sm,
+    paddingRight: space.xl + size.floatingButton + space.lg,
+    pointerEvents: 'box-none',
+  },
+  place: { minHeight: size.floatingButton },
+  vacated: { pointerEvents: 'none' },
+  bar: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.field,
+    ...shadow.floating,
+  },
+  message: { flex: 1, paddingLeft: space.sm + 2, paddingVertical: space.xxs + 2 },
+  undo: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.sm + 2 },
+});

@@ -1,0 +1,2 @@
+/** A page can't tell. */
+export const watchScreenReader = () => (): void => {};
