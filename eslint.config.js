@@ -69,6 +69,6 @@ module.exports = [
       ],
     },
   },
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   { files: ['*/test/**'], languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } } },
 ];

@@ -7,6 +7,7 @@ import { parseISO } from 'date-fns/parseISO';
 export type Day = string;
 
 const LAST_YEAR = 9999;
+const HOUR_MS = 3_600_000;
 const MINUTES_A_DAY = 24 * 60;
 
 /** The device-local day of an instant. */
@@ -42,4 +43,15 @@ export function instantOn(day: Day, time: string): Date {
     if (instant) return instant;
   }
   return noonOf(day);
+}
+
+/** `HH:mm` as an instant, on a day when no clock changes. */
+export const instantOfTime = (time: string): Date => instantOn('2026-01-15', time);
+
+/** The latest that a system might take `time` on `day` to be: an hour on, if it is skipped or comes twice. */
+export function lastInstantOn(day: Day, time: string): Date {
+  const first = instantOn(day, time);
+  const hourLater = new Date(first.getTime() + HOUR_MS);
+  const isPlain = lightFormat(first, 'HH:mm') === time && lightFormat(hourLater, 'HH:mm') !== time;
+  return isPlain ? first : hourLater;
 }

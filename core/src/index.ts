@@ -9,6 +9,7 @@ export * from './limits';
 export * from './merging';
 export * from './outcome';
 export * from './records';
+export * from './reminderLog';
 export * from './reminderPlan';
 export * from './roomEdits';
 export * from './text';

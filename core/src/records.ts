@@ -46,6 +46,8 @@ const filledText = (most: number) => text(most).check(z.minLength(1, 'must not b
 const intBetween = (least: number, most: number) => z.int().check(z.gte(least), z.lte(most));
 
 export const daySchema = z.iso.date();
+/** `HH:mm`. */
+export const timeSchema = z.iso.time({ precision: -1 });
 export const instantSchema = z.iso.datetime({ precision: 3 });
 
 export const householdSchema = z.object({
@@ -86,7 +88,7 @@ export const choreSchema = z.object({
 /** Stays on the device. */
 export const settingsSchema = z.object({
   reminderEnabled: z.boolean(),
-  reminderTime: z.iso.time({ precision: -1 }),
+  reminderTime: timeSchema,
   reminderOffered: z.boolean(),
   deviceId: z.guid(),
 });

@@ -1,32 +1,33 @@
-import * as z from 'zod/mini';
-import { type Day, dayOf, instantOn, laterDay, shiftDay } from './days';
+import { type Day, dayOf, daysBetween, instantOn, lastInstantOn, laterDay, shiftDay } from './days';
 import type { Home } from './home';
-import { daySchema, instantSchema } from './records';
+import {
+  lastOccurrences,
+  type LoggedEntry,
+  type ReminderLog,
+  type Repeat,
+  spentDaysWith,
+} from './reminderLog';
 import { firstDueDate, liveChores, summariseRooms, totalDue } from './views';
 
 /** How long the system may take to deliver a reminder before it is given up. */
 export const DELIVERY_GRACE_MS = 2 * 60 * 60 * 1000;
 
-const SPENT_DAYS_KEPT = 8;
+/** The most days that a flight can set the calendar back. */
+const DAYS_ACROSS_ZONES = 2;
 
-/** What the device remembers so that no day gets a second reminder. */
-export const reminderLogSchema = z.object({
-  planned: z.nullable(z.object({ at: instantSchema, day: daySchema })),
-  spentDays: z.array(daySchema),
-});
-
-export type ReminderLog = z.infer<typeof reminderLogSchema>;
-
-export const EMPTY_REMINDER_LOG: ReminderLog = { planned: null, spentDays: [] };
-
-export interface PlannedReminder {
+/** When an entry first comes, and how it goes on. Without `repeat` it comes once. */
+export interface ReminderTiming {
   at: Date;
+  repeat?: Repeat;
+}
+
+export interface PlannedReminder extends ReminderTiming {
   dueCount: number;
   roomNames: string[];
 }
 
 export interface ReminderPlan {
-  /** The one entry to hold; `'keep'` leaves in place one that the system is about to deliver. */
+  /** The one entry to hold; `'keep'` leaves in place one that the system may be about to deliver. */
   entry: PlannedReminder | 'keep' | null;
   log: ReminderLog;
 }
@@ -36,35 +37,64 @@ interface PlanInput {
   /** `HH:mm`, or null when the reminder is off or not permitted. */
   time: string | null;
   log: ReminderLog;
-  /** The time of the entry that the system still holds, if it holds one. */
-  pendingAt: Date | null;
+  /** The entry that the system holds. */
+  pending?: ReminderTiming;
+  /** True in a background run. Someone who has the app open needs no late reminder, but a true one next. */
+  isUnattended?: boolean;
   now: Date;
 }
 
-/** After a flight the planned day and the day on which it fell can differ, and either may have seen it. */
-function spentDaysBy(now: Date, { planned, spentDays }: ReminderLog): Day[] {
-  if (!planned || new Date(planned.at) > now) return spentDays;
-  return [...new Set([...spentDays, planned.day, dayOf(new Date(planned.at))])].slice(-SPENT_DAYS_KEPT);
+const logged = ({ at, repeat }: ReminderTiming): LoggedEntry => ({
+  at: at.toISOString(),
+  day: dayOf(at),
+  repeat,
+});
+
+const isAwaitingDelivery = (entry: LoggedEntry, now: Date) =>
+  lastOccurrences(entry, now).some(({ at }) => now.getTime() - at.getTime() < DELIVERY_GRACE_MS);
+
+/** What is due stays due until the app runs, unless others can tick it. An every-day chore is back anyway. */
+const staysDue = (home: Home) =>
+  home.membership.joinCode === null ||
+  liveChores(home).some(({ recurrence, interval }) => recurrence === 'daily' && interval === 1);
+
+/** The system's repeats have no start date, so one fits only if its next occurrence is on `day`. */
+function fittingRepeat(day: Day, time: string, spentDays: Day[], now: Date): Repeat | undefined {
+  const today = dayOf(now);
+  const daysPassedOver = daysBetween(today, day) - Number(lastInstantOn(today, time) <= now);
+  const isSpentAhead = spentDays.some((spent) => spent > day && daysBetween(day, spent) <= DAYS_ACROSS_ZONES);
+  if (daysPassedOver === 0 && !isSpentAhead) return { everyDays: 1, time };
+  return daysPassedOver < 7 ? { everyDays: 7, time } : undefined;
 }
 
-const isAwaitingDelivery = (at: Date | null, now: Date) =>
-  at !== null && at <= now && now.getTime() - at.getTime() < DELIVERY_GRACE_MS;
-
-export function planReminder({ home, time, log, pendingAt, now }: PlanInput): ReminderPlan {
-  const spentDays = spentDaysBy(now, log);
-  const firstDue = home && time ? firstDueDate(liveChores(home)) : null;
+export function planReminder({ home, time, log, pending, isUnattended, now }: PlanInput): ReminderPlan {
   const today = dayOf(now);
-  const idleLog = { planned: null, spentDays };
-  if (!home || !time || !firstDue) return { entry: null, log: idleLog };
-  if (firstDue <= today && isAwaitingDelivery(pendingAt, now)) return { entry: 'keep', log: idleLog };
+  // The two differ if the app was stopped between logging an entry and handing it over.
+  const held = pending && (pending.at.toISOString() === log.planned?.at ? log.planned : logged(pending));
+  const spentDays = spentDaysWith(
+    log.spentDays,
+    [log.planned, held].flatMap((entry) => entry ?? []),
+    now,
+  );
+  const firstDue = home && time ? firstDueDate(liveChores(home)) : null;
+
+  if (!home || !time || !firstDue) {
+    const stillAhead = spentDays.filter((day) => daysBetween(day, today) <= DAYS_ACROSS_ZONES);
+    return { entry: null, log: { planned: null, spentDays: stillAhead } };
+  }
+  if (isUnattended && held && firstDue <= today && isAwaitingDelivery(held, now))
+    return { entry: 'keep', log: { planned: held, spentDays } };
 
   let day = laterDay(today, firstDue);
   while (spentDays.includes(day) || instantOn(day, time) <= now) day = shiftDay(day, 1);
 
-  const at = instantOn(day, time);
+  const timing = {
+    at: instantOn(day, time),
+    repeat: staysDue(home) ? fittingRepeat(day, time, spentDays, now) : undefined,
+  };
   const dueRooms = summariseRooms(home, day).filter(({ due }) => due > 0);
   return {
-    entry: { at, dueCount: totalDue(dueRooms), roomNames: dueRooms.map(({ room }) => room.name) },
-    log: { planned: { at: at.toISOString(), day }, spentDays },
+    entry: { ...timing, dueCount: totalDue(dueRooms), roomNames: dueRooms.map(({ room }) => room.name) },
+    log: { planned: logged(timing), spentDays },
   };
 }

@@ -1,9 +1,8 @@
-import { dayOf, EMPTY_REMINDER_LOG, instantOn, planReminder } from '../src';
+import { dayOf, EMPTY_REMINDER_LOG, instantOn, planReminder, withMembership } from '../src';
 import { homeOf, local } from './support';
 
 const dueNow = homeOf({ Kitchen: ['Mop'] });
-const plan = (input) =>
-  planReminder({ home: dueNow, time: '09:00', log: EMPTY_REMINDER_LOG, pendingAt: null, ...input });
+const plan = (input) => planReminder({ home: dueNow, time: '09:00', log: EMPTY_REMINDER_LOG, ...input });
 
 beforeEach(() => setTimeZone('America/New_York'));
 
@@ -21,6 +20,7 @@ test('app stays closed: the entry is for the first day with something due, and c
   });
   expect(plan({ home, now: local('2027-01-06') }).entry).toEqual({
     at: local('2027-01-09', '09:00'),
+    repeat: { everyDays: 7, time: '09:00' },
     dueCount: 2,
     roomNames: ['Kitchen'],
   });
@@ -63,14 +63,69 @@ test('flying west adds no second', () => {
   expect(plan({ log, now: local('2027-01-06', '07:00') }).entry.at).toEqual(local('2027-01-07', '09:00'));
 });
 
-test('an undelivered entry is kept for two hours, unless nothing is due any more', () => {
-  const pendingAt = local('2027-01-06', '09:00');
+test('a background run keeps an entry for two hours after its time, unless nothing is due any more', () => {
+  const pending = { at: local('2027-01-04', '09:00'), repeat: { everyDays: 1, time: '09:00' } };
+  const entryAt = (time, input) =>
+    plan({ pending, isUnattended: true, now: local('2027-01-06', time), ...input }).entry;
   const ticked = homeOf({ Kitchen: [{ dueDate: '2027-01-13' }] });
-  expect(plan({ pendingAt, now: local('2027-01-06', '10:59') }).entry).toBe('keep');
-  expect(plan({ pendingAt, now: local('2027-01-06', '11:00') }).entry.at).toEqual(
-    local('2027-01-07', '09:00'),
-  );
-  expect(plan({ pendingAt, home: ticked, now: local('2027-01-06', '09:10') }).entry.at).toEqual(
-    local('2027-01-13', '09:00'),
-  );
+  expect(entryAt('10:59')).toBe('keep');
+  expect([
+    entryAt('11:00').at,
+    entryAt('09:10', { isUnattended: false }).at,
+    entryAt('09:10', { home: ticked }).at,
+  ]).toEqual(['2027-01-07', '2027-01-07', '2027-01-13'].map((day) => local(day, '09:00')));
+});
+
+const everyDays = (input) => plan(input).entry.repeat?.everyDays;
+
+test.each([
+  ['08:00', '2027-01-06', 1],
+  ['10:00', '2027-01-07', 1],
+  ['08:00', '2027-01-07', 7],
+  ['08:00', '2027-01-12', 7],
+  ['08:00', '2027-01-13', undefined],
+  ['10:00', '2027-01-13', 7],
+  ['10:00', '2027-01-14', undefined],
+])('at %s on 6 January, an entry for %s repeats every %s days', (time, dueDate, days) => {
+  expect(everyDays({ home: homeOf({ Kitchen: [{ dueDate }] }), now: local('2027-01-06', time) })).toBe(days);
+});
+
+test.each([
+  [{ recurrence: 'daily' }, 1],
+  [{ recurrence: 'daily', interval: 2 }, undefined],
+])('in a shared home with %j it repeats every %s days', (chore, days) => {
+  const home = withMembership(homeOf({ Kitchen: [chore] }), { joinCode: 'ABCD2345' });
+  expect(everyDays({ home, now: local('2027-01-06') })).toBe(days);
+});
+
+test.each([
+  ['01:30', '2027-11-07T01:10-05:00'],
+  ['02:30', '2027-03-14T03:10-04:00'],
+])('a daily repeat at %s is not set at %s, when the system could still fire it that day', (time, now) => {
+  expect(everyDays({ time, now: new Date(now) })).toBe(7);
+});
+
+test('the day of a repeat is spent, and the days between weekly ones are not', () => {
+  const movedOn = (log, day) => dayOf(plan({ log, time: '18:00', now: local(day) }).entry.at);
+  const daily = plan({ now: local('2027-01-06') }).log;
+  const weekly = plan({
+    home: homeOf({ Kitchen: [{ dueDate: '2027-01-09' }] }),
+    now: local('2027-01-06'),
+  }).log;
+  expect([
+    movedOn(daily, '2027-04-20'),
+    movedOn(weekly, '2027-01-16'),
+    movedOn(weekly, '2027-01-17'),
+  ]).toEqual(['2027-04-21', '2027-01-17', '2027-01-17']);
+});
+
+test('a repeat that came a day early after a flight west has spent that day', () => {
+  const { log } = plan({ now: local('2027-01-06', '10:00') });
+  setTimeZone('Pacific/Honolulu');
+  expect(dayOf(plan({ log, time: '18:00', now: local('2027-01-06', '11:00') }).entry.at)).toBe('2027-01-07');
+});
+
+test('an entry that the system holds spends its day even if the log has moved on', () => {
+  const pending = { at: local('2027-01-05', '09:00'), repeat: { everyDays: 1, time: '09:00' } };
+  expect(dayOf(plan({ pending, time: '18:00', now: local('2027-01-06') }).entry.at)).toBe('2027-01-07');
 });

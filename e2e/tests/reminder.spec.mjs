@@ -1,3 +1,4 @@
+import { numbered } from '../../test-support/records.js';
 import { at, TODAY } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 
@@ -73,6 +74,26 @@ test.describe('with permission', () => {
     await expect(app.button('%{count} $&, 1 due')).toBeVisible();
   });
 
+  test('a day on which the page was closed at the time is not spent', async ({ app }) => {
+    await app.launch({ Kitchen: ['Mop'] }, { ...ON, time: at(TODAY, '08:00') });
+    await expect.poll(app.storedKeys).toContain('rbc/reminderLog');
+    await app.page.goto(`${app.url}/health`);
+    await app.page.clock.setSystemTime(at(TODAY, '10:00'));
+    await app.page.goto(app.url);
+    await app.openTab('Settings');
+    await app.field('Reminder time').fill('18:00');
+    await expect(app.page.getByText('Next reminder: Wed 6 Jan, 18:00')).toBeVisible();
+  });
+
+  test.describe('on a 12-hour clock', () => {
+    test.use({ locale: 'en-US' });
+    test('times are told that way', async ({ app }) => {
+      await app.launch({ Kitchen: ['Mop'] }, { settings: { reminderEnabled: true, reminderTime: '19:30' } });
+      await app.openTab('Settings');
+      await expect(app.page.getByText('Next reminder: Wed 6 Jan, 7:30 PM')).toBeVisible();
+    });
+  });
+
   test('Rooms offers it once, after the first chores exist', async ({ app }) => {
     await app.launch({ Kitchen: [] }, { settings: { reminderOffered: false } });
     await expect(app.tile('Kitchen')).toBeVisible();
@@ -80,6 +101,7 @@ test.describe('with permission', () => {
     await app.openRoom('Kitchen');
     await app.addChore('Mop');
     await app.press('Back', 'Remind me');
+    await expect(app.text('Next reminder: Thu 7 Jan, 09:00 · 1 chore due today')).toBeVisible();
     await app.page.reload();
     await expect(app.tile('Kitchen')).toBeVisible();
     await expect(app.button('Remind me')).toHaveCount(0);
@@ -95,4 +117,40 @@ test('without permission, Settings says so and nothing is planned', async ({ app
   await app.tap(app.role('switch', 'Daily reminder'));
   await expect(app.text('Notifications are off in system settings')).toBeVisible();
   await expect(app.text('No reminder planned')).toBeVisible();
+});
+
+test('the offer is in plain sight above nine rooms, tells of a refusal, and follows a change of mind', async ({
+  app,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await app.page.setViewportSize({ width: 360, height: 640 });
+  await app.launch(Object.fromEntries(numbered(9, 'Room').map((name) => [name, ['Dust']])), {
+    settings: { reminderOffered: false },
+  });
+  await expect(app.button('Remind me')).toBeInViewport({ ratio: 1 });
+  expect((await app.centreOf(app.button('Remind me')))[1]).toBeLessThan(
+    (await app.tile('Room 1').boundingBox()).y,
+  );
+  await app.press('Remind me');
+  await expect(app.text('Notifications are off in system settings')).toBeInViewport();
+  await expect(app.page.getByText('Allow them in this site’s settings')).toBeInViewport();
+  await context.grantPermissions(['notifications']);
+  await expect(app.page.getByText('Next reminder: Thu 7 Jan')).toBeVisible();
+});
+
+test('a prompt that is open, or was closed unanswered, is not a refusal', async ({ app, context }) => {
+  await context.addInitScript(() => {
+    Object.defineProperty(Notification, 'permission', { get: () => 'default' });
+    Notification.requestPermission = () => new Promise((resolve) => (window.closePrompt = resolve));
+  });
+  await app.launch({ Kitchen: ['Mop'] });
+  await app.openTab('Settings');
+  await app.tap(app.role('switch', 'Daily reminder'));
+  await expect(app.page.getByText('Waiting for you to allow')).toBeVisible();
+  await expect(app.page.getByRole('alert')).toHaveCount(0);
+  await app.page.evaluate(() => window.closePrompt('default'));
+  await expect(app.page.getByRole('alert')).toHaveText('Notifications have not been allowed yet');
+  await app.press('Allow notifications');
+  await expect(app.page.getByText('Waiting for you to allow')).toBeVisible();
 });

@@ -131,7 +131,7 @@ test('deleting the household cancels the reminder and leaves nothing in storage'
   await app.answer('Delete');
   await app.sheetClosed();
   await expect(app.button('Start a home')).toBeVisible();
-  expect(await app.storedKeys()).toEqual([]);
+  await expect.poll(app.storedKeys).toEqual([]);
   await app.press('Start a home');
   await app.openTab('Settings');
   await expect(app.text('No reminder planned')).toBeVisible();

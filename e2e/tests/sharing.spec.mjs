@@ -209,7 +209,10 @@ test('on plain HTTP, as on a home network, a home can be made, ticked and shared
   await app.openRoom('Kitchen');
   await app.addChore('Mop');
   await app.tick('Mop');
-  await app.press('Back', 'Remind me');
+  await app.press('Back');
+  await expect(app.button('Remind me')).toHaveCount(0);
+  await app.openTab('Settings');
+  await expect(app.page.getByText('can’t show reminders')).toBeVisible();
   const { body } = await apiCalls(server.url).join(await app.share());
   expect(body.chores).toMatchObject([{ name: 'Mop', dueDate: '2027-01-13' }]);
   await app.page.unrouteAll({ behavior: 'ignoreErrors' });

@@ -13,6 +13,8 @@ export interface Question {
 
 interface SheetState {
   isOpen: boolean;
+  /** True once it has slid in. */
+  isShown: boolean;
   /** Stays while the sheet slides away. */
   content: ReactElement | null;
   /** Covers the content, which keeps what was typed in it. */
@@ -22,10 +24,16 @@ interface SheetState {
 
 /** There is one modal and its content is swapped, because opening one as another closes can freeze iOS. */
 export function createSheets() {
-  const store = createStore<SheetState>(() => ({ isOpen: false, content: null, question: null, serial: 0 }));
+  const store = createStore<SheetState>(() => ({
+    isOpen: false,
+    isShown: false,
+    content: null,
+    question: null,
+    serial: 0,
+  }));
   let hasUnsavedInput = false;
 
-  const close = () => store.setState({ isOpen: false });
+  const close = () => store.setState({ isOpen: false, isShown: false });
   const ask = (question: Question) =>
     store.setState(({ isOpen, content }) => ({ isOpen: true, question, content: isOpen ? content : null }));
 
@@ -58,6 +66,7 @@ export function createSheets() {
       close();
       action?.();
     },
+    noteShown: () => store.setState(({ isOpen }) => ({ isShown: isOpen })),
     isOpen: () => store.getState().isOpen,
   };
 }

@@ -17,9 +17,10 @@ const DAYS_WITH_WEEKDAY = 14;
 
 export const fullDate = (day: Day): string => format(noonOf(day), 'EEE d MMM yyyy');
 
-export const dayAndTime = (at: Date): string => format(at, 'EEE d MMM, HH:mm');
-
 export const timeOfDay = (at: Date, is24Hour: boolean): string => format(at, is24Hour ? 'HH:mm' : 'h:mm a');
+
+export const dayAndTime = (at: Date, is24Hour: boolean): string =>
+  `${format(at, 'EEE d MMM')}, ${timeOfDay(at, is24Hour)}`;
 
 const DAYS_BY_NAME = new Map<number, TextKey>([
   [-1, 'day.yesterday'],

@@ -22,7 +22,8 @@ function OpenHome() {
 
   return (
     <SheetContext value={sheets}>
-      <View style={styles.fill} aria-hidden={isCovered}>
+      {/* A flattened view would hand its children to a new parent each time that it was hidden. */}
+      <View style={styles.fill} aria-hidden={isCovered} collapsable={false}>
         <SaveFailedNotice />
         {/* Its own safe area, since the notice may already cover the status bar's. */}
         <SafeAreaProvider>

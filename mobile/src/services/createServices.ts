@@ -33,7 +33,7 @@ export function createServices(device: Device) {
   async function workInBackground(): Promise<boolean> {
     await open();
     await sync.run();
-    await reminders.replan();
+    await reminders.replan({ inBackground: true });
     const saved = await persistence.flush();
     const { phase, reminderFailed } = store.getState();
     return saved && phase === 'ready' && !reminderFailed;

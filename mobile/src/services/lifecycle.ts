@@ -31,9 +31,11 @@ export function runWhileShown({ store, actions, persistence, reminders, sync }: 
     if (state.revocations.length > 0 || sendableRecords(state).length > 0) void polling.syncNow();
   }
 
-  function comeToFront() {
+  async function comeToFront() {
+    await followTimeZone(persistence.flush);
+    if (!isRunning) return;
     actions.catchUpWithClock();
-    void reminders.rearm();
+    void reminders.comeToFront();
     void polling.syncNow();
   }
 
@@ -55,7 +57,7 @@ export function runWhileShown({ store, actions, persistence, reminders, sync }: 
   });
 
   const appStateChanges = NativeAppState.addEventListener('change', (status) => {
-    if (status === 'active') void followTimeZone(persistence.flush).then(comeToFront);
+    if (status === 'active') void comeToFront();
     if (status !== 'background') return;
     polling.pause();
     void persistence.flush();
@@ -63,9 +65,10 @@ export function runWhileShown({ store, actions, persistence, reminders, sync }: 
   });
 
   const stopWatchingWindows = watchOtherWindows(persistence.noticeOutsideWrite);
+  const stopWatchingPermission = reminders.onPermissionChange(() => void reminders.replan());
   const beating = setInterval(heartbeat, HEARTBEAT_MS);
   setBackgroundWork(store.getState().settings.reminderEnabled);
-  comeToFront();
+  void comeToFront();
 
   return () => {
     isRunning = false;
@@ -74,6 +77,7 @@ export function runWhileShown({ store, actions, persistence, reminders, sync }: 
     clearInterval(beating);
     stopFollowing();
     stopWatchingWindows();
+    stopWatchingPermission();
     appStateChanges.remove();
   };
 }

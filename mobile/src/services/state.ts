@@ -45,6 +45,7 @@ export interface AppState extends StoredState {
   saveFailed: boolean;
   setAside: { total: number; unseen: number };
   permission: ReminderPermission;
+  isAskingPermission: boolean;
   scheduled: ScheduledReminder[];
   reminderFailed: boolean;
   offline: boolean;
@@ -78,6 +79,7 @@ export const createAppStore = (world: World): AppStore =>
     saveFailed: false,
     setAside: { total: 0, unseen: 0 },
     permission: 'undetermined',
+    isAskingPermission: false,
     scheduled: [],
     reminderFailed: false,
     offline: false,

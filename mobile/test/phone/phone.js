@@ -35,11 +35,11 @@ export async function press(...names) {
 
 export const openSettings = () => tap(screen.getByRole('tab', { name: 'Settings' }));
 
-async function changeAppState(status) {
+export async function changeAppState(status) {
   AppState.currentState = status;
   const listening = AppState.addEventListener.mock;
   const listeners = listening.calls.filter(
-    (_call, index) => listening.results[index].value.remove.mock.calls.length === 0,
+    ([event], index) => event === 'change' && listening.results[index].value.remove.mock.calls.length === 0,
   );
   await act(async () => listeners.forEach(([, listener]) => listener(status)));
 }

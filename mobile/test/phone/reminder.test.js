@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { AndroidImportance } from 'expo-notifications';
@@ -12,7 +13,8 @@ const NOTICE = 'Notifications are off in system settings';
 const TWO_DUE = { Kitchen: ['Mop'], Hall: ['Dust'] };
 const ON = { settings: { reminderEnabled: true } };
 const january = (day, hour = 9, minute = 0) => new Date(2027, 0, day, hour, minute);
-const tomorrows = { at: january(7), title: '2 chores due today', body: 'Kitchen, Hall' };
+const NINE = { hour: 9, minute: 0 };
+const tomorrows = { type: 'daily', ...NINE, title: '2 chores due today', body: 'Kitchen, Hall' };
 
 const allow = () => (system.permission = { granted: true, canAskAgain: true });
 
@@ -41,7 +43,62 @@ test('ticking the last due chore moves it to the next day with something due', a
   await press(/^Kitchen,/);
   await tap(box('Mop'), 1);
   await leaveAndReturn(() =>
-    expect(scheduled()).toEqual([{ at: january(13), title: '1 chore due today', body: 'Kitchen' }]),
+    expect(scheduled()).toEqual([
+      { type: 'weekly', weekday: 4, ...NINE, title: '1 chore due today', body: 'Kitchen' },
+    ]),
+  );
+});
+
+test('an entry more than a week ahead is dated', async () => {
+  allow();
+  await openApp({ Kitchen: [{ dueDate: '2027-01-14' }] }, ON);
+  expect(scheduled()).toMatchObject([{ type: 'date', timestamp: january(14).getTime() }]);
+});
+
+test('ticks made just after a reminder correct the count that will repeat', async () => {
+  allow();
+  await openApp(TWO_DUE, ON);
+  await leaveAndReturn(() => {
+    jest.setSystemTime(january(7, 9, 5));
+    system.delivered = ['daily-reminder'];
+  });
+  await press(/^Kitchen,/);
+  await tap(box('Mop'));
+  expect([system.delivered, scheduled()]).toEqual([
+    [],
+    [{ ...tomorrows, title: '1 chore due today', body: 'Hall' }],
+  ]);
+});
+
+test.each([
+  [true, 'Next reminder: Thu 7 Jan, 9:00 AM · 2 chores due today'],
+  [false, NOTICE],
+])('the offer says what came of it when the prompt is answered %s', async (answer, outcome) => {
+  Object.assign(system, { answersPrompt: answer, uses24hourClock: false });
+  await openApp(TWO_DUE, { settings: { reminderOffered: false } });
+  expect(screen.getByText(/One reminder at 9:00 AM/)).toBeOnTheScreen();
+  await press('Remind me');
+  expect(screen.getByText(outcome)).toBeOnTheScreen();
+  await press('Dismiss');
+  expect(screen.queryByText(outcome)).toBeNull();
+});
+
+test('an open prompt is not a refusal', async () => {
+  jest.spyOn(nativeModules.permissions, 'requestPermissionsAsync').mockReturnValueOnce(new Promise(() => {}));
+  system.permission.status = 'denied';
+  await openApp(TWO_DUE);
+  await openSettings();
+  await setSwitch(true);
+  expect(screen.queryByText(NOTICE)).toBeNull();
+  expect(screen.getByText(/Waiting for you to allow/)).toBeOnTheScreen();
+});
+
+test('one that falls due with the app open is shown', async () => {
+  DeviceEventEmitter.emit('onHandleNotification', { id: 'due', notification: { request: { content: {} } } });
+  await wait(100);
+  expect(nativeModules.handler.handleNotificationAsync).toHaveBeenCalledWith(
+    'due',
+    expect.objectContaining({ shouldShowBanner: true }),
   );
 });
 
@@ -91,19 +148,34 @@ test('coming back arms the entry again, but an unrelated change does not', async
   expect([system.timesArmed, scheduled()]).toEqual([2, [tomorrows]]);
 });
 
-test('with the app closed, the background task waits for a late delivery and then plans the next', async () => {
-  async function wakeAt(time) {
-    jest.setSystemTime(time);
-    defineBackgroundWork(createDeviceServices());
-    expect(await defineTask.mock.lastCall[1]()).toBe(1);
-    return scheduled().map(({ at }) => at);
+async function wakeAt(time) {
+  jest.setSystemTime(time);
+  defineBackgroundWork(createDeviceServices());
+  return defineTask.mock.lastCall[1]();
+}
+
+test('the background task closes up the rhythm and the count, but waits for a late delivery', async () => {
+  allow();
+  await storeHome({ Kitchen: [{ dueDate: '2027-01-09' }], Hall: [{ dueDate: '2027-01-10' }] }, ON.settings);
+  const seen = [];
+  for (const time of [january(6, 22), january(8, 22), january(9, 9, 40), january(9, 11, 40)]) {
+    expect(await wakeAt(time)).toBe(1);
+    seen.push(scheduled().map(({ type, title }) => `${type}: ${title}`));
   }
+  expect(seen.flat()).toEqual([
+    'weekly: 1 chore due today',
+    'daily: 1 chore due today',
+    'daily: 1 chore due today',
+    'daily: 2 chores due today',
+  ]);
+});
+
+test('loading the bundle defines the background task, with no screen', async () => {
   allow();
   await storeHome(TWO_DUE, ON.settings);
-  expect(await wakeAt(january(6, 22))).toEqual([january(7)]);
-  expect(await wakeAt(january(7, 9, 40))).toEqual([january(7)]);
-  system.requests.clear();
-  expect(await wakeAt(january(7, 10, 40))).toEqual([january(8)]);
+  require('../../index');
+  await defineTask.mock.lastCall[1]();
+  expect(scheduled()).toEqual([tomorrows]);
 });
 
 test('tapping it opens Rooms', async () => {
@@ -125,4 +197,31 @@ test('a new time zone restarts the runtime, and only a new one', async () => {
   expect(reloadAppAsync).not.toHaveBeenCalled();
   await leaveAndReturn(() => (system.timeZone = 'Asia/Tokyo'));
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a zone that changed before the screen came restarts it too', async () => {
+  system.timeZone = 'Asia/Tokyo';
+  await openApp(TWO_DUE);
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the restart waits until everything is saved', async () => {
+  const { actions } = await openApp(TWO_DUE);
+  const write = AsyncStorage.multiSet.getMockImplementation();
+  AsyncStorage.multiSet.mockRejectedValue(new Error('Full'));
+  act(() => void actions.renameHousehold('Flat 2'));
+  await leaveAndReturn(() => (system.timeZone = 'Asia/Tokyo'));
+  AsyncStorage.multiSet.mockImplementation(write);
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  await leaveAndReturn();
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a background run that can’t restart in the new zone plans nothing by the old one', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  reloadAppAsync.mockRejectedValueOnce(new Error('The current activity is no longer available'));
+  allow();
+  await storeHome(TWO_DUE, ON.settings);
+  system.timeZone = 'Asia/Tokyo';
+  expect([await wakeAt(january(6, 22)), scheduled()]).toEqual([2, []]);
 });

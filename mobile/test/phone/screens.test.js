@@ -2,7 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import dateDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import timeDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { KeyboardAvoidingView, Modal, Platform, RefreshControl, ScrollView, Share } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  NativeModules,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  Share,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { nextId } from '../../../test-support/records';
 import { serverAddress } from '../../src/api/address';
@@ -10,9 +18,7 @@ import * as phrases from '../../src/locales/phrases';
 import { createServices } from '../../src/services/createServices';
 import { notifier } from '../../src/services/reminders/notifier';
 import { directServer } from '../support/directApi';
-import { box, button, openApp, openSettings, press, tap, wait } from './phone';
-
-jest.mock('expo-constants', () => ({ expoConfig: { hostUri: 'dev.example:8081' } }));
+import { box, button, changeAppState, openApp, openSettings, press, tap, wait } from './phone';
 
 const servicesWith = (api) =>
   createServices({ storage: AsyncStorage, notifier, api, now: () => new Date(), newId: nextId });
@@ -121,6 +127,20 @@ test('sharing sends an invitation through the share sheet, and pulling down sync
   expect(changes).toHaveBeenCalledTimes(1);
 });
 
+test('polls pause in the background, and start again on return', async () => {
+  const { api } = directServer(Date.now);
+  const { sharing } = await openApp({ Kitchen: ['Mop'] }, { services: servicesWith(api) });
+  await act(sharing.share);
+  await wait(5100);
+  const changes = jest.spyOn(api, 'changes');
+  await changeAppState('background');
+  await wait(12_000);
+  expect(changes).not.toHaveBeenCalled();
+  await changeAppState('active');
+  await wait(5100);
+  expect(changes).toHaveBeenCalledTimes(2);
+});
+
 test('a build with no server says so', async () => {
   await openApp(null, { services: servicesWith(null) });
   await press('Join a household');
@@ -139,6 +159,7 @@ describe('the server address', () => {
     [false, '', null],
     [true, '', 'http://dev.example:3000'],
   ])('in development %s, given %j, is %j', (isDevelopment, given, address) => {
+    NativeModules.SourceCode.getConstants = () => ({ scriptURL: 'http://dev.example:8081/index.bundle' });
     global.__DEV__ = isDevelopment;
     process.env.EXPO_PUBLIC_API_URL = given;
     expect(serverAddress()).toBe(address);

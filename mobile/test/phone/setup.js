@@ -7,6 +7,8 @@ jest.mock('expo-notifications/build/NotificationScheduler', () => mockNative('sc
 jest.mock('expo-notifications/build/NotificationPermissionsModule', () => mockNative('permissions'));
 jest.mock('expo-notifications/build/NotificationChannelManager', () => mockNative('channels'));
 jest.mock('expo-notifications/build/NotificationsEmitterModule', () => mockNative('emitter'));
+jest.mock('expo-notifications/build/NotificationPresenterModule', () => mockNative('presenter'));
+jest.mock('expo-notifications/build/NotificationsHandlerModule', () => mockNative('handler'));
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 
@@ -17,11 +19,13 @@ jest.mock('expo-background-task', () => ({
   unregisterTaskAsync: async (name) => require('./system').system.backgroundTasks.delete(name),
 }));
 jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ timeZone: require('./system').system.timeZone }],
+  getCalendars: () => [require('./system').system],
+  getLocales: () => [{ languageTag: 'en-GB' }],
 }));
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
-  reloadAppAsync: jest.fn(),
+  reloadAppAsync: jest.fn(async () => {}),
+  registerRootComponent: jest.fn(),
   isRunningInExpoGo: () => false,
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

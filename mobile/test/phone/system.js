@@ -5,7 +5,9 @@ const isAndroid = () => require('react-native').Platform.OS === 'android';
 
 export function resetSystem() {
   Object.assign(system, {
-    permission: { granted: false, canAskAgain: true },
+    permission: { granted: false, canAskAgain: true, status: 'undetermined' },
+    delivered: [],
+    uses24hourClock: true,
     answersPrompt: true,
     prompts: 0,
     channel: null,
@@ -20,12 +22,13 @@ resetSystem();
 export const nativeModules = {
   scheduler: {
     async scheduleNotificationAsync(identifier, content, trigger) {
-      if (trigger.type !== 'date') throw new Error('Only a date trigger works on both platforms.');
+      if (!['date', 'daily', 'weekly'].includes(trigger.type))
+        throw new Error('That trigger fails on Android.');
       const seconds = (trigger.timestamp - Date.now()) / 1000;
       if (seconds <= 0 && !isAndroid()) throw new Error('The time interval must be greater than 0.');
       const readBack = isAndroid()
-        ? { type: 'date', value: trigger.timestamp }
-        : { type: 'timeInterval', seconds };
+        ? trigger
+        : { type: trigger.type === 'date' ? 'timeInterval' : 'calendar' };
       // Android hands the data back as text.
       const { data, ...rest } = content;
       const stored = isAndroid() ? { ...rest, dataString: JSON.stringify(data) } : content;
@@ -41,7 +44,11 @@ export const nativeModules = {
     async requestPermissionsAsync() {
       if (!system.permission.granted && system.permission.canAskAgain && (!isAndroid() || system.channel)) {
         system.prompts++;
-        system.permission = { granted: system.answersPrompt, canAskAgain: isAndroid() };
+        system.permission = {
+          granted: system.answersPrompt,
+          canAskAgain: isAndroid(),
+          status: system.answersPrompt ? 'granted' : 'denied',
+        };
       }
       return system.permission;
     },
@@ -50,12 +57,15 @@ export const nativeModules = {
     setNotificationChannelAsync: async (id, channel) => (system.channel ??= { id, ...channel }),
     getNotificationChannelAsync: async () => system.channel,
   },
+  presenter: { dismissAllNotificationsAsync: async () => void (system.delivered = []) },
+  handler: { handleNotificationAsync: jest.fn(async () => {}), addListener() {}, removeListeners() {} },
   emitter: { addListener() {}, removeListeners() {} },
 };
 
+/** The entries, each with the trigger that reached the native side. */
 export const scheduled = () =>
-  [...system.requests.values()].map(({ content, given }) => ({
-    at: new Date(given.timestamp),
+  [...system.requests.values()].map(({ content, given: { channelId: _, ...trigger } }) => ({
+    ...trigger,
     title: content.title,
     body: content.body,
   }));

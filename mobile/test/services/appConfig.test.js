@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -56,5 +56,36 @@ test('Android storage has room for the largest shared home', () => {
     type: 'property',
     key: 'AsyncStorage_db_size_in_MB',
     value: '64',
+  });
+});
+
+describe('building for a phone', () => {
+  const build = (platform, env) =>
+    spawnSync(
+      process.execPath,
+      ['-r', './test/support/recordCommands.cjs', '../scripts/build-phone.mjs', platform],
+      {
+        cwd: mobile,
+        env: { ...process.env, ...env },
+        encoding: 'utf8',
+      },
+    );
+
+  test.each([
+    ['android', '--variant release'],
+    ['ios', '--configuration Release'],
+  ])('%s starts from a clean native project', (platform, release) => {
+    expect(build(platform).stdout.trim().split('\n').slice(-2)).toEqual([
+      `prebuild --clean --platform ${platform}`,
+      `run:${platform} ${release} --device`,
+    ]);
+  });
+
+  test('an address that a release build could not call is refused first', () => {
+    expect(build('ios', { EXPO_PUBLIC_API_URL: 'http://chores.example' })).toMatchObject({
+      status: 1,
+      stdout: '',
+      stderr: expect.stringContaining('https://'),
+    });
   });
 });

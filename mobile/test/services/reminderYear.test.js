@@ -2,10 +2,11 @@ import { firstFailure } from '../../../test-support/chance';
 import { withRuleRemoved } from '../support/mutant';
 import { simulateYear } from '../support/reminderYear';
 
+const LOG = 'core/src/reminderLog.ts';
 const PLAN = 'core/src/reminderPlan.ts';
 
-test('through random years of ticks, edits, closed days, flights and clock changes, every rule holds', async () => {
-  expect(await firstFailure(simulateYear, 40)).toBeNull();
+test('through random years of ticks, edits, closed weeks, phones off, flights and clock changes, every rule holds', async () => {
+  expect(await firstFailure(simulateYear, Number(process.env.SEEDS ?? 60))).toBeNull();
 });
 
 test.each([
@@ -23,14 +24,30 @@ test.each([
     from: '!time || !firstDue',
     to: '!time || !firstDue || firstDue > shiftDay(today, 1)',
   },
-  { fault: 'a reminder was missed', file: PLAN, from: 'isAwaitingDelivery(pendingAt, now))', to: 'false)' },
+  { fault: 'an undelivered reminder was cancelled', file: PLAN, from: 'isUnattended && held', to: 'false' },
+  { fault: 'a repeat was missed', file: PLAN, from: 'staysDue(home) ?', to: 'false ?' },
+  { fault: 'a repeat was missed', file: PLAN, from: 'daysPassedOver === 0', to: 'false' },
+  { fault: 'a repeat was missed', file: PLAN, from: 'daysPassedOver < 7', to: 'false' },
   {
-    fault: 'there was more than one entry',
+    fault: /nothing due|two reminders|count was wrong/,
+    file: PLAN,
+    from: 'daysPassedOver === 0',
+    to: 'true',
+  },
+  { fault: 'a reminder came with nothing due', file: PLAN, from: 'daysPassedOver < 7', to: 'true' },
+  {
+    fault: 'a day had two reminders',
+    file: LOG,
+    from: 'if (!entry.repeat) return lastByOldClock(entry, now);',
+    to: 'return lastByOldClock({ ...entry, repeat: undefined }, now);',
+  },
+  {
+    fault: 'a reminder was planned with nothing ahead',
     file: 'mobile/src/services/reminders/reminders.ts',
     from: 'await scheduler.cancelAll()',
     to: '',
   },
 ])('without `$from`, $fault', async ({ fault, ...mutation }) => {
   const mutant = withRuleRemoved(mutation, () => require('../support/reminderYear'));
-  expect(await firstFailure(mutant.simulateYear, 10)).toContain(fault);
+  expect(await firstFailure(mutant.simulateYear, 60)).toMatch(fault);
 });

@@ -170,6 +170,21 @@ describe('when the reply to sharing is lost', () => {
   });
 });
 
+test('nothing is shared while the owner’s key can’t be stored', async () => {
+  const owner = await aPhone({ Kitchen: ['Mop'] });
+  owner.storage.writesLeft = 0;
+  expect([await owner.sharing.share(), server.store.shares.size]).toEqual(['notSaved', 0]);
+});
+
+test('a reply to Share that comes after joining another home leaves that home alone', async () => {
+  const { code } = await aSharedHome();
+  const late = await aPhone({ Shed: ['Tidy'] });
+  const invitation = await late.sharing.lookUp(code);
+  late.line.carry = (call, name) => call().finally(() => name === 'share' && late.sharing.join(invitation));
+  await late.sharing.share();
+  expect(late.state().home.membership).toMatchObject({ joinCode: code, role: 'member' });
+});
+
 test('an owner who joins another home stops sharing their own, and their own code does nothing', async () => {
   const [first, second] = [await aSharedHome(), await aSharedHome()];
   expect(await first.owner.sharing.lookUp(first.code.toLowerCase())).toBe('ownCode');

@@ -24,7 +24,12 @@ export function fakeStorage(entries = []) {
 
 export function fakeNotifier() {
   const getPermission = async () => 'granted';
-  return { getPermission, requestPermission: getPermission, scheduler: createMemoryScheduler(getPermission) };
+  return {
+    getPermission,
+    requestPermission: getPermission,
+    clearDelivered: async () => {},
+    scheduler: createMemoryScheduler(getPermission),
+  };
 }
 
 /** The real services, opened on a pretend device. */

@@ -1,10 +1,10 @@
 import { blankChoreDraft, liveChores } from '@room-based-chore/core';
-import { homeRecords, storedEntries } from '../../../test-support/records';
 import { seeded } from '../../../test-support/chance';
+import { homeRecords, storedEntries } from '../../../test-support/records';
 import { fakeNotifier, fakeStorage, launch, settle } from './fakeDevice';
+import { DAY, earliestAt, HOUR, localDay, MINUTE, plusDays } from './localClock';
+import { phoneSystem } from './phoneSystem';
 
-const MINUTE = 60_000;
-const DAY = 24 * 60 * MINUTE;
 const ZONES = [
   'America/New_York',
   'America/Santiago',
@@ -15,91 +15,111 @@ const ZONES = [
 ];
 const TIMES = ['00:00', '00:30', '01:30', '02:30', '09:00', '18:00', '23:59'];
 
-// The checks below work out days and counts for themselves, sharing no code with the plan.
-const two = (number) => String(number).padStart(2, '0');
-const localDay = (ms, date = new Date(ms)) =>
-  `${date.getFullYear()}-${two(date.getMonth() + 1)}-${two(date.getDate())}`;
-const localTime = (ms, date = new Date(ms)) => `${two(date.getHours())}:${two(date.getMinutes())}`;
-const plusDays = (day, days) => new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
 const openChores = (home) =>
   [...home.chores.values()]
     .map(({ record }) => record)
     .filter((chore) => !chore.deleted && !(chore.recurrence === 'once' && chore.lastDoneAt));
 const dueOn = (home, day) => openChores(home).filter(({ dueDate }) => dueDate <= day).length;
+const offsetAt = (ms) => new Date(ms).getTimezoneOffset();
 
-function firstMinuteFrom(day, time) {
-  let ms = new Date(`${day}T${time}`).getTime();
-  // Node moves a skipped time an hour on; the reminder belongs at the end of the gap.
-  while (localDay(ms - MINUTE) === day && localTime(ms - MINUTE) >= time) ms -= MINUTE;
-  return ms;
-}
-
-/** A year in the life of one phone. Resolves to what went wrong, or null. */
+/** A year in the life of one phone, in a home that is not shared. Resolves to what went wrong, or null. */
 export async function simulateYear(seed) {
   const chance = seeded(seed);
+  const [isAndroid, getsBackgroundTime] = [seed % 2 === 0, seed % 4 >= 2];
   setTimeZone(chance.pick(ZONES));
   let now = Date.parse('2027-01-01T12:00Z');
   const end = now + 365 * DAY;
   const faults = [];
-  const usedDays = new Set();
+  /** Days on which the entry's time came, and those on which a reminder was shown. */
+  const [usedDays, remindedDays] = [new Set(), new Set()];
+  /** The reminders that the last plan should bring: from `day`, every `everyDays`. */
+  let owed = null;
+  let isInFlight = false;
+  let clockChangedAt = -Infinity;
+  let repeats = 0;
 
-  let entries = [];
-  const scheduler = {
-    schedule: async (at, title, body) =>
-      void entries.push({ at, title, body, day: localDay(at), delay: chance.pick([0, 0, 50]) * MINUTE }),
-    cancelAll: async () => void (entries = []),
-    getScheduled: async () => entries.map(({ at, title, body }) => ({ at, title, body })),
-  };
+  function onDelivery({ armedFor, title, timesCome }) {
+    const day = localDay(armedFor);
+    const [due, claimed] = [dueOn(app.state().home, day), parseInt(title, 10)];
+    const cameBefore = remindedDays.has(day);
+    remindedDays.add(day);
+    repeats += Math.sign(timesCome);
+    // Between a change of clock and the app's next run, the system alone decides.
+    if (isInFlight) return;
+    if (due === 0) faults.push('a reminder came with nothing due');
+    if (timesCome === 0 ? claimed !== due : claimed > due) faults.push('the count was wrong');
+    if (cameBefore) faults.push('a day had two reminders');
+  }
+
+  const onTime = ({ armedFor }) => usedDays.add(localDay(armedFor));
+  const system = phoneSystem({ isAndroid, chance, now: () => now, onTime, onDelivery });
   const records = homeRecords({ Kitchen: ['Mop', { name: 'Oven', recurrence: 'monthly' }] });
   const device = {
     storage: fakeStorage(storedEntries(records, { reminderEnabled: true })),
-    notifier: { ...fakeNotifier(), scheduler },
+    notifier: { ...fakeNotifier(), scheduler: system.scheduler },
     now: () => new Date(now),
   };
   let app = await launch(device);
 
-  function fallDue(entry) {
-    entry.hasFallenDue = true;
-    const count = dueOn(app.state().home, entry.day);
-    if (count === 0) faults.push('a reminder came with nothing due');
-    if (entry.title !== `${count} ${count === 1 ? 'chore' : 'chores'} due today`)
-      faults.push('the count was wrong');
-    if (usedDays.has(entry.day)) faults.push('a day had two reminders');
-    usedDays.add(entry.day).add(localDay(entry.at));
-  }
-
-  function wait(ms) {
+  function wait(ms, isOn = true) {
     now += ms;
-    entries.filter((entry) => entry.at <= now && !entry.hasFallenDue).forEach(fallDue);
-    entries = entries.filter(({ at, delay }) => at.getTime() + delay > now);
-  }
-
-  function foreseeable() {
-    const { home, settings } = app.state();
-    if (!settings.reminderEnabled || openChores(home).length === 0) return undefined;
-    for (let day = localDay(now); ; day = plusDays(day, 1)) {
-      const isFree = dueOn(home, day) > 0 && !usedDays.has(day);
-      if (isFree && firstMinuteFrom(day, settings.reminderTime) > now)
-        return firstMinuteFrom(day, settings.reminderTime);
+    system.runUntil(now, isOn);
+    while (owed && earliestAt(owed.day, owed.time) + (isOn ? 2 * HOUR : 0) <= now) {
+      if (isOn && !remindedDays.has(owed.day))
+        faults.push(owed.isRepeat ? 'a repeat was missed' : 'a reminder was missed');
+      owed = owed.everyDays ? { ...owed, day: plusDays(owed.day, owed.everyDays), isRepeat: true } : null;
     }
   }
 
-  async function run(change = () => {}) {
-    const undelivered = entries.find(({ at }) => at <= now);
-    await change();
-    await app.workInBackground();
-    await settle();
+  function foresee() {
     const { home, settings } = app.state();
-    const planned =
-      undelivered && settings.reminderEnabled && dueOn(home, localDay(now)) > 0
-        ? undelivered.at.getTime()
-        : foreseeable();
-    if (entries.length > 1) faults.push('there was more than one entry');
-    // A plan that is too early is caught when it falls due, which names the fault better.
-    if (!(entries[0]?.at.getTime() <= planned) && planned !== undefined) faults.push('a reminder was missed');
-    if (undelivered && planned === undelivered.at.getTime() && entries[0] !== undelivered)
+    const time = settings.reminderTime;
+    // The app may take a day as spent that could have had its reminder by the other clock.
+    if (!settings.reminderEnabled || openChores(home).length === 0 || now - clockChangedAt < 3 * DAY)
+      return null;
+    const nextChance = plusDays(localDay(now), Number(earliestAt(localDay(now), time) <= now));
+    let day = nextChance;
+    while (dueOn(home, day) === 0 || usedDays.has(day)) day = plusDays(day, 1);
+    // Around a change to or from summer time, systems differ on when the next occurrence is.
+    if (offsetAt(now - 2 * HOUR) !== offsetAt(now + 2 * HOUR)) return null;
+    return { day, time, everyDays: day === nextChance ? 1 : day < plusDays(nextChance, 7) ? 7 : null };
+  }
+
+  async function use(change = () => {}) {
+    await change();
+    app.actions.catchUpWithClock();
+    await app.reminders.replan().then(settle);
+    owed = foresee();
+    isInFlight = false;
+    const { home, settings } = app.state();
+    if (system.entry() && !(settings.reminderEnabled && openChores(home).length > 0))
+      faults.push('a reminder was planned with nothing ahead');
+  }
+
+  async function runInBackground() {
+    const { entry } = system;
+    const [before, wasOnItsWay] = [entry(), entry()?.isOnItsWay];
+    await (app = await launch(device)).workInBackground();
+    if (wasOnItsWay && entry() !== before && now - clockChangedAt > 3 * DAY)
       faults.push('an undelivered reminder was cancelled');
-    if (planned === undefined && entries.length > 0) faults.push('a reminder was planned with nothing ahead');
+    if (entry() !== before) owed = foresee();
+  }
+
+  async function stayClosed(days) {
+    for (const until = now + days * DAY; now < until;) {
+      wait(chance.between(1, 20 * 60) * MINUTE, chance.between(0, 9) > 0);
+      if (getsBackgroundTime) await runInBackground();
+    }
+  }
+
+  async function changeClock(change, ms) {
+    await use();
+    [owed, isInFlight] = [null, true];
+    change();
+    system.noticeClockChange();
+    wait(ms);
+    clockChangedAt = now;
+    await use();
   }
 
   const anyChore = () => chance.pick(liveChores(app.state().home))?.id;
@@ -115,37 +135,26 @@ export async function simulateYear(seed) {
       recurrence: chance.pick(['once', 'daily', 'weekly', 'monthly']),
     });
 
-  async function setClock() {
-    await run();
-    wait(chance.between(-180, 180) * MINUTE);
-    await run();
-  }
-
-  async function fly() {
-    await run();
-    setTimeZone(chance.pick(ZONES));
-    wait(chance.between(0, 14 * 60) * MINUTE);
-    await run();
-  }
-
+  await use();
   while (now < end && faults.length === 0) {
     wait(chance.between(1, 16 * 60) * MINUTE);
     await chance.weighted([
-      [10, () => run(tickAllDue)],
-      [3, () => run(() => app.actions.tick(anyChore()))],
-      [2, () => run(() => app.actions.untick(anyChore()))],
-      [3, () => run(() => app.actions.editChore(anyChore(), { dueDate: soon() }))],
-      [2, () => run(addChore)],
-      [2, () => run(() => app.actions.deleteChore(anyChore()))],
-      [8, () => run(() => app.actions.changeSettings({ reminderTime: chance.pick(TIMES) }))],
-      [2, () => run(() => app.reminders.setEnabled(chance.between(0, 3) > 0))],
-      [6, () => run(async () => (app = await launch(device)))],
-      [1, () => wait(chance.between(1, 6) * DAY)],
-      [2, fly],
-      [2, setClock],
+      [20, () => use(tickAllDue)],
+      [6, () => use(() => app.actions.tick(anyChore()))],
+      [4, () => use(() => app.actions.untick(anyChore()))],
+      [6, () => use(() => app.actions.editChore(anyChore(), { dueDate: soon() }))],
+      [7, () => use(addChore)],
+      [4, () => use(() => app.actions.deleteChore(anyChore()))],
+      [16, () => use(() => app.actions.changeSettings({ reminderTime: chance.pick(TIMES) }))],
+      [4, () => use(() => app.reminders.setEnabled(chance.between(0, 3) > 0))],
+      [12, () => use(async () => (app = await launch(device)))],
+      [4, () => stayClosed(chance.between(1, 6))],
+      [1, () => stayClosed(chance.between(14, 30))],
+      [2, () => changeClock(() => setTimeZone(chance.pick(ZONES)), chance.between(0, 40 * 60) * MINUTE)],
+      [1, () => changeClock(() => (now += chance.between(-180, 180) * MINUTE), 0)],
     ])();
   }
-  if (usedDays.size < 30 && faults.length === 0)
+  if (faults.length === 0 && (remindedDays.size < 30 || (!getsBackgroundTime && repeats < 5)))
     faults.push('too few reminders came for the year to prove anything');
   return faults[0] ?? null;
 }

@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { dayOf, instantOn, noonOf } from '@room-based-chore/core';
+import { dayOf, instantOfTime, noonOf } from '@room-based-chore/core';
 import { lightFormat } from 'date-fns/lightFormat';
 import { Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { fullDate } from '../../locales/phrases';
+import { fullDate, timeOfDay } from '../../locales/phrases';
+import { uses24HourClock } from '../../services/device/hourCycle';
 import { GuardedInput } from '../taps/GuardedInput';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';
@@ -17,15 +18,12 @@ export interface DateTimeInputProps {
   style?: StyleProp<ViewStyle>;
 }
 
-// Any day on which no clock changes will do for holding a time.
-const PLAIN_DAY = '2026-01-15';
-
 export function DateTimeInput({ mode, label, value, onChange, style }: DateTimeInputProps) {
   const { brand } = useTheme();
   const isDate = mode === 'date';
   const picker = {
     mode,
-    value: isDate ? noonOf(value) : instantOn(PLAIN_DAY, value),
+    value: isDate ? noonOf(value) : instantOfTime(value),
     onValueChange: (_event: unknown, picked: Date) =>
       onChange(isDate ? dayOf(picked) : lightFormat(picked, 'HH:mm')),
   };
@@ -38,7 +36,7 @@ export function DateTimeInput({ mode, label, value, onChange, style }: DateTimeI
     );
   }
 
-  const shown = isDate ? fullDate(value) : value;
+  const shown = isDate ? fullDate(value) : timeOfDay(picker.value, uses24HourClock());
   return (
     <Tappable
       aria-label={label}

@@ -1,6 +1,16 @@
-import { createContext, type ReactNode, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { space } from '../../theme';
+
+const ROOM_FOR_A_LABEL = space.xxl;
 
 /** How a field at fault asks to be scrolled into view. The value is new after each refused save. */
 export const RevealContext = createContext<{ refusals: number; reveal: (field: View) => void } | null>(null);
@@ -14,6 +24,17 @@ export function FormScroll({ refusals, children }: { refusals: number; children:
   useLayoutEffect(() => {
     topmost.current = Infinity;
   }, [refusals]);
+
+  // iOS scrolls to a focused field of one line by itself, but not to one of several.
+  useEffect(() => {
+    const showing = Keyboard.addListener('keyboardDidShow', () => {
+      if (!content.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, y) =>
+        scroller.current?.scrollTo({ y: y - ROOM_FOR_A_LABEL }),
+      );
+    });
+    return () => showing.remove();
+  }, []);
 
   const reveal = useCallback((field: View) => {
     if (!content.current) return;

@@ -33,6 +33,7 @@ export function SheetHost() {
       deviceWidth={width}
       deviceHeight={height}
       aria-label={t('common.sheet')}
+      onModalShow={sheets.noteShown}
       onBackButtonPress={dismiss}
       customBackdrop={
         <GuardedPressable onPress={dismiss} accessible={false} tabIndex={-1} style={styles.backdrop} />
@@ -54,11 +55,13 @@ export function SheetHost() {
       >
         <View
           aria-hidden={!isOpen}
+          // Flattened, it would not be its content's parent, and VoiceOver's escape would never reach it.
+          collapsable={false}
           onAccessibilityEscape={dismiss}
           style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }]}
         >
           <IsLiveContext value={sheets.isOpen}>
-            <View key={serial} style={question ? styles.covered : styles.shown}>
+            <View key={serial} collapsable={false} style={question ? styles.covered : styles.shown}>
               {content}
             </View>
             {question && (

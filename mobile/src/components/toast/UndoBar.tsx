@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useServices, useTrailingState } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../locales';
+import { sentences } from '../../locales/phrases';
 import { undoableAction } from '../../services/state';
 import { radius, shadow, size, space } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -15,6 +17,8 @@ export function UndoBar({ isVisible }: { isVisible: boolean }) {
   const state = useTrailingState();
   const action = undoableAction(state);
   const text = action && state.home && toastText(action, state.home, state.today);
+  // A phone doesn't speak a `status`. A tick has been spoken already, with its haptic.
+  useAnnouncement(action?.kind !== 'tick' && sentences(text?.title, text?.detail));
   return (
     <View style={styles.lane}>
       <View role="status" collapsable={false} style={[styles.place, !isVisible && styles.vacated]}>

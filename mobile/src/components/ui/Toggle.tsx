@@ -14,7 +14,8 @@ export function Toggle({ label, value, onChange }: ToggleProps) {
   const { touchProps, isMeant } = useTap({ repeats: true });
   return (
     <Switch
-      aria-label={label}
+      // Unlike other views, a Switch doesn't translate `aria-label`.
+      accessibilityLabel={label}
       value={value}
       {...touchProps}
       onValueChange={(isOn) => {

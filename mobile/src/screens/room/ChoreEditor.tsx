@@ -6,6 +6,7 @@ import { Field, useInputStyle } from '../../components/forms/Field';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { SheetFrame } from '../../components/sheets/SheetFrame';
+import { useFirstFocus } from '../../components/sheets/useFirstFocus';
 import { Button } from '../../components/ui/Button';
 import { useAppState, useServices, useToday } from '../../context/ServicesContext';
 import { useSheets } from '../../context/SheetContext';
@@ -33,6 +34,7 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
   const today = useToday();
   const form = useChoreForm(roomId, chore);
   const { draft, problems, change } = form;
+  const firstFocus = useFirstFocus(!chore);
   const dateError = problemText(problems.dueDate);
   const dateStyle = useInputStyle(dateError);
   const half = { flexGrow: 1, flexShrink: 1, flexBasis: 130 * useTextScale() };
@@ -79,7 +81,7 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
         onChangeText={(name) => change({ name })}
         onSubmitEditing={save}
         returnKeyType="done"
-        autoFocus={!chore}
+        {...firstFocus}
         error={problemText(problems.name)}
         hint={takenNames?.has(nameKey(draft.name)) && t('editor.duplicate')}
       />

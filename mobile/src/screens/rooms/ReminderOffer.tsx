@@ -1,41 +1,50 @@
 import { liveChores } from '@room-based-chore/core';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
+import { useState } from 'react';
+import { ReminderRemarks } from '../../components/reminder/ReminderRemarks';
+import { useReminderStatus } from '../../components/reminder/useReminderStatus';
+import { Offer } from '../../components/ui/Offer';
+import { Remark } from '../../components/ui/Remark';
 import { useAppState, useServices } from '../../context/ServicesContext';
 import { t } from '../../locales';
-import { space } from '../../theme';
 
-/** Shown once the first chores exist, until it is answered. */
+/** Shown once the first chores exist. If it is accepted, it stays to say what came of that. */
 export function ReminderOffer() {
   const { actions, reminders } = useServices();
-  const time = useAppState(({ settings }) => settings.reminderTime);
+  const { time, isAsking, obstacleText } = useReminderStatus();
+  const [isAccepted, setAccepted] = useState(false);
+  const isEnabled = useAppState(({ settings }) => settings.reminderEnabled);
   const isOffered = useAppState(
     ({ home, settings }) => !settings.reminderOffered && home !== null && liveChores(home).length > 0,
   );
-  if (!isOffered) return null;
+
+  function accept() {
+    setAccepted(true);
+    void reminders.setEnabled(true);
+  }
+
+  if (isAccepted && isEnabled) {
+    return (
+      <Offer
+        title={obstacleText ?? t(isAsking ? 'reminder.offerTitle' : 'reminder.isOn')}
+        isOutcome={!isAsking}
+        dismiss={{ label: t('common.dismiss'), onPress: () => setAccepted(false) }}
+      >
+        <ReminderRemarks />
+      </Offer>
+    );
+  }
+  if (!isOffered || reminders.reach === 'never') return null;
   return (
-    <Card style={styles.card}>
-      <View>
-        <AppText variant="action">{t('reminder.offerTitle')}</AppText>
-        <AppText variant="caption" tone="grey">
-          {t('reminder.offerMessage', { time })}
-        </AppText>
-      </View>
-      <View style={styles.buttons}>
-        <Button label={t('reminder.accept')} onPress={() => void reminders.setEnabled(true)} />
-        <Button
-          label={t('reminder.decline')}
-          kind="plain"
-          onPress={() => actions.changeSettings({ reminderOffered: true })}
-        />
-      </View>
-    </Card>
+    <Offer
+      title={t('reminder.offerTitle')}
+      accept={{ label: t('reminder.accept'), onPress: accept }}
+      dismiss={{
+        label: t('reminder.decline'),
+        onPress: () => actions.changeSettings({ reminderOffered: true }),
+      }}
+    >
+      <Remark text={t('reminder.offerMessage', { time })} />
+      <Remark text={reminders.reach === 'whileOpen' && t('reminder.whileOpen')} />
+    </Offer>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { margin: space.xxs + 3 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-});

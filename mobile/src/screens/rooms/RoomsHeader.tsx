@@ -6,6 +6,7 @@ import { useAppState, useHome, useServices } from '../../context/ServicesContext
 import { useTheme } from '../../context/ThemeContext';
 import { t } from '../../locales';
 import { space } from '../../theme';
+import { ReminderOffer } from './ReminderOffer';
 
 /** `dueCount` is null in a home with no rooms. */
 export function RoomsHeader({ dueCount }: { dueCount: number | null }) {
@@ -41,6 +42,7 @@ export function RoomsHeader({ dueCount }: { dueCount: number | null }) {
           onAction={actions.dismissSetAside}
         />
       )}
+      <ReminderOffer />
     </View>
   );
 }

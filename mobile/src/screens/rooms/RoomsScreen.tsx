@@ -15,7 +15,6 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { t } from '../../locales';
 import { size, space, useTextScale } from '../../theme';
 import { AddRoomSheet } from './AddRoomSheet';
-import { ReminderOffer } from './ReminderOffer';
 import { RoomMenu } from './RoomMenu';
 import { RoomsHeader } from './RoomsHeader';
 import { RoomTile } from './RoomTile';
@@ -61,7 +60,6 @@ export function RoomsScreen() {
           { paddingBottom: aboveTabBar + size.floatingButton + space.xs },
         ]}
         ListHeaderComponent={<RoomsHeader dueCount={tiles.length > 0 ? totalDue(tiles) : null} />}
-        ListFooterComponent={ReminderOffer}
         ListEmptyComponent={
           <Card style={styles.empty}>
             <EmptyState icon="grid-outline" title={t('rooms.emptyTitle')} message={t('rooms.emptyMessage')}>

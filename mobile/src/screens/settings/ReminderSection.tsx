@@ -1,57 +1,38 @@
-import { PALETTE, settingsSchema } from '@room-based-chore/core';
+import { PALETTE, timeSchema } from '@room-based-chore/core';
 import { useState } from 'react';
-import { Platform } from 'react-native';
 import { DateTimeInput } from '../../components/forms/DateTimeInput';
+import { ReminderRemarks } from '../../components/reminder/ReminderRemarks';
+import { useReminderStatus } from '../../components/reminder/useReminderStatus';
 import { Row } from '../../components/settings/Row';
 import { Section } from '../../components/settings/Section';
-import { Button } from '../../components/ui/Button';
 import { Remark } from '../../components/ui/Remark';
 import { Toggle } from '../../components/ui/Toggle';
 import { useAppState, useServices } from '../../context/ServicesContext';
 import { t } from '../../locales';
-import { dayAndTime } from '../../locales/phrases';
 
 export function ReminderSection() {
   const { actions, reminders } = useServices();
   const { reminderEnabled, reminderTime } = useAppState((state) => state.settings);
-  const [next] = useAppState((state) => state.scheduled);
-  const failed = useAppState((state) => state.reminderFailed);
-  const isBlocked = useAppState((state) => state.permission !== 'granted') && reminderEnabled;
+  const { time, obstacleText } = useReminderStatus();
   const [isTimeUnfinished, setTimeUnfinished] = useState(false);
 
-  function changeTime(time: string) {
-    const isWhole = settingsSchema.shape.reminderTime.safeParse(time).success;
+  function changeTime(typed: string) {
+    const isWhole = timeSchema.safeParse(typed).success;
     setTimeUnfinished(!isWhole);
-    if (isWhole) actions.changeSettings({ reminderTime: time });
+    if (isWhole) actions.changeSettings({ reminderTime: typed });
   }
 
-  const wayToAllow = reminders.openSystemSettings ? (
-    <Button kind="plain" label={t('reminder.openSettings')} onPress={reminders.openSystemSettings} />
-  ) : (
-    <Remark text={t('reminder.allowInBrowser')} />
-  );
-
-  const footer = (
-    <>
-      {isBlocked && wayToAllow}
-      <Remark
-        text={
-          next ? t('reminder.next', { when: dayAndTime(next.at), title: next.title }) : t('reminder.none')
-        }
-      />
-      <Remark text={failed && t('reminder.failed')} isError />
-      <Remark text={Platform.OS === 'web' && t('reminder.browserOnly')} />
-    </>
-  );
+  if (reminders.reach === 'never')
+    return <Section title={t('reminder.section')} footer={<Remark text={t('reminder.never')} />} />;
 
   return (
-    <Section title={t('reminder.section')} footer={footer}>
+    <Section title={t('reminder.section')} footer={<ReminderRemarks />}>
       <Row
         icon="notifications-outline"
         color={PALETTE.green}
         label={t('reminder.switch')}
         hint={t('reminder.switchHint')}
-        error={isBlocked ? t('reminder.denied') : undefined}
+        error={obstacleText}
       >
         <Toggle
           label={t('reminder.switch')}
@@ -63,7 +44,7 @@ export function ReminderSection() {
         icon="time-outline"
         color={PALETTE.sky}
         label={t('reminder.time')}
-        error={isTimeUnfinished ? t('reminder.unfinishedTime', { time: reminderTime }) : undefined}
+        error={isTimeUnfinished ? t('reminder.unfinishedTime', { time }) : undefined}
       >
         <DateTimeInput
           mode="time"

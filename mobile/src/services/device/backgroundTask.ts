@@ -9,9 +9,8 @@ const MINUTES_BETWEEN_RUNS = 60;
 /** Must run as the bundle loads: the system may start the app for this task alone, with no screen. */
 export function defineBackgroundWork({ workInBackground, persistence }: Services): void {
   TaskManager.defineTask(TASK, async () => {
-    const succeeded = await workInBackground();
-    // Last, because a restart ends the task. The next run then plans in the new zone.
-    await followTimeZone(persistence.flush);
+    // A plan made by the wrong clock would be worse than the one that stands.
+    const succeeded = (await followTimeZone(persistence.flush)) && (await workInBackground());
     return succeeded
       ? BackgroundTask.BackgroundTaskResult.Success
       : BackgroundTask.BackgroundTaskResult.Failed;

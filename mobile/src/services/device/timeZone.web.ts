@@ -1,2 +1,2 @@
 /** A browser's `Date` follows the system's zone by itself. */
-export async function followTimeZone(): Promise<void> {}
+export const followTimeZone = async (): Promise<boolean> => true;

@@ -3,8 +3,8 @@ import type { Notifier, ReminderScheduler, ScheduledReminder } from './scheduler
 export function createMemoryScheduler(getPermission: Notifier['getPermission']): ReminderScheduler {
   let entries: ScheduledReminder[] = [];
   return {
-    async schedule(at, title, body) {
-      if ((await getPermission()) === 'granted') entries = [{ at, title, body }];
+    async schedule(at, title, body, repeat) {
+      if ((await getPermission()) === 'granted') entries = [{ at, repeat, title, body }];
     },
     async cancelAll() {
       entries = [];

@@ -4,24 +4,26 @@ import type { Notifier, ReminderPermission, ScheduledReminder } from './schedule
 
 const openedListeners = new Set<() => void>();
 
+let lastShown: Notification | undefined;
+
 // Browsers offer notifications to HTTPS and localhost pages only.
-const isOffered = () => window.isSecureContext && 'Notification' in window;
+const isOffered = window.isSecureContext && 'Notification' in window;
 
 async function getPermission(): Promise<ReminderPermission> {
-  if (!isOffered()) return 'denied';
+  if (!isOffered) return 'denied';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
 
-const memory = createMemoryScheduler(getPermission);
-
 /** The first tab takes the day's lock and keeps it, so the others stay silent. */
 function showOnce({ at, title, body }: ScheduledReminder) {
-  const tag = `reminder-${dayOf(at)}`;
   return new Promise<void>((shown, failed) => {
     navigator.locks
-      .request(tag, { ifAvailable: true }, (lock) => {
+      .request(`reminder-${dayOf(at)}`, { ifAvailable: true }, (lock) => {
         if (!lock) return shown();
-        new Notification(title, { body, tag }).onclick = () => {
+        // Under one tag, a new reminder would replace an unread one without a sound.
+        lastShown?.close();
+        lastShown = new Notification(title, { body });
+        lastShown.onclick = () => {
           window.focus();
           openedListeners.forEach((listener) => listener());
         };
@@ -32,21 +34,31 @@ function showOnce({ at, title, body }: ScheduledReminder) {
   });
 }
 
-/** No system delivers for a page, so an entry is shown when it is looked at after its time. */
-async function getScheduled() {
-  const [entry] = await memory.getScheduled();
-  const lateBy = entry ? Date.now() - entry.at.getTime() : -1;
-  if (entry && lateBy >= 0) {
-    await memory.cancelAll();
-    if (lateBy < DELIVERY_GRACE_MS) await showOnce(entry);
+async function deliver(entry: ScheduledReminder, now: Date): Promise<boolean> {
+  const lateBy = now.getTime() - entry.at.getTime();
+  if (lateBy < 0 || lateBy >= DELIVERY_GRACE_MS || (await getPermission()) !== 'granted') return false;
+  await showOnce(entry);
+  return true;
+}
+
+function onPermissionChange(listener: () => void) {
+  const listening = new AbortController();
+  if (isOffered) {
+    void navigator.permissions
+      .query({ name: 'notifications' })
+      .then((status) => status.addEventListener('change', listener, { signal: listening.signal }));
   }
-  return memory.getScheduled();
+  return () => listening.abort();
 }
 
 export const notifier: Notifier = {
-  scheduler: { ...memory, getScheduled },
+  scheduler: createMemoryScheduler(getPermission),
+  reach: isOffered ? 'whileOpen' : 'never',
+  deliver,
+  clearDelivered: async () => lastShown?.close(),
+  onPermissionChange,
   getPermission,
-  requestPermission: async () => isOffered() && Notification.requestPermission(),
+  requestPermission: async () => isOffered && Notification.requestPermission(),
   onOpened(listener) {
     openedListeners.add(listener);
     return () => openedListeners.delete(listener);

@@ -15,55 +15,79 @@ export function createReminders(
 ) {
   const { scheduler } = notifier;
   let mustRearm = true;
+  let isUnattended = false;
 
   async function applyPlan() {
     const permission = await notifier.getPermission();
-    const pending = await scheduler.getScheduled();
+    const [pending] = await scheduler.getScheduled();
+    const now = world.now();
+    // A system delivers unseen, so an entry whose time has passed counts as shown. A page knows.
+    const mayHaveCome =
+      !notifier.deliver || (pending !== undefined && (await notifier.deliver(pending, now)));
     const { home, settings, reminderLog } = store.getState();
     const { entry, log } = planReminder({
       home,
       time: settings.reminderEnabled && permission === 'granted' ? settings.reminderTime : null,
-      log: reminderLog,
-      pendingAt: pending[0]?.at ?? null,
-      now: world.now(),
+      log: mayHaveCome ? reminderLog : { ...reminderLog, planned: null },
+      pending: mayHaveCome ? pending : undefined,
+      isUnattended,
+      now,
     });
-    const wanted = entry === 'keep' ? pending : entry ? [{ at: entry.at, ...reminderText(entry) }] : [];
-    const replaces = entry !== 'keep' && (mustRearm || !isSame(wanted, pending));
-    mustRearm = false;
 
-    // Cancel, record, then schedule: wherever the process dies, no entry exists that the log doesn't know.
-    if (replaces && pending.length > 0) await scheduler.cancelAll();
+    // Logged first: wherever the process dies, no entry comes and goes without the log knowing of it.
     if (!isSame(log, reminderLog)) {
       store.setState({ reminderLog: log });
       await flush();
     }
-    for (const { at, title, body } of replaces ? wanted : []) await scheduler.schedule(at, title, body);
+    if (entry === null && pending) await scheduler.cancelAll();
+    if (entry !== null && entry !== 'keep') {
+      const { at, repeat } = entry;
+      const { title, body } = reminderText(entry);
+      if (mustRearm || !isSame({ at, repeat, title, body }, pending))
+        await scheduler.schedule(at, title, body, repeat);
+    }
+    mustRearm = false;
     store.setState({ permission, scheduled: await scheduler.getScheduled(), reminderFailed: false });
   }
 
-  const replan = oneAtATime(async () => {
-    if (store.getState().phase === 'ready')
-      await applyPlan().catch(() => store.setState({ reminderFailed: true }));
+  const applyInTurn = oneAtATime(async () => {
+    if (store.getState().phase !== 'ready') return;
+    await applyPlan().catch(() => store.setState({ reminderFailed: true }));
   });
+
+  function replan({ inBackground = false } = {}) {
+    isUnattended = inBackground;
+    return applyInTurn();
+  }
+
+  async function askPermission() {
+    store.setState({ isAskingPermission: true });
+    // A prompt that fails leaves permission as it was, which the screen then shows.
+    await notifier.requestPermission().catch(() => undefined);
+    await replan();
+    store.setState({ isAskingPermission: false });
+  }
 
   return {
     replan,
+    askPermission,
 
     /** Schedules afresh, since a force-stop on Android drops the alarm but leaves the entry listed. */
-    rearm() {
+    async comeToFront() {
       mustRearm = true;
-      return replan();
+      await replan();
+      await notifier.clearDelivered().catch(console.warn);
     },
 
     async setEnabled(reminderEnabled: boolean) {
       store.setState(({ settings }) => ({
         settings: { ...settings, reminderEnabled, reminderOffered: true },
       }));
-      // A prompt that fails counts as a refusal, which Settings then shows.
-      if (reminderEnabled) await notifier.requestPermission().catch(() => undefined);
-      await replan();
+      await (reminderEnabled ? askPermission() : replan());
     },
 
+    reach: notifier.reach,
+    onPermissionChange: notifier.onPermissionChange,
     onOpened: notifier.onOpened,
     openSystemSettings: notifier.openSystemSettings,
   };

@@ -109,12 +109,12 @@ export function decodeStored(entries: Entries, world: World): { stored: StoredSt
 
   const blank = blankStoredState(world.newId());
   const revocations = read(KEYS.revocations, z.array(revocationSchema)) ?? [];
+  const reminderLog = read(KEYS.reminderLog, reminderLogSchema) ?? blank.reminderLog;
   const { slot } = read(KEYS.head, headSchema) ?? { slot: fullestSlot(entries) };
-  if (slot === null) return { stored: { ...blank, revocations }, damaged };
+  if (slot === null) return { stored: { ...blank, revocations, reminderLog }, damaged };
 
   const home = decodeHome(slot, entries, read, world);
   const settings = read(KEYS.settings, settingsSchema) ?? blank.settings;
-  const reminderLog = read(KEYS.reminderLog, reminderLogSchema) ?? blank.reminderLog;
   // A shared home fetches what it lost by reading the server from the start.
   const mended = damaged.length > 0 ? withMembership(home, { remoteVersion: 0 }) : home;
   return { stored: { home: mended, slot, settings, reminderLog, revocations }, damaged };

@@ -57,24 +57,36 @@ function homeSteps(slot: string, previous: Home, next: Home): Step[] {
   ];
 }
 
-const everything = (slot: string, home: Home, { settings, reminderLog }: StoredState): Pair[] => [
+const everything = (slot: string, home: Home, { settings }: StoredState): Pair[] => [
   ...changedRecords(slot, undefined, home),
   [homeKeys(slot).membership, home.membership],
   [KEYS.settings, settings],
-  [KEYS.reminderLog, reminderLog],
 ];
+
+const OUTLIVING_A_HOME: string[] = [KEYS.head, KEYS.revocations, KEYS.reminderLog];
 
 const eraseSteps = (): Step[] => [
   ...set(headFor(null)),
-  removeWhere((key) => key.startsWith(KEYS.all) && key !== KEYS.head && key !== KEYS.revocations),
+  removeWhere((key) => key.startsWith(KEYS.all) && !OUTLIVING_A_HOME.includes(key)),
   ...remove([KEYS.head]),
 ];
 
 const revocationSteps = ({ revocations }: StoredState) =>
   revocations.length > 0 ? set([KEYS.revocations, revocations]) : remove([KEYS.revocations]);
 
-/** Only what changed is written. A revocation goes first, since what follows drops the key that it needs. */
-export function stepsBetween(previous: StoredState, next: StoredState): Step[] {
+const logSteps = ({ reminderLog }: StoredState) =>
+  reminderLog.planned || reminderLog.spentDays.length > 0
+    ? set([KEYS.reminderLog, reminderLog])
+    : remove([KEYS.reminderLog]);
+
+/** Only what changed is written. */
+export const stepsBetween = (previous: StoredState, next: StoredState): Step[] => [
+  ...householdSteps(previous, next),
+  ...(previous.reminderLog === next.reminderLog ? [] : logSteps(next)),
+];
+
+/** A revocation goes first, since what follows drops the key that it needs. */
+function householdSteps(previous: StoredState, next: StoredState): Step[] {
   const { home, slot } = next;
   const erases = previous.home !== null && home === null;
   const steps = erases || previous.revocations !== next.revocations ? revocationSteps(next) : [];
@@ -90,11 +102,10 @@ export function stepsBetween(previous: StoredState, next: StoredState): Step[] {
       removeWhere((key) => belongsToOtherSlot(key, slot)),
     ];
   }
-  const changed = (['settings', 'reminderLog'] as const).filter((part) => previous[part] !== next[part]);
   return [
     ...steps,
     ...homeSteps(slot, previous.home, home),
-    ...set(...changed.map((part): Pair => [KEYS[part], next[part]])),
+    ...(previous.settings === next.settings ? [] : set([KEYS.settings, next.settings])),
   ];
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, type View, type ViewProps, type ViewStyle } from 'react-nat
 import { useStore } from 'zustand';
 import { glide, MotionView } from '../../../components/ui/motion';
 import { useRequired } from '../../../context/required';
+import { useIsScreenReaderOn } from '../../../context/ScreenReaderContext';
 import { useReducedMotion } from '../../../context/ThemeContext';
 import { readingOrderProps } from '../../../hooks/useReadingOrder';
 import { timing } from '../../../theme';
@@ -40,20 +41,13 @@ export function SlidingCell({ index, style, ...rest }: Props) {
     if (placed.hasMoved) reportMove();
   }, [placed]);
 
+  // TalkBack orders views by their laid-out places, and ignores transforms.
+  const place = useIsScreenReaderOn()
+    ? { top }
+    : [placed.hasMoved && !reducedMotion ? GLIDE : SNAP, { top: 0, transform: [{ translateY: top }] }];
   const layer =
     isTravelling && !reducedMotion ? styles.travelling : id === QUIET_ROW ? styles.beneath : styles.resting;
-  return (
-    <MotionView
-      {...rest}
-      {...readingOrderProps(index, id)}
-      style={[
-        style,
-        layer,
-        placed.hasMoved && !reducedMotion ? GLIDE : SNAP,
-        { top: 0, height, transform: [{ translateY: top }] },
-      ]}
-    />
-  );
+  return <MotionView {...rest} {...readingOrderProps(index, id)} style={[style, layer, place, { height }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,6 @@
+// Preloaded into a script, so that it prints its commands instead of running them.
+require('node:child_process').spawnSync = (_command, [, ...args]) => {
+  console.log(args.join(' '));
+  return { status: 0 };
+};
+require('node:module').syncBuiltinESMExports();
