@@ -2,6 +2,7 @@ const inNode = (displayName, folder) => ({
   displayName,
   testMatch: [`<rootDir>/${folder}/*.test.js`],
   testEnvironment: '<rootDir>/test-support/nodeEnvironment.js',
+  modulePathIgnorePatterns: ['<rootDir>/.cache'],
   // This one file of the MongoDB driver uses `import()`.
   transformIgnorePatterns: ['/node_modules/(?!mongodb/lib/runtime_adapters)'],
 });
@@ -20,6 +21,8 @@ const onPhone = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/test-support/firstRelease.js',
+
   projects: [
     inNode('core', 'core/test'),
     inNode('backend', 'backend/test'),

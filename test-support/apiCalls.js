@@ -17,8 +17,8 @@ function apiCalls(url) {
     share: (home, key = randomUUID()) => call('POST', '/households', home, { 'X-Owner-Key': key }),
     join: (code) => call('POST', '/households/join', { code }),
     changes: (code, since) => call('GET', `/households/${code}/changes?since=${since}`),
-    push: (code, records) =>
-      call('PUT', `/households/${code}/records`, { rooms: [], chores: [], ...records }),
+    push: (code, records, query = '') =>
+      call('PUT', `/households/${code}/records${query}`, { rooms: [], chores: [], ...records }),
     revoke: (code, key) => call('DELETE', `/households/${code}`, undefined, key && { 'X-Owner-Key': key }),
   };
 }

@@ -1,5 +1,7 @@
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
+const { existsSync } = require('node:fs');
+const { dirname, join } = require('node:path');
 const { createServer } = require('node:net');
 const { setTimeout: sleep } = require('node:timers/promises');
 const { MongoClient } = require('mongoose').mongo;
@@ -55,4 +57,11 @@ async function startMongo() {
   };
 }
 
-module.exports = { hasMongo: Boolean(MONGOD), startMongo };
+const toolPath = (name) => join(dirname(MONGOD), name);
+
+module.exports = {
+  hasMongo: Boolean(MONGOD),
+  hasMongoTools: Boolean(MONGOD) && existsSync(toolPath('mongodump')),
+  toolPath,
+  startMongo,
+};

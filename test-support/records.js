@@ -51,11 +51,11 @@ function homeRecords(plan) {
   return { household, rooms, chores };
 }
 
-/** The same records as storage holds them, in format 1. */
-function storedEntries({ household, rooms, chores }, settings) {
+/** The same records as storage holds them, in today's format or an earlier one. */
+function storedEntries({ household, rooms, chores }, settings, format = 2) {
   const kept = (record) => ({ record, queued: true });
   const entries = {
-    'rbc/head': { format: 1, slot: 'test' },
+    'rbc/head': { format, slot: 'test' },
     'rbc/settings': {
       reminderEnabled: false,
       reminderTime: '09:00',
@@ -69,6 +69,7 @@ function storedEntries({ household, rooms, chores }, settings) {
       joinCode: null,
       ownerKey: null,
       remoteVersion: 0,
+      ...(format > 1 && { history: null, unreadable: [] }),
       sharingLost: false,
       createdAt: LONG_AGO,
     },

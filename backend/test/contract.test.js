@@ -30,7 +30,12 @@ function contract(open) {
       body: { joinCode: expect.stringMatching(/^[A-HJKMNP-Z2-9]{8}$/) },
     });
     const joined = await api.join(shared.body.joinCode.toLowerCase().replace(/..../, '$&-'));
-    expect(joined.body).toEqual({ ...home, full: true, remoteVersion: shared.body.remoteVersion });
+    expect(joined.body).toEqual({
+      ...home,
+      full: true,
+      remoteVersion: shared.body.remoteVersion,
+      history: shared.body.history,
+    });
     expect(joined.headers.get('cache-control')).toBe('no-store');
   });
 
@@ -50,7 +55,14 @@ function contract(open) {
 
   test('changes hold only what came after the cursor, tombstones included', async () => {
     const { code, version, chores, household } = await shareHome(api);
-    const nothing = { remoteVersion: version, full: false, household: null, rooms: [], chores: [] };
+    const nothing = {
+      remoteVersion: version,
+      history: expect.any(String),
+      full: false,
+      household: null,
+      rooms: [],
+      chores: [],
+    };
     expect((await api.changes(code, version)).body).toEqual(nothing);
 
     const tombstone = later(chores[0], { deleted: true });
@@ -118,6 +130,46 @@ function contract(open) {
     expect((await api.changes(code, remoteVersion)).body.full).toBe(false);
   });
 
+  test('a push that says what it was built on is refused whole if one of its records has changed', async () => {
+    const { code, version, chores } = await shareHome(api);
+    const push = (...pushed) => api.push(code, { chores: pushed }, `?since=${version}`);
+    const rivals = ['A', 'B', 'C'].map((name) => later(chores[0], { name }));
+    const statuses = (await Promise.all(rivals.map((rival) => push(rival)))).map(({ status }) => status);
+    expect([...statuses].sort()).toEqual([200, 409, 409]);
+
+    const other = later(chores[1], { name: 'Other' });
+    expect(await push(other, later(chores[0], {}, 9))).toMatchObject(failure(409, 'stale'));
+    expect((await stored(code)).chores).toContainEqual(chores[1]);
+    expect((await push(other, rivals[statuses.indexOf(200)])).status).toBe(200);
+  });
+
+  test('a cursor from another history gets everything, with the versions replaced since, until they are 30 days old', async () => {
+    const { code, version, chores } = await shareHome(api);
+    const { history } = (await api.push(code, { chores: [later(chores[0], { deleted: true })] })).body;
+    const elsewhere = history.replace(/\d+$/, (time) => time - 1);
+    const pull = async (name) => (await api.changes(code, `${version + 1}&history=${name}`)).body;
+    await api.push(code, { chores: [aChore()] });
+    expect(await pull(history)).toMatchObject({ full: false, chores: [{ deleted: false }] });
+    expect(await pull(elsewhere)).toMatchObject({
+      full: true,
+      restored: true,
+      earlier: [chores[0]],
+      purged: [],
+    });
+    expect(await api.push(code, {}, `?since=1&history=${elsewhere}`)).toMatchObject(failure(409, 'stale'));
+
+    await store.purgeTombstones(Date.now() + 1);
+    expect(await pull(elsewhere)).toMatchObject({ earlier: [], purged: [chores[0].id] });
+  });
+
+  test('history keeps its last 10,000 entries', async () => {
+    const { code, chores } = await shareHome(api, { Kitchen: numbered(5001) });
+    for (const seconds of [1, 2])
+      await api.push(code, { chores: chores.map((chore) => later(chore, {}, seconds)) });
+    const history = await store.readHistory(code);
+    expect([history.length, history.at(-1).serial]).toEqual([10_000, 10_003]);
+  });
+
   test('pushes at the same moment all land', async () => {
     const { code, chores } = await shareHome(api);
     const added = numbered(30).map((name) => aChore({ name }));
@@ -135,8 +187,20 @@ function contract(open) {
     }
 
     // A new share that happened to draw the same code would find none of the old records.
-    const share = { code, ownerKeyHash: nextId(), version: 1, purgedVersion: 0, recordCount: 0 };
-    await store.create({ share, records: [] });
+    const share = {
+      code,
+      ownerKeyHash: nextId(),
+      version: 1,
+      purgedVersion: 0,
+      recordCount: 0,
+      serial: 1,
+      writtenAt: 1,
+    };
+    await store.create({
+      share,
+      records: [],
+      history: [{ serial: 1, version: 1, writtenAt: 1, key: null, json: null }],
+    });
     expect((await store.readSince(code, 0)).records).toEqual([]);
   });
 

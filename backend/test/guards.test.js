@@ -26,20 +26,33 @@ describe('limits', () => {
     expect(tally(await statuses(60, () => api.changes(code, 0)), 200)).toBe(60);
   });
 
-  test('after 20 wrong codes, even at once, any code gets 429 until the window ends', async () => {
-    await start();
-    const { code } = await shareHome(api);
+  const wrongCodes = (count) =>
+    Array.from({ length: count }, (_, index) => `AAAAAA${'ABCDEFGH'[index % 8]}${'ABCDEFGH'[index >> 3]}`);
+
+  test('after 20 wrong codes, even at once, only a code that the address has been using works', async () => {
+    await start({ TRUST_PROXY: '1' });
+    const [ours, theirs] = [await shareHome(api), await shareHome(api)];
+    const join = (code, address = '192.0.2.1') =>
+      api.call('POST', '/households/join', { code }, { 'X-Forwarded-For': address });
+    await join(ours.code);
     store.switches.delayMs = 20;
-    const guesses = await statuses(50, (_, index) =>
-      index % 2 ? api.join('AAAAAAAA') : api.changes('BBBBBBBB', 0),
-    );
+    const guesses = await statuses(50, (_, index) => join(wrongCodes(50)[index]));
     expect([tally(guesses, 404), tally(guesses, 429)]).toEqual([20, 30]);
 
-    const blocked = await api.join(code);
+    const blocked = await join(theirs.code);
     expect(blocked).toMatchObject(failure(429, 'rate_limited'));
     expect(Number(blocked.headers.get('retry-after'))).toBeGreaterThan(800);
+    expect([(await join(ours.code)).status, (await join(theirs.code, '192.0.2.2')).status]).toEqual([
+      200, 200,
+    ]);
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 15 * 60_000);
-    expect((await api.join(code)).status).toBe(200);
+    expect((await join(theirs.code)).status).toBe(200);
+  });
+
+  test('50 members who ask about one stopped share spend one wrong code', async () => {
+    await start();
+    expect(tally(await statuses(50, () => api.changes('AAAAAAAZ', 0)), 404)).toBe(50);
+    expect(tally(await statuses(20, (_, index) => api.join(wrongCodes(20)[index])), 404)).toBe(19);
   });
 
   test('new shares have their own limit', async () => {
@@ -100,6 +113,8 @@ describe('bad input', () => {
     ['a broken path', () => api.changes('%E0%A4%A', 0), 400, 'decode'],
     ['a body that is not JSON', () => put('rooms=1', { 'Content-Type': 'text/plain' }), 400, 'JSON body'],
     ['UTF-16', () => put('{}', { 'Content-Type': 'application/json; charset=utf-16' }), 400, 'UTF-8'],
+    ['a large join', () => api.join('x'.repeat(9000)), 413, '8 KB'],
+    ['a history that is not one', () => api.changes(code, '1&history=x'), 400, 'history'],
     ['over 8 MB', () => put(`"${'x'.repeat(8 * 1024 * 1024)}"`), 413, '8 MB'],
     ['millions of brackets', () => put('['.repeat(8e6)), 400, 'nested'],
     ['millions of empty records', () => put(`{"rooms":[${'{},'.repeat(2e6)}{}]}`), 413, 'values'],

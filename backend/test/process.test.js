@@ -2,11 +2,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
+import mongoose from 'mongoose';
 import { apiCalls } from '../../test-support/apiCalls';
+import { FIRST_RELEASE } from '../../test-support/firstRelease';
 import { startMongo } from '../../test-support/mongo';
 import { aChore } from '../../test-support/records';
 import { removeFolder, scratchFolder, startServer } from '../../test-support/server';
-import { describeWithMongo, failure, shareHome, sortedIds } from './support';
+import { describeWithMongo, failure, later, shareHome, sortedIds } from './support';
 
 let DATA_DIR;
 let running = [];
@@ -84,9 +86,24 @@ test('a database of schema 1 opens whole, and its old tombstones are purged at s
   });
 });
 
+test('health fails once the database can’t be written', async () => {
+  // A limit on the size of files stands in for a full disk.
+  const command = ['sh', '-c', `ulimit -f 1000; exec "${process.execPath}" dist/server.cjs`];
+  const server = await startServer({ DATA_DIR }, command);
+  running.push(server);
+  const api = apiCalls(server.url);
+  const { code } = await shareHome(api);
+  expect((await api.call('GET', '/health')).status).toBe(200);
+  while ((await api.push(code, { chores: [aChore()] })).status === 200);
+  // The last few pages, too few for a push, may still take a check.
+  const checks = [];
+  for (let check = 0; check < 20; check++) checks.push((await api.call('GET', '/health')).status);
+  expect([checks.at(-1), (await api.join(code)).status]).toEqual([503, 200]);
+});
+
 test('a database from a later release is left alone', async () => {
-  inDatabase('PRAGMA user_version = 2');
-  await expect(start()).rejects.toThrow(/DATA_DIR.*version 2/);
+  inDatabase('PRAGMA user_version = 99');
+  await expect(start()).rejects.toThrow(/DATA_DIR.*version 99/);
 });
 
 test.each([
@@ -140,6 +157,27 @@ describeWithMongo('on MongoDB', () => {
 
     expect(written).toHaveLength(400);
     expect(sortedIds(seen)).toEqual(sortedIds(written));
+  });
+
+  test('a database of schema 1 opens whole, and takes pushes', async () => {
+    const environment = { MONGODB_URI: mongo.uri('upgraded') };
+    const old = await startServer(environment, [process.execPath, FIRST_RELEASE.server]);
+    const { code, home, chores } = await shareHome(apiCalls(old.url));
+    await old.stop();
+    const server = await start(environment);
+    expect((await server.join(code)).body).toMatchObject({ ...home, history: '0-0' });
+    const pushed = await server.push(code, { chores: [later(chores[0])] }, '?since=1&history=0-0');
+    expect(pushed.body).toEqual({ remoteVersion: 2, history: expect.stringMatching(/^1-/) });
+  });
+
+  test('health fails while the database takes no writes', async () => {
+    const server = await start({ MONGODB_URI: mongo.uri('locked') });
+    const client = await mongoose.mongo.MongoClient.connect(mongo.uri('admin'));
+    await client.db().command({ fsync: 1, lock: true });
+    const locked = await server.call('GET', '/health');
+    await client.db().command({ fsyncUnlock: 1 });
+    await client.close();
+    expect([locked.status, (await server.call('GET', '/health')).status]).toEqual([503, 200]);
   });
 
   test('with MongoDB stopped the reply is 503, and service resumes when it is back', async () => {

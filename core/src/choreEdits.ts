@@ -1,4 +1,5 @@
 import { type Day, dayOf } from './days';
+import { tombstoneOf } from './deletion';
 import { anchorFor, nextDueDate } from './dueDates';
 import type { Home, Moment } from './home';
 import { LIMITS } from './limits';
@@ -120,7 +121,7 @@ export function editChore(home: Home, id: string, edited: Partial<ChoreDraft>, n
 
 export function deleteChore(home: Home, id: string, now: Date): Outcome {
   const chore = findChore(home, id);
-  return { changes: { chores: chore ? [revise(chore, { deleted: true }, now)] : [] } };
+  return { changes: { chores: chore ? [tombstoneOf(chore, 'byHand', now)] : [] } };
 }
 
 /** The `nameKey` of each chore in a room. */

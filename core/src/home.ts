@@ -1,22 +1,36 @@
 import * as z from 'zod/mini';
 import { joinCodeSchema } from './joinCode';
 import { type Chore, type HomeRecord, type Household, instantSchema, type Room } from './records';
+import { hasSameContent } from './versions';
 import { type RecordSet, versionSchema } from './wire';
 
-/** A record with its "not yet sent" mark. The two are always stored together. */
+/** A record, with what sync needs to know of it. These are always stored together. */
 export interface Kept<T> {
   readonly record: T;
+  /** Whether it holds a change that the server has yet to confirm. */
   readonly queued: boolean;
+  /** The server's version that the change was made to: null for a new record, and absent if not known. */
+  readonly base?: T | null;
+  /** Versions sent since then with no answer, any of which the server may have. */
+  readonly offered?: readonly T[];
+  /** A version that a restore lost. It is sent first, so that other devices find what they built on. */
+  readonly lost?: T;
+  /** For a tombstone, when it was first found to be on the server. */
+  readonly confirmedAt?: string;
 }
 
 export type Table<T> = ReadonlyMap<string, Kept<T>>;
 
-/** How this device stands to the household. It is shared while it has a `joinCode`. */
+/** How this device stands to the household. It is shared while it has a `joinCode` that is not lost. */
 export const membershipSchema = z.object({
   role: z.enum(['owner', 'member']),
   joinCode: z.nullable(joinCodeSchema),
   ownerKey: z.nullable(z.string()),
   remoteVersion: versionSchema,
+  /** Names the latest state of the server that this device has heard of. Null if the server doesn't say. */
+  history: z.nullable(z.string()),
+  /** The ids of the server's records that this release can't read. */
+  unreadable: z.array(z.string()),
   sharingLost: z.boolean(),
   createdAt: instantSchema,
 });
@@ -36,16 +50,21 @@ export interface Moment {
   newId: () => string;
 }
 
-export const NOT_SHARED = {
+export const NOT_SHARED: Omit<Membership, 'createdAt'> = {
   role: 'owner',
   joinCode: null,
   ownerKey: null,
   remoteVersion: 0,
+  history: null,
+  unreadable: [],
   sharingLost: false,
-} as const;
+};
+
+export const isShared = ({ membership }: Home): boolean =>
+  membership.joinCode !== null && !membership.sharingLost;
 
 export const emptyHome = (household: Household, now: Date): Home => ({
-  household: { record: household, queued: true },
+  household: { record: household, queued: true, base: null },
   rooms: new Map(),
   chores: new Map(),
   membership: { ...NOT_SHARED, createdAt: now.toISOString() },
@@ -59,10 +78,7 @@ export const withMembership = (home: Home, fields: Partial<Membership>): Home =>
 export const recordsOf = <T>(table: Table<T>): T[] => Array.from(table.values(), (kept) => kept.record);
 
 /** Given what is kept (if anything) and a version of that record, says what to keep from now on. */
-export type Resolver = <T extends HomeRecord, K extends Kept<T> | undefined>(
-  kept: K,
-  record: T,
-) => K | Kept<T>;
+export type Resolver = <T extends HomeRecord>(kept: Kept<T> | undefined, record: T) => Kept<T> | undefined;
 
 // For each table, the ids by which those made from it differ.
 const editsOf = new WeakMap<Table<unknown>, WeakMap<Table<unknown>, readonly string[]>>();
@@ -92,16 +108,28 @@ export function changedIds<T>(before: Table<T>, after: Table<T>): readonly strin
 
 /** Whatever is unchanged keeps its identity, which is how screens and storage see what to skip. */
 export function resolveRecords(home: Home, records: Partial<RecordSet>, resolve: Resolver): Home {
-  const household = records.household ? resolve(home.household, records.household) : home.household;
+  const household = (records.household && resolve(home.household, records.household)) ?? home.household;
   const rooms = resolveTable(home.rooms, records.rooms ?? [], resolve);
   const chores = resolveTable(home.chores, records.chores ?? [], resolve);
   const unchanged = household === home.household && rooms === home.rooms && chores === home.chores;
   return unchanged ? home : { ...home, household, rooms, chores };
 }
 
-/** Takes changes made on this device and queues them to be sent. */
+/** Takes changes made on this device and queues them to be sent. One that undoes an unsent change is none. */
 export const commit = (home: Home, changes: Partial<RecordSet>): Home =>
-  resolveRecords(home, changes, (_kept, record) => ({ record, queued: true }));
+  resolveRecords(home, changes, <T extends HomeRecord>(kept: Kept<T> | undefined, record: T): Kept<T> => {
+    if (!kept || home.membership.joinCode === null) return { record, queued: true, base: null };
+    const { offered } = kept;
+    const base: T | null | undefined = kept.queued ? kept.base : kept.record;
+    if (base && !offered && hasSameContent(record, base)) return { record: base, queued: false };
+    return { record, queued: true, base, offered, lost: kept.lost };
+  });
+
+export const allEntries = (home: Home): Kept<HomeRecord>[] => [
+  home.household,
+  ...home.rooms.values(),
+  ...home.chores.values(),
+];
 
 export function dropRecords(home: Home, shouldDrop: (kept: Kept<Room | Chore>) => boolean): Home {
   const sift = <T extends Room | Chore>(table: Table<T>): Table<T> => {

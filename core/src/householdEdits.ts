@@ -1,10 +1,22 @@
 import { dayOf } from './days';
-import { commit, dropRecords, emptyHome, type Home, type Moment, recordsOf } from './home';
+import { tombstoneOf } from './deletion';
+import {
+  allEntries,
+  commit,
+  dropRecords,
+  emptyHome,
+  type Home,
+  type Moment,
+  recordsOf,
+  resolveRecords,
+} from './home';
 import { LIMITS, TOMBSTONE_LIFE_MS } from './limits';
+import { toRecordSet } from './outbox';
 import { nameProblem, type Outcome, unlessProblems } from './outcome';
+import { reviveOccupiedRooms } from './roomless';
 import { tidyName } from './text';
 import { hasExpired } from './ticking';
-import { revise } from './versions';
+import { isDeleted, LONG_AGO, revise } from './versions';
 
 export const startHome = (name: string, { now, newId }: Moment): Home =>
   emptyHome({ id: newId(), name, updatedAt: now.toISOString() }, now);
@@ -17,24 +29,30 @@ export function renameHousehold(home: Home, typed: string, now: Date): Outcome {
   }));
 }
 
-// Stamped as early as can be, so that the clean-up can't beat someone's later undo.
-const JUST_AFTER_ITS_LAST_CHANGE = new Date(0);
+/** A shared home counts a tombstone's days from when the server had it, as the server does. */
+function forgetOldTombstones(home: Home, now: Date): Home {
+  const oldest = new Date(now.getTime() - TOMBSTONE_LIFE_MS).toISOString();
+  if (home.membership.joinCode === null)
+    return dropRecords(home, ({ record }) => record.deleted && record.updatedAt < oldest);
 
-/**
- * Deletes the one-offs ticked before today, bar those `inUse`, and forgets old tombstones that nobody still
- * has to hear of.
- */
+  const unnoted = allEntries(home).filter(
+    ({ record, queued, confirmedAt }) => isDeleted(record) && !queued && !confirmedAt,
+  );
+  const noted = resolveRecords(
+    home,
+    toRecordSet(unnoted.map(({ record }) => record)),
+    (kept) => kept && { ...kept, confirmedAt: now.toISOString() },
+  );
+  return dropRecords(noted, ({ confirmedAt }) => confirmedAt !== undefined && confirmedAt < oldest);
+}
+
+/** Deletes the one-offs ticked before today, bar those `inUse`, and forgets old tombstones. */
 export function tidyHome(home: Home, now: Date, inUse: readonly string[] = []): Home {
   const today = dayOf(now);
-  const oldest = new Date(now.getTime() - TOMBSTONE_LIFE_MS).toISOString();
-  const shared = home.membership.joinCode !== null;
   const expired = recordsOf(home.chores).filter(
     (chore) => !chore.deleted && hasExpired(chore, today) && !inUse.includes(chore.id),
   );
-  return dropRecords(
-    commit(home, {
-      chores: expired.map((chore) => revise(chore, { deleted: true }, JUST_AFTER_ITS_LAST_CHANGE)),
-    }),
-    ({ record, queued }) => record.deleted && record.updatedAt < oldest && !(shared && queued),
-  );
+  // Stamped as early as can be, so that the clean-up can't beat someone's later undo.
+  const cleaned = commit(home, { chores: expired.map((chore) => tombstoneOf(chore, 'cleanUp', LONG_AGO)) });
+  return forgetOldTombstones(reviveOccupiedRooms(cleaned), now);
 }

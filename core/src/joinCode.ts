@@ -8,6 +8,7 @@ const LONGEST_PASTE = 2000;
 const SYMBOL = `[${JOIN_CODE_ALPHABET}]`;
 const NOT_A_SYMBOL = new RegExp(`[^${JOIN_CODE_ALPHABET}]`, 'g');
 const CODE_AS_A_WORD = `(${SYMBOL}{4}[\\s\\u2010-\\u2015-]?${SYMBOL}{4})(?![A-Za-z0-9])`;
+const INVITATION_CODE = new RegExp(`Join\\s+code:\\s*(${SYMBOL}{${JOIN_CODE_LENGTH}})`, 'g');
 const LABELLED_CODE = new RegExp(`code\\W*(?:is\\W+)?${CODE_AS_A_WORD}`, 'gi');
 const CAPITALISED_CODE = new RegExp(`\\b${CODE_AS_A_WORD}`, 'g');
 
@@ -18,6 +19,8 @@ export const joinCodeSchema = z.string().check(z.regex(new RegExp(`^${SYMBOL}{${
  * alone; the last match wins, because a household's name comes earlier and may look like a code.
  */
 export function cleanJoinCode(typed: string): string {
+  const invited = [...typed.matchAll(INVITATION_CODE)].at(-1)?.[1];
+  if (invited) return invited;
   const text = typed.slice(-LONGEST_PASTE).normalize('NFKC');
   const symbolsOf = (part: string) => part.toUpperCase().replace(NOT_A_SYMBOL, '');
   const lastMatch = (pattern: RegExp) => [...text.matchAll(pattern)].at(-1)?.[1];

@@ -1,17 +1,18 @@
 import {
-  commit,
   dropRecords,
   emptyHome,
   type Home,
   type Kept,
   recordsOf,
   resolveRecords,
-  type Table,
   withMembership,
 } from './home';
-import type { HomeRecord } from './records';
-import { compareVersions } from './versions';
-import type { JoinReply, RecordSet, Snapshot, WholeHome } from './wire';
+import { rebase } from './rebase';
+import { type Chore, type HomeRecord, type Household, isChore } from './records';
+import { learnFromPast } from './recovery';
+import { occupiedRoomIds, reviveOccupiedRooms } from './roomless';
+import { compareVersions, LONG_AGO, revise } from './versions';
+import { recordsIn, type Snapshot, type WholeHome } from './wire';
 
 export const wholeHome = (home: Home): WholeHome => ({
   household: home.household.record,
@@ -19,55 +20,69 @@ export const wholeHome = (home: Home): WholeHome => ({
   chores: recordsOf(home.chores),
 });
 
-/**
- * What the others have yet to hear of: nothing, unless the home is shared. Rooms come before chores, so a
- * queue sent in parts never shows another phone a chore with no room.
- */
-export function queuedRecords(home: Home | null): HomeRecord[] {
-  if (!home?.membership.joinCode) return [];
-  const queuedIn = (table: Table<HomeRecord>) => [...table.values()].filter((kept) => kept.queued);
-  const household = home.household.queued ? [home.household] : [];
-  return [...household, ...queuedIn(home.rooms), ...queuedIn(home.chores)].map((kept) => kept.record);
+/** Takes each of the server's records, and rebuilds on it any change that is queued. */
+function takeRecords(home: Home, snapshot: Snapshot): Home {
+  const wentWithRoom = (record: HomeRecord) =>
+    isChore(record) &&
+    snapshot.rooms.some(
+      (room) => room.deleted && room.id === record.roomId && room.updatedAt === record.updatedAt,
+    );
+  return resolveRecords(home, snapshot, (kept, record) => {
+    if (kept?.queued) return rebase(kept, record, wentWithRoom(record));
+    return kept && compareVersions(kept.record, record) === 0 ? kept : { record, queued: false };
+  });
 }
 
-export const toRecordSet = (records: HomeRecord[]): RecordSet => ({
-  household: records.find((record) => !('deleted' in record)),
-  rooms: records.filter((record) => 'householdId' in record),
-  chores: records.filter((record) => 'roomId' in record),
-});
+/** What the server once had and a full snapshot lacks was deleted, so long ago that its tombstone has gone. */
+function dropPurged(home: Home, snapshot: Snapshot): Home {
+  const onServer = new Set([...recordsIn(snapshot).map(({ id }) => id), ...snapshot.unreadable]);
+  const purged = new Set(snapshot.purged);
+  const isGone = ({ record: { id }, queued, base }: Kept<HomeRecord>) =>
+    !onServer.has(id) && (!queued || Boolean(base) || purged.has(id));
 
-const isUnchangedSince = (kept: Kept<HomeRecord>, sent: HomeRecord) =>
-  compareVersions(kept.record, sent) === 0;
-
-/** A record leaves the queue only if it has not changed since it was sent. */
-export const markSent = (home: Home, sent: RecordSet): Home =>
-  resolveRecords(home, sent, (kept, record) =>
-    kept?.queued && isUnchangedSince(kept, record)
-      ? { record: kept.record as typeof record, queued: false }
-      : kept,
+  const outlivesDeletion = (kept: Kept<Chore>) => {
+    const last = kept.base ?? kept.offered?.[0] ?? kept.record;
+    const tombstone = revise(last, { deleted: true }, LONG_AGO);
+    return kept.queued && !rebase(kept, tombstone, !onServer.has(last.roomId)).record.deleted;
+  };
+  const asNew = <T>(_kept: unknown, record: T) => ({ record, queued: true, base: null });
+  const chores = [...home.chores.values()].filter((kept) => isGone(kept) && outlivesDeletion(kept));
+  const spared = new Set(chores.map(({ record }) => record.id));
+  const sifted = dropRecords(
+    home,
+    (kept) => isChore(kept.record) && isGone(kept) && !spared.has(kept.record.id),
   );
 
-const outlivesServerVersion = (kept: Kept<HomeRecord>, order: number) => kept.queued && order > 0;
-
-/** Takes each of the server's records unless the phone's own is queued and newer, and moves the cursor. */
-export function applySnapshot(home: Home, snapshot: Snapshot): Home {
-  let next = resolveRecords(home, snapshot, (kept, record) => {
-    if (!kept) return { record, queued: false };
-    const order = compareVersions(kept.record, record);
-    const alreadyHeld = order === 0 && !kept.queued;
-    return alreadyHeld || outlivesServerVersion(kept, order) ? kept : { record, queued: false };
-  });
-  if (snapshot.full) {
-    const onServer = new Set([...snapshot.rooms, ...snapshot.chores].map((record) => record.id));
-    next = dropRecords(next, ({ record, queued }) => !queued && !onServer.has(record.id));
-  }
-  const { remoteVersion } = snapshot;
-  return remoteVersion === home.membership.remoteVersion ? next : withMembership(next, { remoteVersion });
+  const occupied = occupiedRoomIds(sifted);
+  const rooms = [...home.rooms.values()].filter((kept) => isGone(kept) && occupied.has(kept.record.id));
+  const rest = dropRecords(
+    sifted,
+    (kept) => !isChore(kept.record) && isGone(kept) && !occupied.has(kept.record.id),
+  );
+  return resolveRecords(
+    rest,
+    { rooms: rooms.map(({ record }) => record), chores: chores.map(({ record }) => record) },
+    asNew,
+  );
 }
 
-/** For a server that was restored from a backup: send it everything, and read it again from the start. */
-export const startSyncOver = (home: Home): Home =>
-  withMembership(commit(home, wholeHome(home)), { remoteVersion: 0 });
+/** Brings the home up to a snapshot, and moves the cursor. An empty one leaves the home the same object. */
+export function applySnapshot(home: Home, snapshot: Snapshot): Home {
+  const { remoteVersion, history, earlier, restored, full } = snapshot;
+  let next = takeRecords(restored || earlier.length > 0 ? learnFromPast(home, snapshot) : home, snapshot);
+  if (full) next = dropPurged(next, snapshot);
+  if (next !== home) next = reviveOccupiedRooms(next);
 
-export const joinedHome = (joinCode: string, reply: JoinReply, now: Date): Home =>
-  withMembership(applySnapshot(emptyHome(reply.household, now), reply), { joinCode, role: 'member' });
+  const { membership } = home;
+  const isAsBefore = remoteVersion === membership.remoteVersion && history === membership.history && !full;
+  if (isAsBefore && !membership.sharingLost) return next;
+  const readable = new Set(recordsIn(snapshot).map(({ id }) => id));
+  const stillUnreadable = full ? [] : membership.unreadable.filter((id) => !readable.has(id));
+  const unreadable = [...new Set([...stillUnreadable, ...snapshot.unreadable])];
+  return withMembership(next, { remoteVersion, history, unreadable, sharingLost: false });
+}
+
+export function joinedHome(joinCode: string, snapshot: Snapshot, household: Household, now: Date): Home {
+  const blank = { ...emptyHome(household, now), household: { record: household, queued: false } };
+  return applySnapshot(withMembership(blank, { joinCode, role: 'member' }), snapshot);
+}

@@ -105,6 +105,9 @@ export type Room = z.infer<typeof roomSchema>;
 export type Chore = z.infer<typeof choreSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 export type HomeRecord = Household | Room | Chore;
+export const isChore = (record: HomeRecord): record is Chore => 'roomId' in record;
+export const isRoom = (record: HomeRecord): record is Room => 'householdId' in record;
+
 export type RoomType = Room['type'];
 export type RoomColor = Room['color'];
 export type Recurrence = Chore['recurrence'];

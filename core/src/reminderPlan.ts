@@ -1,5 +1,5 @@
 import { type Day, dayOf, daysBetween, instantOn, lastInstantOn, laterDay, shiftDay } from './days';
-import type { Home } from './home';
+import { type Home, isShared } from './home';
 import {
   lastOccurrences,
   type LoggedEntry,
@@ -55,7 +55,7 @@ const isAwaitingDelivery = (entry: LoggedEntry, now: Date) =>
 
 /** What is due stays due until the app runs, unless others can tick it. An every-day chore is back anyway. */
 const staysDue = (home: Home) =>
-  home.membership.joinCode === null ||
+  !isShared(home) ||
   liveChores(home).some(({ recurrence, interval }) => recurrence === 'daily' && interval === 1);
 
 /** The system's repeats have no start date, so one fits only if its next occurrence is on `day`. */

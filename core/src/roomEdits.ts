@@ -1,4 +1,5 @@
 import { type Day, dayOf } from './days';
+import { tombstoneOf } from './deletion';
 import type { Home } from './home';
 import { LIMITS } from './limits';
 import { changedFields, isEmpty, nameProblem, type Outcome, unlessProblems } from './outcome';
@@ -9,6 +10,9 @@ import { findRoom, liveChores, liveRooms, summariseRooms } from './views';
 
 export type RoomDraft = Pick<Room, 'name' | 'type' | 'color' | 'icon'>;
 export type Direction = -1 | 1;
+
+/** Leaves places between rooms, so that moving one changes no other. */
+const PLACES_APART = 2 ** 24;
 
 export function addRoom(home: Home, id: string, draft: RoomDraft, now: Date): Outcome {
   const rooms = liveRooms(home);
@@ -22,15 +26,13 @@ export function addRoom(home: Home, id: string, draft: RoomDraft, now: Date): Ou
         name,
         id,
         householdId: home.household.record.id,
-        sortOrder: placeAfter(rooms.at(-1)?.sortOrder ?? -1),
+        sortOrder: Math.min((rooms.at(-1)?.sortOrder ?? 0) + PLACES_APART, Number.MAX_SAFE_INTEGER),
         updatedAt: now.toISOString(),
         deleted: false,
       },
     ],
   }));
 }
-
-const placeAfter = (sortOrder: number) => Math.min(sortOrder + 1, Number.MAX_SAFE_INTEGER);
 
 export function editRoom(home: Home, id: string, edited: Partial<RoomDraft>, now: Date): Outcome {
   const room = findRoom(home, id);
@@ -48,7 +50,7 @@ export function deleteRoom(home: Home, id: string, now: Date): Outcome {
   return {
     changes: {
       rooms: room ? [revise(room, { deleted: true }, now)] : [],
-      chores: chores.map((chore) => revise(chore, { deleted: true }, now)),
+      chores: chores.map((chore) => tombstoneOf(chore, 'withRoom', now)),
     },
   };
 }
@@ -66,14 +68,19 @@ export function moveRoom(home: Home, id: string, direction: Direction, now: Date
   const neighbour = neighbourOf(home, id, direction, dayOf(now));
   if (!room || !neighbour) return { changes: {} };
 
-  // The places in use are handed out again, so other rooms change only where two phones took one place.
-  let place = Number.MIN_SAFE_INTEGER;
-  const rooms = liveRooms(home).flatMap((holder) => {
-    place = Math.max(holder.sortOrder, placeAfter(place));
-    const taker = holder === room ? neighbour : holder === neighbour ? room : holder;
-    return taker.sortOrder === place ? [] : [revise(taker, { sortOrder: place }, now)];
-  });
-  return { changes: { rooms } };
+  const others = liveRooms(home).filter((other) => other !== room);
+  const index = others.indexOf(neighbour) + Number(direction > 0);
+  const above = others[index - 1]?.sortOrder ?? neighbour.sortOrder - 2 * PLACES_APART;
+  const below = others[index]?.sortOrder ?? neighbour.sortOrder + 2 * PLACES_APART;
+  const sortOrder = Math.floor((above + below) / 2);
+  if (above < sortOrder && Number.isSafeInteger(sortOrder))
+    return { changes: { rooms: [revise(room, { sortOrder }, now)] } };
+
+  // With no place left between the two, all are spaced out again.
+  const rooms = [...others.slice(0, index), room, ...others.slice(index)];
+  return {
+    changes: { rooms: rooms.map((each, place) => revise(each, { sortOrder: place * PLACES_APART }, now)) },
+  };
 }
 
 /** `preferred` unless the home uses another colour less. */

@@ -23,3 +23,9 @@ const breakTie = (a: HomeRecord, b: HomeRecord) =>
 /** Positive when `a` wins, and zero only for identical versions. Phones and server all decide by this. */
 export const compareVersions = (a: HomeRecord, b: HomeRecord): number =>
   compareCodeUnits(a.updatedAt, b.updatedAt) || breakTie(a, b);
+
+export const hasSameContent = (a: HomeRecord, b: HomeRecord): boolean =>
+  content({ ...a, updatedAt: b.updatedAt }) === content(b);
+
+/** Older than any real change. Given to `revise` as the time, it stamps just after the record's last change. */
+export const LONG_AGO = new Date(0);

@@ -1,6 +1,14 @@
 import * as z from 'zod/mini';
 import { joinCodeSchema } from './joinCode';
-import { type Chore, choreSchema, type Household, householdSchema, type Room, roomSchema } from './records';
+import {
+  type Chore,
+  choreSchema,
+  type HomeRecord,
+  type Household,
+  householdSchema,
+  type Room,
+  roomSchema,
+} from './records';
 
 export const OWNER_KEY_HEADER = 'X-Owner-Key';
 
@@ -16,23 +24,66 @@ export interface WholeHome {
 /** The body of a push. */
 export type RecordSet = Omit<WholeHome, 'household'> & { household?: Household | null };
 
-export const snapshotSchema = z.object({
+/** Where a device stands: the version that it has pulled to, and the latest `history` that it has been told. */
+export interface Cursor {
+  since: number;
+  history?: string;
+  /** Asks for a full snapshot with the versions replaced since. */
+  earlier?: boolean;
+}
+
+export const recordsIn = ({ household, rooms, chores }: RecordSet): HomeRecord[] => [
+  ...(household ? [household] : []),
+  ...rooms,
+  ...chores,
+];
+
+const historySchema = z._default(z.nullable(z.string()), null);
+const anyRecordSchema = z.looseObject({ id: z.string() });
+
+const snapshotEnvelopeSchema = z.object({
   remoteVersion: versionSchema,
   full: z.boolean(),
-  household: z.nullable(householdSchema),
-  rooms: z.array(roomSchema),
-  chores: z.array(choreSchema),
+  household: z.nullable(anyRecordSchema),
+  rooms: z.array(anyRecordSchema),
+  chores: z.array(anyRecordSchema),
+  history: historySchema,
+  purged: z._default(z.array(z.string()), []),
+  earlier: z._default(z.array(anyRecordSchema), []),
+  restored: z._default(z.boolean(), false),
 });
 
-export const joinReplySchema = z.extend(snapshotSchema, { household: householdSchema });
-export const shareReplySchema = z.object({ joinCode: joinCodeSchema, remoteVersion: versionSchema });
-export const pushReplySchema = z.object({ remoteVersion: versionSchema });
+/** A record that this release can't read, as a later one may write, is named and stops no other. */
+function readRecords({ household, rooms, chores, earlier, ...rest }: z.infer<typeof snapshotEnvelopeSchema>) {
+  const unreadable: string[] = [];
+  const readable = <T>(schema: z.ZodMiniType<T>, records: { id: string }[]): T[] =>
+    records.flatMap((record) => {
+      const { data } = schema.safeParse(record);
+      if (!data) unreadable.push(record.id);
+      return data ?? [];
+    });
+  const schemaFor = (record: object) =>
+    'roomId' in record ? choreSchema : 'type' in record ? roomSchema : householdSchema;
+  return {
+    ...rest,
+    household: readable(householdSchema, household ? [household] : [])[0] ?? null,
+    rooms: readable(roomSchema, rooms),
+    chores: readable(choreSchema, chores),
+    earlier: earlier.flatMap((record): HomeRecord | [] => schemaFor(record).safeParse(record).data ?? []),
+    unreadable,
+  };
+}
+
+export const snapshotSchema = z.pipe(snapshotEnvelopeSchema, z.transform(readRecords));
+export const pushReplySchema = z.object({ remoteVersion: versionSchema, history: historySchema });
+export const shareReplySchema = z.extend(pushReplySchema, { joinCode: joinCodeSchema });
 
 export const ERROR_STATUS = {
   invalid: 400,
   not_owner: 403,
   not_found: 404,
   cursor_ahead: 409,
+  stale: 409,
   too_large: 413,
   rate_limited: 429,
   unavailable: 503,
@@ -45,5 +96,5 @@ export const errorReplySchema = z.object({
 });
 
 export type Snapshot = z.infer<typeof snapshotSchema>;
-export type JoinReply = z.infer<typeof joinReplySchema>;
+export type PushReply = z.infer<typeof pushReplySchema>;
 export type ShareReply = z.infer<typeof shareReplySchema>;

@@ -102,8 +102,19 @@ describe('rooms', () => {
     const home = homeOf({ A: ['x'], B: [], C: ['x'], D: [] });
     const move = (name, direction) => core.moveRoom(home, named(home.rooms, name).id, direction, now);
     expect(tiles(apply(home, move('C', -1)))).toEqual(['C', 'A', 'B', 'D']);
-    expect(move('C', -1).changes.rooms).toHaveLength(2);
+    expect(move('C', -1).changes.rooms).toHaveLength(1);
     expect(move('B', -1).changes).toEqual({});
+  });
+
+  test('among rooms that were added in turn, a move changes that room alone', () => {
+    let home = homeOf({});
+    for (const name of 'ABCDE') home = apply(home, core.addRoom(home, nextId(), roomDraft(name), now));
+    for (const direction of [-1, -1, -1, -1, 1]) {
+      const moved = core.moveRoom(home, named(home.rooms, 'E').id, direction, now);
+      expect(moved.changes.rooms).toMatchObject([{ name: 'E' }]);
+      home = apply(home, moved);
+    }
+    expect(tiles(home)).toEqual([...'AEBCD']);
   });
 
   test('a move works where two phones gave rooms one place', () => {
@@ -172,6 +183,8 @@ test.each([
   'Join “Our home” in Room Based Chore. Join code: ABCD2345',
   'Join “code WXYZ6789” in Room Based Chore. Join code: ABCD2345 see you there',
   'hey, the code is abcd 2345!',
+  'Join “Us” in Room Based Chore. Join code: ABCD2345 and the door code is WXYZ6789, code whatever',
+  `Join code: ABCD2345see you ${'there '.repeat(400)}`,
   'use ABCD2345 when you get back',
 ])('the join code is found in %j', (typed) => {
   expect(core.cleanJoinCode(typed)).toBe('ABCD2345');

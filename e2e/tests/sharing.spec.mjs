@@ -87,6 +87,7 @@ test('Stop sharing revokes the code, and everyone keeps a copy', async ({ newApp
   const { owner, member, code } = await sharedPair(newApp);
   await owner.openTab('Settings');
   await owner.press('Share', 'Stop sharing');
+  await expect(owner.page.getByRole('alertdialog')).toContainText('may be behind');
   await owner.answer('Stop sharing');
   await expect(member.text(LOST)).toBeVisible();
   expect((await apiCalls(server.url).join(code)).status).toBe(404);
@@ -112,10 +113,13 @@ test('a pasted invitation replaces a home only once confirmed, and stops its own
   const ownCode = await guest.share();
   await guest.openTab('Settings');
   await guest.join(invitation);
-  await expect(guest.page.getByRole('dialog')).toContainText('This stops your sharing');
+  await expect(guest.page.getByRole('dialog')).toContainText(
+    '“Our home” (1 room, 1 chore) will be replaced by “Our home” (2 rooms, 2 chores). This can’t be undone. This stops your sharing',
+  );
   await guest.press('Cancel');
   expect(await guest.storedChores()).toMatchObject([{ name: 'Tidy' }]);
-  await guest.press('Join', 'Replace');
+  await guest.press('Join');
+  await guest.answer('Replace');
   await guest.expectTiles(TILES);
   await expect.poll(async () => (await apiCalls(server.url).join(ownCode)).status).toBe(404);
 });
@@ -145,13 +149,41 @@ test('emptied server: sharing is lost with the home whole, and guessing is told 
     await expect(member.text(LOST)).toBeVisible();
     await member.expectTiles(TILES);
 
-    for (let guess = 0; guess < 20; guess++) await apiCalls(emptied.url).join('ZZZZZZZZ');
+    for (const last of 'ABCDEFGHJKMNPQRSTUVW') await apiCalls(emptied.url).join(`ZZZZZZZ${last}`);
     await member.openTab('Settings');
+    await expect(member.text(LOST)).toBeVisible();
     await member.join('ZZZZZZZZ');
     await expect(member.page.getByText('Too many tries')).toBeVisible();
   } finally {
     await emptied.stop();
   }
+});
+
+test('Share tells a 429 from being offline, and a share whose reply was lost can be stopped', async ({
+  app,
+  server,
+}) => {
+  await app.launch(HOME);
+  await app.openTab('Settings');
+  let code;
+  await app.page.route(
+    '**/households',
+    async (route) => {
+      code = (await (await route.fetch()).json()).joinCode;
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await app.press('Share', 'Share', 'Stop sharing');
+  await expect.poll(async () => (await apiCalls(server.url).join(code)).status).toBe(404);
+
+  await app.page.route('**/changes*', (route) =>
+    route.fulfill({ status: 429, json: { error: { code: 'rate_limited', message: '' } } }),
+  );
+  await app.press('Share');
+  await expect(app.button('Copy invitation')).toBeVisible();
+  await app.pause(5000);
+  await expect(app.page.getByRole('alert')).toContainText('Too many tries');
 });
 
 test('a month in a five-room home on two devices', async ({ newApp }) => {

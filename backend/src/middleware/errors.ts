@@ -2,13 +2,13 @@ import { ERROR_STATUS } from '@room-based-chore/core';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { ApiError } from '../services/apiError';
 import { logFailure } from '../services/logFailure';
-import { BODY_LIMIT_MB } from './jsonBody';
+import { tooLarge } from './jsonBody';
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   // Express and its body parser mark the caller's own mistakes with a status.
-  const { status = 500, message } = error as { status?: number; message?: string };
-  if (status === 413) return new ApiError('too_large', `A request takes at most ${BODY_LIMIT_MB} MB.`);
+  const { status = 500, message, limit = 0 } = error as { status?: number; message?: string; limit?: number };
+  if (status === 413) return tooLarge(limit);
   if (status < 500) return new ApiError('invalid', `The request can't be read: ${message}`);
   logFailure('A request', error);
   return new ApiError('unavailable', 'The database is not answering. Try again shortly.');

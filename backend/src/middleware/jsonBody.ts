@@ -1,13 +1,21 @@
+import { promisify } from 'node:util';
 import { LIMITS } from '@room-based-chore/core';
-import express from 'express';
+import express, { type Request, type Response } from 'express';
 import { ApiError } from '../services/apiError';
 
-export const BODY_LIMIT_MB = 8;
+export const RECORDS_BODY_BYTES = 8 * 1024 * 1024;
+export const JOIN_BODY_BYTES = 8 * 1024;
 
 const DEEPEST = 32;
 const MOST_VALUES = LIMITS.sharedRecords * 32;
 
 const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\,[]{}');
+
+export const tooLarge = (limit: number) =>
+  new ApiError(
+    'too_large',
+    `This call takes at most ${limit < 2 ** 20 ? `${limit / 1024} KB` : `${limit / 2 ** 20} MB`}.`,
+  );
 
 /** 8 MB of brackets would take seconds and hundreds of megabytes to parse, so the shape is sized up first. */
 function refuseWildShapes(body: Buffer): void {
@@ -28,10 +36,33 @@ function refuseWildShapes(body: Buffer): void {
   }
 }
 
-export const jsonBody = express.json({
-  limit: `${BODY_LIMIT_MB}mb`,
-  verify: (_request, _response, body, encoding) => {
-    if (encoding !== 'utf-8') throw new ApiError('invalid', 'The body must be UTF-8.');
-    refuseWildShapes(body);
-  },
-});
+export function jsonBodyOfAtMost(limit: number) {
+  const parse = promisify(
+    express.json({
+      limit,
+      verify: (_request, _response, body, encoding) => {
+        if (encoding !== 'utf-8') throw new ApiError('invalid', 'The body must be UTF-8.');
+        refuseWildShapes(body);
+      },
+    }),
+  );
+
+  /** The most that it can come to. A body that declares too much is refused unread. */
+  function sizeOf({ headers }: Request): number {
+    const declared = headers['content-encoding'] ? limit : Number(headers['content-length'] ?? limit);
+    if (declared > limit) throw tooLarge(limit);
+    return declared;
+  }
+
+  return {
+    sizeOf,
+    async read(request: Request, response: Response): Promise<unknown> {
+      sizeOf(request);
+      await parse(request, response);
+      const body: unknown = request.body;
+      // The request outlives the call for as long as its reply is unread.
+      request.body = undefined;
+      return body;
+    },
+  };
+}

@@ -1,7 +1,15 @@
-import { choreSchema, householdSchema, LIMITS, type RecordSet, roomSchema } from '@room-based-chore/core';
+import {
+  choreSchema,
+  type Cursor,
+  householdSchema,
+  LIMITS,
+  type RecordSet,
+  roomSchema,
+} from '@room-based-chore/core';
 import { en as englishMessages } from 'zod/v4/locales';
 import * as z from 'zod/mini';
 import { ApiError } from '../services/apiError';
+import { HISTORY_NAME } from '../services/history';
 import { tooManyRecords } from '../services/mergePush';
 
 z.config(englishMessages());
@@ -32,4 +40,16 @@ export function checkedRecords(body: unknown): RecordSet {
     rooms: rooms.map((room, index) => checked(roomSchema, room, 'rooms', index)),
     chores: chores.map((chore, index) => checked(choreSchema, chore, 'chores', index)),
   };
+}
+
+const cursorSchema = z.object({
+  since: z.optional(z.string().check(z.regex(/^\d{1,16}$/, 'must be a whole number'))),
+  history: z.optional(z.string().check(z.regex(HISTORY_NAME, 'must be one that the server gave'))),
+  earlier: z.optional(z.literal('true')),
+});
+
+/** Undefined if the query has no `since`. */
+export function checkedCursor(query: unknown): Cursor | undefined {
+  const { since, history, earlier } = checked(cursorSchema, query);
+  return since === undefined ? undefined : { since: Number(since), history, earlier: earlier !== undefined };
 }

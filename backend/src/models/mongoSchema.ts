@@ -1,5 +1,11 @@
 import mongoose from 'mongoose';
-import { assertKnownSchema, SCHEMA_VERSION, type Share, type StoredRecord } from './shareStore';
+import {
+  assertKnownSchema,
+  type HistoryEntry,
+  SCHEMA_VERSION,
+  type Share,
+  type StoredRecord,
+} from './shareStore';
 
 const options = { versionKey: false, bufferCommands: false, autoIndex: false, autoCreate: false } as const;
 
@@ -10,6 +16,8 @@ const shareSchema = new mongoose.Schema<Share>(
     version: Number,
     purgedVersion: Number,
     recordCount: Number,
+    serial: Number,
+    writtenAt: Number,
   },
   options,
 );
@@ -22,7 +30,17 @@ const recordSchema = new mongoose.Schema<StoredRecord & { code: string }>(
   .index({ code: 1, version: 1 })
   .index({ tombstonedAt: 1 }, { partialFilterExpression: { tombstonedAt: { $gte: 0 } } });
 
-const metaSchema = new mongoose.Schema({ _id: String, version: { type: Number, required: true } }, options);
+const historySchema = new mongoose.Schema<HistoryEntry & { code: string }>(
+  { code: String, serial: Number, version: Number, writtenAt: Number, key: String, json: String },
+  options,
+)
+  .index({ code: 1, serial: 1 }, { unique: true })
+  .index({ writtenAt: 1 }, { partialFilterExpression: { json: { $type: 'string' } } });
+
+const metaSchema = new mongoose.Schema(
+  { _id: String, version: { type: Number, required: true }, checkedAt: Date },
+  options,
+);
 
 export async function connectToMongo(uri: string) {
   const connection = mongoose.createConnection(uri, {
@@ -42,13 +60,20 @@ export async function connectToMongo(uri: string) {
     throw new Error('transactions need a replica set (one node is enough)');
   }
 
-  const meta = await connection
-    .model('Meta', metaSchema, 'meta')
-    .findByIdAndUpdate('schema', { $setOnInsert: { version: SCHEMA_VERSION } }, { upsert: true });
+  const Meta = connection.model('Meta', metaSchema, 'meta');
+  const meta = await Meta.findByIdAndUpdate(
+    'schema',
+    { $setOnInsert: { version: SCHEMA_VERSION } },
+    { upsert: true },
+  );
   assertKnownSchema(meta?.version ?? SCHEMA_VERSION);
 
   const Shares = connection.model('Share', shareSchema, 'shares');
   const Records = connection.model('Record', recordSchema, 'records');
-  await Promise.all([Shares.createIndexes(), Records.createIndexes()]);
-  return { connection, Shares, Records };
+  const History = connection.model('History', historySchema, 'history');
+  await Promise.all([Shares.createIndexes(), Records.createIndexes(), History.createIndexes()]);
+
+  // Schema 2 only adds, but an earlier release would write without keeping the history.
+  await Meta.updateOne({ _id: 'schema' }, { version: SCHEMA_VERSION });
+  return { connection, Shares, Records, History, Meta };
 }

@@ -3,7 +3,9 @@ import { join } from 'node:path';
 import Sqlite, { type Database } from 'better-sqlite3';
 import { assertKnownSchema, SCHEMA_VERSION } from './shareStore';
 
-const TABLES = `
+/** Each takes the database from the version at its index to the next. */
+const MIGRATIONS = [
+  `
   CREATE TABLE shares (
     code TEXT PRIMARY KEY,
     ownerKeyHash TEXT NOT NULL UNIQUE,
@@ -21,8 +23,22 @@ const TABLES = `
   ) STRICT;
   CREATE INDEX recordsByVersion ON records (code, version);
   CREATE INDEX tombstonesByAge ON records (tombstonedAt) WHERE tombstonedAt IS NOT NULL;
-  PRAGMA user_version = ${SCHEMA_VERSION};
-`;
+`,
+  `
+  ALTER TABLE shares ADD COLUMN serial INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE shares ADD COLUMN writtenAt INTEGER NOT NULL DEFAULT 0;
+  CREATE TABLE history (
+    code TEXT NOT NULL REFERENCES shares ON DELETE CASCADE,
+    serial INTEGER NOT NULL,
+    version INTEGER NOT NULL,
+    writtenAt INTEGER NOT NULL,
+    key TEXT,
+    json TEXT,
+    UNIQUE (code, serial)
+  ) STRICT;
+  CREATE INDEX historyTextByAge ON history (writtenAt) WHERE json IS NOT NULL;
+`,
+];
 
 export function openDatabase(dataDir: string): Database {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -39,6 +55,7 @@ export function openDatabase(dataDir: string): Database {
     PRAGMA foreign_keys = ON;
     PRAGMA temp_store = MEMORY;
   `);
-  if (version === 0) db.transaction(() => db.exec(TABLES)).immediate();
+  const steps = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${SCHEMA_VERSION}`];
+  if (version < SCHEMA_VERSION) db.transaction(() => db.exec(steps.join(';'))).immediate();
   return db;
 }

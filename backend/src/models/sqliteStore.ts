@@ -1,5 +1,13 @@
 import { createGroupCommit } from './groupCommit';
-import type { Share, ShareSlice, ShareStore, StoredRecord } from './shareStore';
+import {
+  HISTORY_KEPT,
+  type HistoryEntry,
+  SCHEMA_VERSION,
+  type Share,
+  type ShareStore,
+  type ShareWrite,
+  type StoredRecord,
+} from './shareStore';
 import { openDatabase } from './sqliteSchema';
 
 export function openSqliteStore(dataDir: string): ShareStore {
@@ -13,10 +21,10 @@ export function openSqliteStore(dataDir: string): ShareStore {
     record: db.prepare<[string, string], StoredRecord>(`${selectRecords} AND key = ?`),
     since: db.prepare<[string, number], StoredRecord>(`${selectRecords} AND version > ?`),
     insertShare: db.prepare<Share>(
-      'INSERT OR IGNORE INTO shares VALUES (:code, :ownerKeyHash, :version, :purgedVersion, :recordCount)',
+      'INSERT OR IGNORE INTO shares VALUES (:code, :ownerKeyHash, :version, :purgedVersion, :recordCount, :serial, :writtenAt)',
     ),
     updateShare: db.prepare<Share>(
-      'UPDATE shares SET version = :version, recordCount = :recordCount WHERE code = :code',
+      'UPDATE shares SET version = :version, recordCount = :recordCount, serial = :serial, writtenAt = :writtenAt WHERE code = :code',
     ),
     putRecord: db.prepare<[string, StoredRecord]>(`
       INSERT INTO records VALUES (?, :key, :version, :json, :tombstonedAt)
@@ -30,11 +38,28 @@ export function openSqliteStore(dataDir: string): ShareStore {
       ) AS old
       WHERE shares.code = old.code`),
     purge: db.prepare<[number]>('DELETE FROM records WHERE tombstonedAt < ?'),
-    ping: db.prepare('SELECT 1 FROM shares LIMIT 1'),
+    countSince: db
+      .prepare<[string, number], number>('SELECT count(*) FROM records WHERE code = ? AND version > ?')
+      .pluck(),
+    history: db.prepare<[string], HistoryEntry>(
+      'SELECT serial, version, writtenAt, key, json FROM history WHERE code = ? ORDER BY serial',
+    ),
+    writtenAt: db
+      .prepare<[string, number], number>('SELECT writtenAt FROM history WHERE code = ? AND serial = ?')
+      .pluck(),
+    addHistory: db.prepare<[string, HistoryEntry]>(
+      'INSERT INTO history VALUES (?, :serial, :version, :writtenAt, :key, :json)',
+    ),
+    trimHistory: db.prepare<[string, number]>('DELETE FROM history WHERE code = ? AND serial <= ?'),
+    eraseHistory: db.prepare<[number]>(
+      'UPDATE history SET json = NULL WHERE writtenAt < ? AND json IS NOT NULL',
+    ),
   };
 
-  const putRecords = ({ share, records }: ShareSlice) => {
+  const putRecords = ({ share, records, history }: ShareWrite) => {
     for (const record of records) sql.putRecord.run(share.code, record);
+    for (const entry of history) sql.addHistory.run(share.code, entry);
+    if (share.serial > HISTORY_KEPT) sql.trimHistory.run(share.code, share.serial - HISTORY_KEPT);
   };
 
   const readSince = db.transaction((code: string, since: number) => {
@@ -46,6 +71,9 @@ export function openSqliteStore(dataDir: string): ShareStore {
     findByCode: async (code) => sql.byCode.get(code),
     findByOwner: async (ownerKeyHash) => sql.byOwner.get(ownerKeyHash),
     readSince: async (code, since) => readSince(code, since),
+    countSince: async (code, since) => sql.countSince.get(code, since) ?? 0,
+    readHistory: async (code) => sql.history.all(code),
+    findWrittenAt: async (code, serial) => sql.writtenAt.get(code, serial),
 
     create: (slice) =>
       write(() => {
@@ -74,9 +102,11 @@ export function openSqliteStore(dataDir: string): ShareStore {
       write(() => {
         sql.notePurge.run(before);
         sql.purge.run(before);
+        sql.eraseHistory.run(before);
       }),
 
-    ping: async () => void sql.ping.get(),
+    // The same value, but written all the same.
+    ping: () => write(() => void db.pragma(`user_version = ${SCHEMA_VERSION}`)),
 
     async close() {
       await write(() => undefined);

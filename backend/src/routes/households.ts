@@ -1,49 +1,91 @@
-import { cleanJoinCode, householdSchema, OWNER_KEY_HEADER } from '@room-based-chore/core';
-import { type Request, Router } from 'express';
+import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
+import { cleanJoinCode, householdSchema, OWNER_KEY_HEADER, type RecordSet } from '@room-based-chore/core';
+import compression from 'compression';
+import { type Request, type Response, Router } from 'express';
 import * as z from 'zod/mini';
 import type { ServerSettings } from '../config/settings';
-import { jsonBody } from '../middleware/jsonBody';
+import { createInFlightLimit } from '../middleware/inFlight';
+import { JOIN_BODY_BYTES, jsonBodyOfAtMost, RECORDS_BODY_BYTES } from '../middleware/jsonBody';
 import { createWrongCodeGuard, limitPerAddress, MINUTE_MS } from '../middleware/rateLimits';
-import { checked, checkedRecords } from '../middleware/validation';
+import { checked, checkedCursor, checkedRecords } from '../middleware/validation';
 import type { ShareStore } from '../models/shareStore';
 import { createHouseholds } from '../services/households';
+import { createSnapshots, FEW_RECORDS, type PendingSnapshot } from '../services/snapshots';
+
+/** A record with its name and note full of four-byte characters. */
+const BYTES_A_RECORD = 1500;
 
 const ownerKeySchema = z.string().check(z.minLength(32), z.maxLength(256));
 const joinSchema = z.object({ code: z.string() });
-const sinceSchema = z.optional(z.string().check(z.regex(/^\d{1,16}$/, 'must be a whole number')));
+
+const recordsBody = jsonBodyOfAtMost(RECORDS_BODY_BYTES);
+const joinBody = jsonBodyOfAtMost(JOIN_BODY_BYTES);
+const compress = promisify(compression());
 
 export function householdRoutes(store: ShareStore, settings: ServerSettings): Router {
   const households = createHouseholds(store);
-  const guardCode = createWrongCodeGuard();
+  const snapshots = createSnapshots(store);
+  const codeGuard = createWrongCodeGuard();
+  const withRoomFor = createInFlightLimit();
   const limitShares = limitPerAddress(settings.SHARES_PER_HOUR, 60 * MINUTE_MS, 'new shares');
 
-  const findShare = async (request: Request, code: string) =>
-    guardCode(request, await store.findByCode(cleanJoinCode(code)));
+  async function findShare(request: Request, typed: string) {
+    const code = cleanJoinCode(typed);
+    return codeGuard.judge(request, code, await store.findByCode(code));
+  }
+
+  async function sendSnapshot(request: Request, response: Response, { mostRecords, read }: PendingSnapshot) {
+    async function send() {
+      const pieces = await read();
+      response.type('json');
+      // A caller who goes away in mid-reply is no failure of ours.
+      if (mostRecords > FEW_RECORDS) await pipeline(pieces, response).catch(() => undefined);
+      else response.end([...pieces].join(''));
+    }
+    if (mostRecords === 0) return send();
+    await compress(request, response);
+    await withRoomFor(mostRecords * BYTES_A_RECORD, response, send);
+  }
+
+  const receiveRecords = (
+    request: Request,
+    response: Response,
+    take: (records: RecordSet) => Promise<object>,
+  ) =>
+    withRoomFor(recordsBody.sizeOf(request), response, async () => {
+      response.json(await take(checkedRecords(await recordsBody.read(request, response))));
+    });
 
   return Router()
     .use(limitPerAddress(settings.REQUESTS_PER_MINUTE, MINUTE_MS, 'requests'))
 
     .get('/:code/changes', async (request, response) => {
-      const since = Number(checked(sinceSchema, request.query.since, 'since') ?? 0);
+      const cursor = checkedCursor(request.query) ?? { since: 0 };
       const share = await findShare(request, request.params.code);
-      response.type('json').end(await households.changesSince(share, since));
+      await sendSnapshot(request, response, await snapshots.changes(share, cursor));
     })
 
-    .put('/:code/records', jsonBody, async (request, response) => {
-      const { code } = await findShare(request, request.params.code);
-      response.json({ remoteVersion: await households.push(code, checkedRecords(request.body)) });
+    .put('/:code/records', async (request, response) => {
+      const builtOn = checkedCursor(request.query);
+      const share = await findShare(request, request.params.code);
+      await receiveRecords(request, response, (records) => households.push(share, records, builtOn));
     })
 
-    .post('/join', jsonBody, async (request, response) => {
-      const { code } = await findShare(request, checked(joinSchema, request.body).code);
-      response.type('json').end(await households.fullSnapshot(code));
+    .post('/join', async (request, response) => {
+      const { code } = checked(joinSchema, await joinBody.read(request, response));
+      await sendSnapshot(request, response, snapshots.whole(await findShare(request, code)));
     })
 
-    .post('/', limitShares, jsonBody, async (request, response) => {
+    .post('/', limitShares, async (request, response) => {
       const ownerKey = checked(ownerKeySchema, request.get(OWNER_KEY_HEADER), OWNER_KEY_HEADER);
-      const records = checkedRecords(request.body);
-      const household = checked(householdSchema, records.household, 'household');
-      response.status(201).json(await households.share(ownerKey, { ...records, household }));
+      await receiveRecords(request, response, async (records) => {
+        const household = checked(householdSchema, records.household, 'household');
+        const reply = await households.share(ownerKey, { ...records, household });
+        codeGuard.noteGood(request, reply.joinCode);
+        response.status(201);
+        return reply;
+      });
     })
 
     .delete('/:code', async (request, response) => {

@@ -1,15 +1,18 @@
 import { createHash, randomInt } from 'node:crypto';
 import {
+  type Cursor,
   JOIN_CODE_ALPHABET,
   JOIN_CODE_LENGTH,
+  type PushReply,
   type RecordSet,
   type ShareReply,
   TOMBSTONE_LIFE_MS,
   type WholeHome,
 } from '@room-based-chore/core';
-import type { Share, ShareSlice, ShareStore } from '../models/shareStore';
+import type { Share, ShareStore } from '../models/shareStore';
 import { ApiError, found } from './apiError';
-import { HOUSEHOLD_KEY, keyRecords, mergePush } from './mergePush';
+import { historyName, isInHistory } from './history';
+import { isStale, keyRecords, mergePush } from './mergePush';
 
 const hashOf = (ownerKey: string) => createHash('sha256').update(ownerKey).digest('hex');
 
@@ -19,42 +22,40 @@ const drawCode = () =>
     () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)],
   ).join('');
 
-/** Records are stored as checked JSON, so a snapshot is put together without parsing them again. */
-function snapshotJson({ share, records }: ShareSlice, full: boolean): string {
-  const under = (prefix: string) =>
-    records
-      .filter(({ key }) => key.startsWith(prefix))
-      .map(({ json }) => json)
-      .join(',');
-  const lists = `"rooms":[${under('rooms/')}],"chores":[${under('chores/')}]`;
-  return `{"remoteVersion":${share.version},"full":${full},"household":${under(HOUSEHOLD_KEY) || 'null'},${lists}}`;
-}
+const staleness = () => new ApiError('stale', 'The household has changed since. Pull, and push again.');
+
+const replyFor = (share: Share): PushReply => ({ remoteVersion: share.version, history: historyName(share) });
 
 export function createHouseholds(store: ShareStore, now: () => number = Date.now) {
-  async function push(code: string, records: RecordSet): Promise<number> {
+  /** With `builtOn`, the push is refused whole unless it was made knowing all that it would replace. */
+  async function push(known: Share, records: RecordSet, builtOn?: Cursor): Promise<PushReply> {
+    if (builtOn?.history !== undefined && !(await isInHistory(store, known, builtOn.history)))
+      throw staleness();
     const pushed = keyRecords(records);
-    return found(await store.update(code, [...pushed.keys()], (current) => mergePush(current, pushed, now())))
-      .version;
+    const written = await store.update(known.code, [...pushed.keys()], (current) => {
+      if (builtOn && isStale(current, pushed, builtOn.since)) throw staleness();
+      return mergePush(current, pushed, now());
+    });
+    return replyFor(found(written));
   }
 
   async function share(ownerKey: string, home: WholeHome): Promise<ShareReply> {
     const ownerKeyHash = hashOf(ownerKey);
     const earlier = await store.findByOwner(ownerKeyHash);
-    if (earlier) return { joinCode: earlier.code, remoteVersion: await push(earlier.code, home) };
+    if (earlier) return { joinCode: earlier.code, ...(await push(earlier, home)) };
 
-    const blank = { code: drawCode(), ownerKeyHash, version: 0, purgedVersion: 0, recordCount: 0 };
+    const blank = {
+      code: drawCode(),
+      ownerKeyHash,
+      version: 0,
+      purgedVersion: 0,
+      recordCount: 0,
+      serial: 0,
+      writtenAt: 0,
+    };
     const slice = mergePush({ share: blank, records: [] }, keyRecords(home), now());
     const created = await store.create(slice);
-    return created ? { joinCode: blank.code, remoteVersion: slice.share.version } : share(ownerKey, home);
-  }
-
-  const fullSnapshot = async (code: string) => snapshotJson(found(await store.readSince(code, 0)), true);
-
-  async function changesSince(known: Share, since: number): Promise<string> {
-    if (since > known.version) throw new ApiError('cursor_ahead', '`since` is ahead of this household.');
-    if (since === known.version) return snapshotJson({ share: known, records: [] }, false);
-    const slice = found(await store.readSince(known.code, since));
-    return since < slice.share.purgedVersion ? fullSnapshot(known.code) : snapshotJson(slice, false);
+    return created ? { joinCode: blank.code, ...replyFor(slice.share) } : share(ownerKey, home);
   }
 
   async function revoke({ code, ownerKeyHash }: Share, ownerKey: string): Promise<void> {
@@ -65,5 +66,5 @@ export function createHouseholds(store: ShareStore, now: () => number = Date.now
 
   const purgeTombstones = () => store.purgeTombstones(now() - TOMBSTONE_LIFE_MS);
 
-  return { share, push, fullSnapshot, changesSince, revoke, purgeTombstones };
+  return { share, push, revoke, purgeTombstones };
 }

@@ -2,7 +2,8 @@ import { type ErrorCode, errorReplySchema } from '@room-based-chore/core';
 import { type AxiosRequestConfig, create } from 'axios';
 import type { ZodMiniType } from 'zod/mini';
 
-const TIMEOUT_MS = 10_000;
+/** Short enough that a change held up by a dead connection still leaves within 10 s of the network's return. */
+export const STALL_MS = 8000;
 
 export type FailureKind = Exclude<ErrorCode, 'unavailable'> | 'offline';
 
@@ -17,14 +18,33 @@ export const failureKind = (error: unknown): FailureKind =>
 
 /** Only this API's own replies are believed. A proxy's 404, a hotel's log-in page and any 5xx mean offline. */
 export function createClient(baseURL: string) {
-  const http = create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
+  const http = create({ baseURL, validateStatus: null });
+
+  /** axios's own `timeout` bounds the whole call, which a slow link can never meet. This one bounds a silence. */
+  function requestUnlessStalled({ timeout = STALL_MS, ...config }: AxiosRequestConfig) {
+    const stalling = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const noteProgress = () => {
+      clearTimeout(timer);
+      timer = setTimeout(() => stalling.abort(), timeout);
+    };
+    noteProgress();
+    return http
+      .request<unknown>({
+        ...config,
+        signal: stalling.signal,
+        onUploadProgress: noteProgress,
+        onDownloadProgress: noteProgress,
+      })
+      .finally(() => clearTimeout(timer));
+  }
 
   return async <T>(
     config: AxiosRequestConfig,
     expectedStatus: number,
     schema: ZodMiniType<T>,
   ): Promise<T> => {
-    const reply = await http.request<unknown>(config).catch(() => null);
+    const reply = await requestUnlessStalled(config).catch(() => null);
     if (!reply || reply.status >= 500) throw new ApiFailure('offline');
     if (reply.status === expectedStatus) {
       const parsed = schema.safeParse(reply.data);

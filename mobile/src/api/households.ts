@@ -1,5 +1,5 @@
 import {
-  joinReplySchema,
+  type Cursor,
   OWNER_KEY_HEADER,
   pushReplySchema,
   type RecordSet,
@@ -10,6 +10,7 @@ import {
 import * as z from 'zod/mini';
 import { createClient } from './client';
 
+/** The server may be silent for longer while it stores or reads a whole home. */
 const WHOLE_HOME = { timeout: 20_000 };
 
 export function createHouseholdsApi(baseURL: string) {
@@ -20,15 +21,15 @@ export function createHouseholdsApi(baseURL: string) {
     share: (ownerKey: string, data: WholeHome) =>
       call({ method: 'POST', data, ...asOwner(ownerKey), ...WHOLE_HOME }, 201, shareReplySchema),
     join: (code: string) =>
-      call({ method: 'POST', url: 'join', data: { code }, ...WHOLE_HOME }, 200, joinReplySchema),
-    changes: (code: string, since: number) =>
+      call({ method: 'POST', url: 'join', data: { code }, ...WHOLE_HOME }, 200, snapshotSchema),
+    changes: (code: string, cursor: Cursor) =>
       call(
-        { url: `${code}/changes`, params: { since }, ...(since === 0 && WHOLE_HOME) },
+        { url: `${code}/changes`, params: cursor, ...(cursor.since === 0 && WHOLE_HOME) },
         200,
         snapshotSchema,
       ),
-    push: (code: string, data: RecordSet) =>
-      call({ method: 'PUT', url: `${code}/records`, data }, 200, pushReplySchema),
+    push: (code: string, data: RecordSet, builtOn?: Cursor) =>
+      call({ method: 'PUT', url: `${code}/records`, params: builtOn, data }, 200, pushReplySchema),
     revoke: (code: string, ownerKey: string) =>
       call({ method: 'DELETE', url: code, ...asOwner(ownerKey) }, 204, z.unknown()),
   };

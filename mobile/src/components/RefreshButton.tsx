@@ -7,7 +7,7 @@ import { IconButton } from './ui/IconButton';
 export function RefreshButton({ color }: { color: string }) {
   const { sync } = useServices();
   const { busy, run } = useBusy();
-  const offline = useAppState((state) => state.offline);
+  const offline = useAppState((state) => state.syncFailure === 'offline');
   if (!useIsShared()) return null;
   return (
     <IconButton

@@ -1,4 +1,4 @@
-import type { Home } from '@room-based-chore/core';
+import { type Home, isShared } from '@room-based-chore/core';
 import { createContext, startTransition, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Services } from '../services/createServices';
@@ -18,7 +18,7 @@ export const useHome = <T>(select: (home: Home, today: string) => T): T | undefi
 
 export const useToday = () => useAppState((state) => state.today);
 
-export const useIsShared = () => useHome((home) => home.membership.joinCode !== null) ?? false;
+export const useIsShared = () => useHome(isShared) ?? false;
 
 /** The state, a moment late, for parts that need not hold up a tick's own frame. */
 export function useTrailingState(): AppState {

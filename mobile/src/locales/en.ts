@@ -161,13 +161,14 @@ export const en = {
     stop: 'Stop sharing',
     stopTitle: 'Stop sharing?',
     stopsSharing: 'This stops your sharing: the code stops working and the server’s copy is deleted.',
-    keepCopies: 'Everyone keeps their own copy.',
+    keepCopies: 'Everyone keeps their own copy, though one whose app has been closed may be behind.',
     othersKeepCopies: 'The others keep their own copies.',
     offline: 'Connect to share',
     tooLarge: 'This household is too large to share.',
     turnedDown: 'The server turned this household down. It may need updating.',
     lost: 'This household is no longer shared',
-    lostDetail: 'Your copy is safe on this device.',
+    lostDetail:
+      'Your copy is safe on this device. Until you dismiss this, sharing resumes if the household comes back.',
     notSetUp: 'Sharing is not set up in this build of the app. Everything else works.',
     tooManyTries: 'Too many tries. Wait a while, then try again.',
     waiting: { one: '1 change is waiting to be sent.', other: '%{count} changes are waiting to be sent.' },
@@ -175,6 +176,16 @@ export const en = {
       one: 'The server refused 1 change. It stays on this device.',
       other: 'The server refused %{count} changes. They stay on this device.',
     },
+    full: {
+      one: 'The shared household is full, so 1 new item stays on this device.',
+      other: 'The shared household is full, so %{count} new items stay on this device.',
+    },
+    unreadable: {
+      one: '1 shared item can’t be read. This app may need updating.',
+      other: '%{count} shared items can’t be read. This app may need updating.',
+    },
+    busy: 'Others are changing the same things. Trying again…',
+    unanswered: 'The server did not answer, so it may already have this household.',
     wouldGoUnsent: {
       one: '1 change has not been sent, and the others will not get it.',
       other: '%{count} changes have not been sent, and the others will not get them.',
@@ -190,8 +201,13 @@ export const en = {
     notFound: 'Code not found',
     offline: "You're offline",
     ownCode: 'That is this household’s own code.',
+  },
+  home: {
+    summary: '“%{name}” (%{rooms}, %{chores})',
+    rooms: { one: '1 room', other: '%{count} rooms' },
+    chores: { one: '1 chore', other: '%{count} chores' },
     replaceTitle: 'Replace “%{name}”?',
-    replaceMessage: 'Its rooms and chores on this device will be replaced by those of “%{name}”.',
+    replaceMessage: 'On this device, %{current} will be replaced by %{next}. This can’t be undone.',
     replace: 'Replace',
   },
   trouble: {

@@ -3,8 +3,12 @@ import {
   choreState,
   type Day,
   daysBetween,
+  type Home,
   isFinished,
+  isShared,
   LIMITS,
+  liveChores,
+  liveRooms,
   noonOf,
   type PlannedReminder,
   type Problem,
@@ -78,3 +82,21 @@ export const sentences = (...parts: (string | false | undefined)[]): string =>
 
 export const unsentWarning = (count: number): string | false =>
   count > 0 && t('share.wouldGoUnsent', { count });
+
+export const homeSummary = (home: Home): string =>
+  t('home.summary', {
+    name: home.household.record.name,
+    rooms: t('home.rooms', { count: liveRooms(home).length }),
+    chores: t('home.chores', { count: liveChores(home).length }),
+  });
+
+/** The question to ask before one home takes the place of another. */
+export const replacementText = (current: Home, next: Home, unsent: number) => ({
+  title: t('home.replaceTitle', { name: current.household.record.name }),
+  message: sentences(
+    t('home.replaceMessage', { current: homeSummary(current), next: homeSummary(next) }),
+    isShared(current) && current.membership.role === 'owner' && t('share.stopsSharing'),
+    unsentWarning(unsent),
+  ),
+  confirmLabel: t('home.replace'),
+});

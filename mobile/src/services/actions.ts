@@ -1,6 +1,7 @@
 import * as core from '@room-based-chore/core';
 import { t } from '../locales';
 import { type AppStore, inNewSlot, type Undoable, undoableAction, updateHome, type World } from './state';
+import { withCurrentShare } from './sync/revocations';
 
 type NewChore = Omit<core.ChoreDraft, 'dueDate'> & Partial<Pick<core.Chore, 'id' | 'dueDate'>>;
 
@@ -42,6 +43,15 @@ export function createActions(store: AppStore, world: World) {
       store.setState((state) =>
         state.home ? state : inNewSlot(core.startHome(t('onboarding.firstName'), moment()), world),
       ),
+    deleteHousehold: () =>
+      store.setState((state) => ({
+        home: null,
+        slot: null,
+        lastAction: null,
+        settings: core.initialSettings(world.newId()),
+        setAside: { total: 0, unseen: 0 },
+        revocations: withCurrentShare(state),
+      })),
     renameHousehold: (name: string) => apply((home) => core.renameHousehold(home, name, world.now())),
 
     addRoom: (id: string, draft: core.RoomDraft) =>
@@ -84,12 +94,13 @@ export function createActions(store: AppStore, world: World) {
         (id) => id ?? [],
       );
       if (state.today !== core.dayOf(now)) store.setState({ today: core.dayOf(now) });
-      updateHome(store, (home) => core.tidyHome(home, now, inUse));
+      updateHome(store, (home) =>
+        core.withStandInRooms(core.tidyHome(home, now, inUse), t('rooms.recovered')),
+      );
     },
 
     changeSettings: (fields: Partial<core.Settings>) =>
       store.setState(({ settings }) => ({ settings: { ...settings, ...fields } })),
-    dismissLostSharing: () => updateHome(store, (home) => core.withMembership(home, { sharingLost: false })),
     dismissSetAside: () => store.setState(({ setAside }) => ({ setAside: { ...setAside, unseen: 0 } })),
   };
 }

@@ -5,6 +5,7 @@ import type { Notifier } from './reminders/scheduler';
 import { createAppStore, type World } from './state';
 import type { KeyValueStorage } from './storage/format';
 import { createPersistence } from './storage/persistence';
+import { createJoining } from './sync/joining';
 import { createSharing } from './sync/sharing';
 import { createSync } from './sync/sync';
 
@@ -21,8 +22,9 @@ export function createServices(device: Device) {
   const persistence = createPersistence(store, device.storage, device);
   const actions = createActions(store, device);
   const reminders = createReminders(store, device.notifier, device, persistence.flush);
-  const sync = createSync(store, device.api, device);
+  const sync = createSync(store, device.api, device, persistence.flush);
   const sharing = createSharing(store, device.api, device, sync, persistence.flush);
+  const { join } = createJoining(store, device.api, device, sharing);
 
   async function open() {
     await persistence.open();
@@ -46,6 +48,7 @@ export function createServices(device: Device) {
     reminders,
     sync,
     sharing,
+    join,
     newId: device.newId,
     open,
     workInBackground,

@@ -4,8 +4,8 @@ import type { Services } from './createServices';
 import { setBackgroundWork } from './device/backgroundTask';
 import { watchOtherWindows } from './device/otherWindows';
 import { followTimeZone } from './device/timeZone';
+import { outgoing } from './sync/outgoing';
 import { createPolling } from './sync/polling';
-import { sendableRecords } from './sync/syncHome';
 
 /** Long enough for the tap's own frame to be painted first. */
 const AFTER_CHANGE_MS = 60;
@@ -18,7 +18,13 @@ const BEATS_BETWEEN_RETRIES = 5;
 export function runWhileShown({ store, actions, persistence, reminders, sync }: Services): () => void {
   let isRunning = true;
   const isInFront = () => isRunning && NativeAppState.currentState !== 'background';
-  const polling = createPolling(sync.run, isInFront);
+  const hasNews = () =>
+    store.getState().revocations.length > 0 || outgoing(store.getState()).sendable.length > 0;
+  const polling = createPolling(
+    sync.run,
+    isInFront,
+    () => hasNews() && store.getState().syncFailure !== 'rate_limited',
+  );
   let afterChange: ReturnType<typeof setTimeout> | undefined;
   let beats = 0;
 
@@ -27,8 +33,7 @@ export function runWhileShown({ store, actions, persistence, reminders, sync }: 
     clearTimeout(afterChange);
     afterChange = undefined;
     void reminders.replan();
-    const state = store.getState();
-    if (state.revocations.length > 0 || sendableRecords(state).length > 0) void polling.syncNow();
+    if (hasNews()) void polling.syncNow();
   }
 
   async function comeToFront() {
@@ -36,6 +41,7 @@ export function runWhileShown({ store, actions, persistence, reminders, sync }: 
     if (!isRunning) return;
     actions.catchUpWithClock();
     void reminders.comeToFront();
+    sync.askAgain();
     void polling.syncNow();
   }
 

@@ -1,5 +1,6 @@
 import {
   type Chore,
+  compareVersions,
   type Day,
   dayOf,
   EMPTY_REMINDER_LOG,
@@ -12,6 +13,7 @@ import {
 } from '@room-based-chore/core';
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { FailureKind } from '../api/client';
 import type { ReminderPermission, ScheduledReminder } from './reminders/scheduler';
 
 /** A share to take off the server. It has no code if the reply to sharing never came. */
@@ -48,9 +50,9 @@ export interface AppState extends StoredState {
   isAskingPermission: boolean;
   scheduled: ScheduledReminder[];
   reminderFailed: boolean;
-  offline: boolean;
+  syncFailure: FailureKind | null;
   /** Versions that the server turned down. They are sent again once edited, refreshed or relaunched. */
-  refused: ReadonlySet<HomeRecord>;
+  refused: ReadonlyMap<HomeRecord, 'invalid' | 'full'>;
 }
 
 export type AppStore = StoreApi<AppState>;
@@ -82,8 +84,8 @@ export const createAppStore = (world: World): AppStore =>
     isAskingPermission: false,
     scheduled: [],
     reminderFailed: false,
-    offline: false,
-    refused: new Set(),
+    syncFailure: null,
+    refused: new Map(),
   }));
 
 export function updateHome(store: AppStore, change: (home: Home) => Home): void {
@@ -98,8 +100,11 @@ export const inNewSlot = (home: Home, world: World) => ({
   lastAction: null,
 });
 
+const isAsItWas = (chore: Chore, now?: Chore) =>
+  chore === now || (now !== undefined && compareVersions(chore, now) === 0);
+
 /** The action that Undo would reverse: none once one of its chores has changed again. */
 export const undoableAction = ({ home, lastAction }: AppState): Undoable | null =>
-  lastAction?.changes.every(({ after }) => home?.chores.get(after.id)?.record.updatedAt === after.updatedAt)
+  lastAction?.changes.every(({ after }) => isAsItWas(after, home?.chores.get(after.id)?.record))
     ? lastAction
     : null;

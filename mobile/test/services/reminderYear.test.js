@@ -38,7 +38,7 @@ test.each([
   {
     fault: 'a day had two reminders',
     file: LOG,
-    from: 'if (!entry.repeat) return lastByOldClock(entry, now);',
+    from: 'if (!repeat) return lastByOldClock(entry, now);',
     to: 'return lastByOldClock({ ...entry, repeat: undefined }, now);',
   },
   {

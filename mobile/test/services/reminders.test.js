@@ -23,7 +23,7 @@ test('a day stays spent when the household is deleted, and the log goes once tha
   let app = await launch(device);
   await app.reminders.replan();
   now = at('10:00');
-  app.sharing.deleteHousehold();
+  app.actions.deleteHousehold();
   await app.reminders.replan().then(settle);
   const left = new Map(device.storage.data);
 

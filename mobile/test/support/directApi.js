@@ -1,3 +1,5 @@
+import { snapshotSchema } from '@room-based-chore/core';
+import { createSnapshots } from '../../../backend/src/services/snapshots';
 import { createHouseholds } from '../../../backend/src/services/households';
 import { ApiError, found } from '../../../backend/src/services/apiError';
 import { createMemoryStore } from '../../../test-support/memoryStore';
@@ -8,11 +10,14 @@ export function directServer(now) {
   const store = createMemoryStore();
   const households = createHouseholds(store, now);
   const find = async (code) => found(await store.findByCode(code));
+  const snapshots = createSnapshots(store);
+  const received = async (pending) =>
+    snapshotSchema.parse(JSON.parse([...(await (await pending).read())].join('')));
   const calls = {
     share: households.share,
-    join: async (code) => JSON.parse(await households.fullSnapshot(code)),
-    changes: async (code, since) => JSON.parse(await households.changesSince(await find(code), since)),
-    push: async (code, records) => ({ remoteVersion: await households.push(code, records) }),
+    join: async (code) => received(snapshots.whole(await find(code))),
+    changes: async (code, cursor) => received(snapshots.changes(await find(code), cursor)),
+    push: async (code, records, builtOn) => households.push(await find(code), records, builtOn),
     revoke: async (code, key) => households.revoke(await find(code), key),
   };
   const api = throughEachCall(calls, (call) =>

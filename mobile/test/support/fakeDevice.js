@@ -33,8 +33,8 @@ export function fakeNotifier() {
 }
 
 /** The real services, opened on a pretend device. */
-export async function launch(device) {
-  const services = createServices({
+export async function launch(device, create = createServices) {
+  const services = create({
     storage: fakeStorage(),
     notifier: fakeNotifier(),
     api: null,

@@ -85,7 +85,7 @@ export async function simulateYear(seed) {
     return { day, time, everyDays: day === nextChance ? 1 : day < plusDays(nextChance, 7) ? 7 : null };
   }
 
-  async function use(change = () => {}) {
+  async function open(change = () => {}) {
     await change();
     app.actions.catchUpWithClock();
     await app.reminders.replan().then(settle);
@@ -113,13 +113,13 @@ export async function simulateYear(seed) {
   }
 
   async function changeClock(change, ms) {
-    await use();
+    await open();
     [owed, isInFlight] = [null, true];
     change();
     system.noticeClockChange();
     wait(ms);
     clockChangedAt = now;
-    await use();
+    await open();
   }
 
   const anyChore = () => chance.pick(liveChores(app.state().home))?.id;
@@ -135,19 +135,19 @@ export async function simulateYear(seed) {
       recurrence: chance.pick(['once', 'daily', 'weekly', 'monthly']),
     });
 
-  await use();
+  await open();
   while (now < end && faults.length === 0) {
     wait(chance.between(1, 16 * 60) * MINUTE);
     await chance.weighted([
-      [20, () => use(tickAllDue)],
-      [6, () => use(() => app.actions.tick(anyChore()))],
-      [4, () => use(() => app.actions.untick(anyChore()))],
-      [6, () => use(() => app.actions.editChore(anyChore(), { dueDate: soon() }))],
-      [7, () => use(addChore)],
-      [4, () => use(() => app.actions.deleteChore(anyChore()))],
-      [16, () => use(() => app.actions.changeSettings({ reminderTime: chance.pick(TIMES) }))],
-      [4, () => use(() => app.reminders.setEnabled(chance.between(0, 3) > 0))],
-      [12, () => use(async () => (app = await launch(device)))],
+      [20, () => open(tickAllDue)],
+      [6, () => open(() => app.actions.tick(anyChore()))],
+      [4, () => open(() => app.actions.untick(anyChore()))],
+      [6, () => open(() => app.actions.editChore(anyChore(), { dueDate: soon() }))],
+      [7, () => open(addChore)],
+      [4, () => open(() => app.actions.deleteChore(anyChore()))],
+      [16, () => open(() => app.actions.changeSettings({ reminderTime: chance.pick(TIMES) }))],
+      [4, () => open(() => app.reminders.setEnabled(chance.between(0, 3) > 0))],
+      [12, () => open(async () => (app = await launch(device)))],
       [4, () => stayClosed(chance.between(1, 6))],
       [1, () => stayClosed(chance.between(14, 30))],
       [2, () => changeClock(() => setTimeZone(chance.pick(ZONES)), chance.between(0, 40 * 60) * MINUTE)],

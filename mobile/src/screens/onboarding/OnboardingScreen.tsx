@@ -9,7 +9,9 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const { actions } = useServices();
-  const isRevoking = useAppState(({ revocations, offline }) => offline && revocations.length > 0);
+  const isRevoking = useAppState(
+    ({ revocations, syncFailure }) => syncFailure !== null && revocations.length > 0,
+  );
   return (
     <Page centered>
       <Card>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { LostSharingNotice } from '../../components/LostSharingNotice';
 import { RefreshButton } from '../../components/RefreshButton';
 import { AppText } from '../../components/ui/AppText';
 import { Notice } from '../../components/ui/Notice';
@@ -13,7 +14,6 @@ export function RoomsHeader({ dueCount }: { dueCount: number | null }) {
   const { actions } = useServices();
   const { colors } = useTheme();
   const name = useHome((home) => home.household.record.name);
-  const sharingLost = useHome((home) => home.membership.sharingLost);
   const setAside = useAppState((state) => state.setAside.unseen);
 
   return (
@@ -27,14 +27,7 @@ export function RoomsHeader({ dueCount }: { dueCount: number | null }) {
         </View>
         <RefreshButton color={colors.grey} />
       </View>
-      {sharingLost && (
-        <Notice
-          message={t('share.lost')}
-          detail={t('share.lostDetail')}
-          actionLabel={t('common.dismiss')}
-          onAction={actions.dismissLostSharing}
-        />
-      )}
+      <LostSharingNotice />
       {setAside > 0 && (
         <Notice
           message={t('trouble.setAside', { count: setAside })}

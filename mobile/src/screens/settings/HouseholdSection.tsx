@@ -12,7 +12,7 @@ import { SyncStatus } from './SyncStatus';
 
 export function HouseholdSection() {
   const navigation = useNavigation();
-  const { sharing } = useServices();
+  const { actions, sharing } = useServices();
   const { ask } = useSheets();
   const { busy, run } = useBusy();
   const name = useHome((home) => home.household.record.name) ?? '';
@@ -36,7 +36,7 @@ export function HouseholdSection() {
         isShared && t('share.othersKeepCopies'),
       ),
       confirmLabel: t('common.delete'),
-      onConfirm: sharing.deleteHousehold,
+      onConfirm: actions.deleteHousehold,
     });
 
   return (
@@ -54,7 +54,7 @@ export function HouseholdSection() {
         label={t('join.title')}
         onPress={() => navigation.navigate('Join')}
       />
-      {isMember ? (
+      {isMember && isShared ? (
         <ActionRow
           icon="exit-outline"
           color={PALETTE.red}

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { LostSharingNotice } from '../../components/LostSharingNotice';
 import { Section } from '../../components/settings/Section';
 import { AppText } from '../../components/ui/AppText';
 import { Page } from '../../components/ui/Page';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
       <AppText variant="screenTitle" role="heading" style={styles.title}>
         {t('settings.title')}
       </AppText>
+      <LostSharingNotice />
       <ReminderSection />
       <HouseholdSection />
       <Section title={t('settings.privacy')} footer={<Remark text={t('settings.privacyNote')} />} />

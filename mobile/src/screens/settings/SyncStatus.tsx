@@ -1,20 +1,22 @@
-import { queuedRecords } from '@room-based-chore/core';
 import { Remark } from '../../components/ui/Remark';
 import { useAppState } from '../../context/ServicesContext';
 import { useHomeWhileFocused } from '../../hooks/useHomeWhileFocused';
 import { t } from '../../locales';
+import { outgoing } from '../../services/sync/outgoing';
 
 export function SyncStatus() {
   const { home } = useHomeWhileFocused();
-  const refusedVersions = useAppState((state) => state.refused);
+  const refused = useAppState((state) => state.refused);
   const isRevoking = useAppState(({ revocations }) => revocations.length > 0);
-  const queue = queuedRecords(home);
-  const refused = queue.filter((record) => refusedVersions.has(record)).length;
-  const waiting = queue.length - refused;
+  const queue = outgoing({ home, refused });
+  const line = (key: 'waiting' | 'refused' | 'full' | 'unreadable', { length: count }: readonly unknown[]) =>
+    count > 0 && t(`share.${key}`, { count });
   return (
     <>
-      <Remark text={waiting > 0 && t('share.waiting', { count: waiting })} />
-      <Remark text={refused > 0 && t('share.refused', { count: refused })} isError />
+      <Remark text={line('waiting', [...queue.sendable, ...queue.unreadable])} />
+      <Remark text={line('refused', queue.invalid)} isError />
+      <Remark text={line('full', queue.full)} isError />
+      <Remark text={line('unreadable', home?.membership.unreadable ?? [])} isError />
       <Remark text={isRevoking && t('share.revoking')} />
     </>
   );

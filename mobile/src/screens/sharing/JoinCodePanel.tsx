@@ -10,6 +10,7 @@ import { t } from '../../locales';
 import { sentences, unsentWarning } from '../../locales/phrases';
 import { handOverInvitation, INVITATION_ROUTE } from '../../services/device/invitation';
 import { space } from '../../theme';
+import { shareFailureText } from './failureText';
 
 export function JoinCodePanel({ code }: { code: string }) {
   const { sharing } = useServices();
@@ -17,7 +18,7 @@ export function JoinCodePanel({ code }: { code: string }) {
   const { busy, run } = useBusy();
   const name = useHome((home) => home.household.record.name) ?? '';
   const isOwner = useHome((home) => home.membership.role === 'owner');
-  const offline = useAppState((state) => state.offline);
+  const failure = useAppState((state) => state.syncFailure);
   const [handedOver, setHandedOver] = useState<boolean>();
 
   const invite = () => void handOverInvitation(t('share.invitation', { name, code })).then(setHandedOver);
@@ -37,7 +38,7 @@ export function JoinCodePanel({ code }: { code: string }) {
       <AppText tone="grey" centered>
         {t('share.codeHint')}
       </AppText>
-      <Remark text={offline && t('share.offline')} isError />
+      <Remark text={shareFailureText(failure)} isError />
       <Button label={t(`share.${INVITATION_ROUTE}`)} onPress={invite} />
       <Remark text={handedOver === true && INVITATION_ROUTE === 'copy' && t('share.copied')} />
       <Remark text={handedOver === false && t('share.notSent')} isError />

@@ -1,4 +1,4 @@
-import { cleanJoinCode, liveRooms } from '@room-based-chore/core';
+import { cleanJoinCode } from '@room-based-chore/core';
 import { useState } from 'react';
 import { TextField } from '../../components/forms/TextField';
 import { AppText } from '../../components/ui/AppText';
@@ -6,46 +6,27 @@ import { Button } from '../../components/ui/Button';
 import { useServices } from '../../context/ServicesContext';
 import { useSheets } from '../../context/SheetContext';
 import { useBusy } from '../../hooks/useBusy';
-import { t, type TextKey } from '../../locales';
-import { sentences, unsentWarning } from '../../locales/phrases';
-import type { Invitation, JoinFailure } from '../../services/sync/sharing';
+import { t } from '../../locales';
+import { replacementText } from '../../locales/phrases';
+import type { JoinFailure, Replacement } from '../../services/sync/joining';
+import { joinFailureText } from './failureText';
 import { SharingPage } from './SharingPage';
 
-const FAILURES: Partial<Record<JoinFailure, TextKey>> = {
-  not_found: 'join.notFound',
-  rate_limited: 'share.tooManyTries',
-  malformed: 'join.badLength',
-  ownCode: 'join.ownCode',
-};
-
 export function JoinScreen() {
-  const { store, sharing } = useServices();
+  const { join } = useServices();
   const { ask } = useSheets();
   const { busy, run } = useBusy();
   const [code, setCode] = useState('');
   const [failure, setFailure] = useState<JoinFailure | null>(null);
 
-  function enter(invitation: Invitation) {
-    const { home } = store.getState();
-    if (!home || (liveRooms(home).length === 0 && !home.membership.joinCode)) return sharing.join(invitation);
-    const { role, joinCode } = home.membership;
-    ask({
-      title: t('join.replaceTitle', { name: home.household.record.name }),
-      message: sentences(
-        t('join.replaceMessage', { name: invitation.reply.household.name }),
-        role === 'owner' && joinCode !== null && t('share.stopsSharing'),
-        unsentWarning(invitation.unsent),
-      ),
-      confirmLabel: t('join.replace'),
-      onConfirm: () => sharing.join(invitation),
-    });
-  }
+  const askToReplace = ({ current, joined, unsent }: Replacement) =>
+    ask({ ...replacementText(current, joined, unsent), onConfirm: () => submit({ isAgreed: true }) });
 
-  function submit() {
+  function submit(options?: { isAgreed: boolean }) {
     setFailure(null);
     run(
-      () => sharing.lookUp(code),
-      (result) => (typeof result === 'string' ? setFailure(result) : enter(result)),
+      () => join(code, options),
+      (result) => (typeof result === 'string' ? setFailure(result) : result && askToReplace(result)),
     );
   }
 
@@ -61,13 +42,13 @@ export function JoinScreen() {
         label={t('join.code')}
         value={code}
         onChangeText={type}
-        onSubmitEditing={submit}
+        onSubmitEditing={() => submit()}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="join"
-        error={failure ? t(FAILURES[failure] ?? 'join.offline') : undefined}
+        error={joinFailureText(failure)}
       />
-      <Button label={t('join.submit')} busy={busy} onPress={submit} />
+      <Button label={t('join.submit')} busy={busy} onPress={() => submit()} />
     </SharingPage>
   );
 }

@@ -1,26 +1,24 @@
+import { isShared } from '@room-based-chore/core';
 import { useState } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Remark } from '../../components/ui/Remark';
 import { useHome, useServices } from '../../context/ServicesContext';
 import { useBusy } from '../../hooks/useBusy';
-import { t, type TextKey } from '../../locales';
+import { t } from '../../locales';
 import type { ShareFailure } from '../../services/sync/sharing';
 import { SyncStatus } from '../settings/SyncStatus';
+import { shareFailureText } from './failureText';
 import { JoinCodePanel } from './JoinCodePanel';
 import { SharingPage } from './SharingPage';
-
-const FAILURES: Partial<Record<ShareFailure, TextKey>> = {
-  rate_limited: 'share.tooManyTries',
-  too_large: 'share.tooLarge',
-  invalid: 'share.turnedDown',
-  notSaved: 'trouble.saveFailed',
-};
 
 export function ShareScreen() {
   const { sharing } = useServices();
   const { busy, run } = useBusy();
-  const code = useHome((home) => home.membership.joinCode);
+  const code = useHome((home) => isShared(home) && home.membership.joinCode);
+  const isUnanswered = useHome(
+    ({ membership }) => membership.ownerKey !== null && membership.joinCode === null,
+  );
   const sharingLost = useHome((home) => home.membership.sharingLost);
   const [failure, setFailure] = useState<ShareFailure | null>(null);
 
@@ -32,8 +30,14 @@ export function ShareScreen() {
         <>
           <Remark text={sharingLost && t('share.lost')} isError />
           <AppText>{t('share.explanation')}</AppText>
-          <Remark text={failure !== null && !busy && t(FAILURES[failure] ?? 'share.offline')} isError />
+          <Remark text={!busy && shareFailureText(failure)} isError />
           <Button label={t('share.title')} busy={busy} onPress={() => run(sharing.share, setFailure)} />
+          {isUnanswered && !busy && (
+            <>
+              <Remark text={t('share.unanswered')} />
+              <Button label={t('share.stop')} kind="plain" destructive onPress={sharing.disconnect} />
+            </>
+          )}
           <SyncStatus />
         </>
       )}

@@ -2,10 +2,9 @@ import {
   emptyHome,
   type Home,
   type Kept,
+  LONG_AGO,
   membershipSchema,
-  PALETTE,
   reminderLogSchema,
-  type Room,
   settingsSchema,
   withMembership,
 } from '@room-based-chore/core';
@@ -19,68 +18,24 @@ import {
   keptHouseholdSchema,
   keptRoomSchema,
   KEYS,
-  laterHeadSchema,
+  parseEntry,
 } from './format';
-import type { Entries } from './readEntries';
-
-export class LaterFormatError extends Error {}
-
-// Stand-ins are older than anything, so the real record wins if sync brings it back.
-const LONG_AGO = new Date(0).toISOString();
+import { type Entries, fullestSlot } from './readEntries';
 
 type Read = <T>(key: string, schema: z.ZodMiniType<T>) => T | undefined;
 
-function parse<T>(json: string, schema: z.ZodMiniType<T>): T | undefined {
-  try {
-    return schema.safeParse(JSON.parse(json)).data;
-  } catch {
-    return undefined;
-  }
-}
-
-/** For when the head is unreadable or gone. */
-function fullestSlot(entries: Entries): string | null {
-  const sizes = new Map<string, number>();
-  for (const key of entries.keys()) {
-    const [slot] = key.startsWith(KEYS.homes) ? key.slice(KEYS.homes.length).split('/') : [];
-    if (slot) sizes.set(slot, (sizes.get(slot) ?? 0) + 1);
-  }
-  return [...sizes].sort((a, b) => b[1] - a[1])[0]?.[0] ?? null;
-}
-
-/** Keeps the chores of an unreadable room in sight. */
-const standInRoom = (id: string, householdId: string): Kept<Room> => ({
-  record: {
-    id,
-    householdId,
-    name: t('rooms.recovered'),
-    type: 'custom',
-    color: PALETTE.slate,
-    icon: 'home',
-    sortOrder: 0,
-    updatedAt: LONG_AGO,
-    deleted: false,
-  },
-  queued: false,
-});
-
 function decodeHome(slot: string, entries: Entries, read: Read, world: World): Home {
   const keys = homeKeys(slot);
+  // A stand-in is older than anything, so the real record wins if sync brings it back.
   const household = read(keys.household, keptHouseholdSchema) ?? {
-    record: { id: world.newId(), name: t('onboarding.firstName'), updatedAt: LONG_AGO },
+    record: { id: world.newId(), name: t('onboarding.firstName'), updatedAt: LONG_AGO.toISOString() },
     queued: false,
   };
 
-  function readTable<T extends { id: string }>(
-    prefix: string,
-    schema: z.ZodMiniType<Kept<T>>,
-    standIn?: (id: string) => Kept<T>,
-  ) {
+  function readTable<T extends { id: string }>(prefix: string, schema: z.ZodMiniType<Kept<T>>) {
     const table = new Map<string, Kept<T>>();
     for (const key of entries.keys()) {
-      const kept = key.startsWith(prefix)
-        ? (read(key, schema) ?? standIn?.(key.slice(prefix.length)))
-        : undefined;
+      const kept = key.startsWith(prefix) ? read(key, schema) : undefined;
       if (kept) table.set(kept.record.id, kept);
     }
     return table;
@@ -88,7 +43,7 @@ function decodeHome(slot: string, entries: Entries, read: Read, world: World): H
 
   return {
     household,
-    rooms: readTable(keys.rooms, keptRoomSchema, (id) => standInRoom(id, household.record.id)),
+    rooms: readTable(keys.rooms, keptRoomSchema),
     chores: readTable(keys.chores, keptChoreSchema),
     membership:
       read(keys.membership, membershipSchema) ?? emptyHome(household.record, world.now()).membership,
@@ -97,12 +52,10 @@ function decodeHome(slot: string, entries: Entries, read: Read, world: World): H
 
 /** Opens all that can be read, and names the keys that can't. */
 export function decodeStored(entries: Entries, world: World): { stored: StoredState; damaged: string[] } {
-  if (parse(entries.get(KEYS.head) ?? 'null', laterHeadSchema)) throw new LaterFormatError();
-
   const damaged: string[] = [];
   const read: Read = (key, schema) => {
     const json = entries.get(key);
-    const value = json === undefined ? undefined : parse(json, schema);
+    const value = parseEntry(json, schema);
     if (json !== undefined && value === undefined) damaged.push(key);
     return value;
   };

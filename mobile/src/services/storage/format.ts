@@ -1,7 +1,7 @@
-import { choreSchema, householdSchema, roomSchema } from '@room-based-chore/core';
+import { choreSchema, householdSchema, instantSchema, roomSchema } from '@room-based-chore/core';
 import * as z from 'zod/mini';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -34,9 +34,25 @@ export function homeKeys(slot: string) {
 
 /** Says which slot holds the home. Writing it is the one step that starts, replaces or deletes a home. */
 export const headSchema = z.object({ format: z.literal(FORMAT_VERSION), slot: z.nullable(z.string()) });
-export const laterHeadSchema = z.object({ format: z.int().check(z.gt(FORMAT_VERSION)) });
+export const anyHeadSchema = z.object({ format: z.int().check(z.gte(1)), slot: z.nullish(z.string()) });
 
-const kept = <T>(record: z.ZodMiniType<T>) => z.object({ record, queued: z.boolean() });
+export function parseEntry<T>(json: string | null | undefined, schema: z.ZodMiniType<T>): T | undefined {
+  try {
+    return schema.safeParse(JSON.parse(json ?? '')).data;
+  } catch {
+    return undefined;
+  }
+}
+
+const kept = <T>(record: z.ZodMiniType<T>) =>
+  z.object({
+    record,
+    queued: z.boolean(),
+    base: z.nullish(record),
+    offered: z.optional(z.array(record)),
+    lost: z.optional(record),
+    confirmedAt: z.optional(instantSchema),
+  });
 
 export const keptHouseholdSchema = kept(householdSchema);
 export const keptRoomSchema = kept(roomSchema);

@@ -1,10 +1,11 @@
 import { oneAtATime } from '../oneAtATime';
 import type { AppState, AppStore, World } from '../state';
-import { decodeStored, LaterFormatError } from './decode';
+import { decodeStored } from './decode';
 import { KEYS, type KeyValueStorage } from './format';
+import { isLaterHead, LaterFormatError, migrate } from './migrations';
 import { type Entries, readEntries, sameEntries } from './readEntries';
 import { createWriteQueue } from './writeQueue';
-import { leftoverSteps, mendingSteps, stepsBetween } from './writeSteps';
+import { leftoverSteps, mendingSteps, migrationSteps, stepsBetween } from './writeSteps';
 
 /** Fills the store from storage, then follows it and writes each change. */
 export function createPersistence(store: AppStore, storage: KeyValueStorage, world: World) {
@@ -16,7 +17,7 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, wor
   let lastRead: Entries | null = null;
 
   store.subscribe((state, previous) => {
-    const steps = isLoading ? [] : stepsBetween(previous, state);
+    const steps = isLoading || state.phase !== 'ready' ? [] : stepsBetween(previous, state);
     if (steps.length === 0) return;
     localChanges++;
     lastRead = null;
@@ -35,21 +36,23 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, wor
   }
 
   async function readAll() {
-    const entries = await readEntries(storage);
+    const asStored = await readEntries(storage);
+    const entries = migrate(asStored);
     const decoded = decodeStored(entries, world);
     // Damage is believed only if it reads the same twice; otherwise it is the read that failed.
-    if (decoded.damaged.length > 0 && !sameEntries(entries, await readEntries(storage))) {
+    if (decoded.damaged.length > 0 && !sameEntries(asStored, await readEntries(storage))) {
       throw new Error('Storage gave two different answers.');
     }
-    return { entries, ...decoded };
+    return { entries, migration: migrationSteps(asStored, entries), ...decoded };
   }
 
   const open = oneAtATime(async () => {
     if (store.getState().phase === 'ready') return;
     try {
-      const { entries, stored, damaged } = await readAll();
+      const { entries, migration, stored, damaged } = await readAll();
       const unseen = damaged.length;
       const total = [...entries.keys()].filter((key) => key.startsWith(KEYS.aside)).length + unseen;
+      queue.add(migration);
       queue.add(
         unseen > 0 ? mendingSteps(entries, damaged, stored, world.now()) : leftoverSteps(entries, stored),
       );
@@ -59,19 +62,29 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, wor
     }
   });
 
+  /** Another window runs a later release, and has taken the home to a format that this one would damage. */
+  function stopWriting() {
+    queue.clear();
+    store.setState({ phase: 'tooNew' });
+  }
+
   const reread = oneAtATime(async () => {
     if (store.getState().phase !== 'ready' || !(await queue.flush())) return;
     const changesBefore = localChanges;
     // If the read fails, what is in memory stands until the other window's next write.
-    const read = await readAll().catch(() => null);
+    const read = await readAll().catch(
+      (error: unknown) => void (error instanceof LaterFormatError && stopWriting()),
+    );
     if (!read) return;
     if (localChanges !== changesBefore || !queue.isIdle()) return void reread();
     lastRead = read.entries;
+    queue.add(read.migration);
     load(read.stored);
   });
 
   /** Another window wrote `key` (null: anything). One read covers a burst of its writes. */
   function noticeOutsideWrite(key: string | null, value: string | null) {
+    if (key === KEYS.head && isLaterHead(value)) return stopWriting();
     const alreadyRead = key !== null && lastRead !== null && (lastRead.get(key) ?? null) === value;
     if (!alreadyRead && (key ?? KEYS.all).startsWith(KEYS.all)) void reread();
   }

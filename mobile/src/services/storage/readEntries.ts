@@ -21,3 +21,13 @@ export async function readEntries(storage: KeyValueStorage): Promise<Entries> {
 
 export const sameEntries = (a: Entries, b: Entries): boolean =>
   a.size === b.size && [...a].every(([key, value]) => b.get(key) === value);
+
+/** For when the head is unreadable or gone. */
+export function fullestSlot(entries: Entries): string | null {
+  const sizes = new Map<string, number>();
+  for (const key of entries.keys()) {
+    const [slot] = key.startsWith(KEYS.homes) ? key.slice(KEYS.homes.length).split('/') : [];
+    if (slot) sizes.set(slot, (sizes.get(slot) ?? 0) + 1);
+  }
+  return [...sizes].sort((a, b) => b[1] - a[1])[0]?.[0] ?? null;
+}

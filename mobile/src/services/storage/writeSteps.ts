@@ -1,4 +1,4 @@
-import { changedIds, type Home, type Table } from '@room-based-chore/core';
+import { changedIds, type Home, inSafeOrder, isChore, type Kept, type Table } from '@room-based-chore/core';
 import type { StoredState } from '../state';
 import { FORMAT_VERSION, homeKeys, KEYS, type KeyValueStorage } from './format';
 import type { Entries } from './readEntries';
@@ -24,10 +24,8 @@ const headFor = (slot: string | null): Pair => [KEYS.head, { format: FORMAT_VERS
 const belongsToOtherSlot = (key: string, slot: string) =>
   key.startsWith(KEYS.homes) && !key.startsWith(homeKeys(slot).all);
 
-const changedRows = <T>(prefix: string, previous: Table<T> | undefined, next: Table<T>): Pair[] =>
-  (previous ? changedIds(previous, next) : [...next.keys()])
-    .filter((id) => next.has(id))
-    .map((id) => [prefix + id, next.get(id)]);
+const changedRows = <T>(previous: Table<T> | undefined, next: Table<T>): Kept<T>[] =>
+  (previous ? changedIds(previous, next) : [...next.keys()]).flatMap((id) => next.get(id) ?? []);
 
 const droppedRows = <T>(prefix: string, previous: Table<T>, next: Table<T>) =>
   changedIds(previous, next)
@@ -37,10 +35,13 @@ const droppedRows = <T>(prefix: string, previous: Table<T>, next: Table<T>) =>
 function changedRecords(slot: string, previous: Home | undefined, next: Home): Pair[] {
   const keys = homeKeys(slot);
   const household: Pair[] = previous?.household === next.household ? [] : [[keys.household, next.household]];
+  const rows = inSafeOrder([
+    ...changedRows(previous?.rooms, next.rooms),
+    ...changedRows(previous?.chores, next.chores),
+  ]);
   return [
     ...household,
-    ...changedRows(keys.rooms, previous?.rooms, next.rooms),
-    ...changedRows(keys.chores, previous?.chores, next.chores),
+    ...rows.map((kept): Pair => [(isChore(kept.record) ? keys.chores : keys.rooms) + kept.record.id, kept]),
   ];
 }
 
@@ -106,6 +107,17 @@ function householdSteps(previous: StoredState, next: StoredState): Step[] {
     ...steps,
     ...homeSteps(slot, previous.home, home),
     ...(previous.settings === next.settings ? [] : set([KEYS.settings, next.settings])),
+  ];
+}
+
+/** The migrated home is written beside the old one, and the head turns to it only once it is whole. */
+export function migrationSteps(stored: Entries, migrated: Entries): Step[] {
+  if (stored === migrated) return [];
+  const changed = [...migrated].filter(([key, value]) => stored.get(key) !== value);
+  return [
+    ...setText(changed.filter(([key]) => key !== KEYS.head)),
+    ...setText(changed.filter(([key]) => key === KEYS.head)),
+    ...remove([...stored.keys()].filter((key) => !migrated.has(key))),
   ];
 }
 

@@ -1,32 +1,24 @@
 import {
-  cleanJoinCode,
-  initialSettings,
-  joinCodeSchema,
-  joinedHome,
-  type JoinReply,
+  type Home,
+  isShared,
   markSent,
   NOT_SHARED,
-  queuedRecords,
+  queuedEntries,
   wholeHome,
   withMembership,
 } from '@room-based-chore/core';
 import { type FailureKind, failureKind } from '../../api/client';
 import type { HouseholdsApi } from '../../api/households';
-import { type AppStore, inNewSlot, updateHome, type World } from '../state';
+import { type AppStore, updateHome, type World } from '../state';
 import { withCurrentShare } from './revocations';
 import type { Sync } from './sync';
 
+/** How long someone who is leaving waits for their last changes to go. */
+const LAST_SYNC_MS = 3000;
+
 export type ShareFailure = FailureKind | 'notSetUp' | 'notSaved';
-export type JoinFailure = FailureKind | 'notSetUp' | 'malformed' | 'ownCode';
 
-export interface Invitation {
-  code: string;
-  reply: JoinReply;
-  /** Changes to the current shared home that joining would leave unsent. */
-  unsent: number;
-}
-
-/** Starting, joining, leaving and ending a household's sharing. */
+/** Starting and ending this household's sharing. */
 export function createSharing(
   store: AppStore,
   api: HouseholdsApi | null,
@@ -34,74 +26,66 @@ export function createSharing(
   sync: Sync,
   flush: () => Promise<boolean>,
 ) {
-  /** Resolves to null once the home is shared. */
-  async function share(): Promise<ShareFailure | null> {
+  /** Leaves, or for the owner stops sharing. The local copy stays whole. */
+  const disconnect = () =>
+    store.setState((state) => ({
+      home: state.home && withMembership(state.home, NOT_SHARED),
+      revocations: withCurrentShare(state),
+    }));
+
+  async function upload(server: HouseholdsApi): Promise<ShareFailure | null> {
     const { home, slot } = store.getState();
-    if (!api || !home) return 'notSetUp';
+    if (!home) return 'notSetUp';
 
     // The key is stored before it is used, so a retry after a lost reply finds the same share.
-    const ownerKey = home.membership.ownerKey ?? `${world.newId()}${world.newId()}`;
+    const earlierKey = home.membership.ownerKey;
+    const ownerKey = earlierKey ?? `${world.newId()}${world.newId()}`;
+    const whileCurrent = (change: (current: Home) => Home) => {
+      const now = store.getState();
+      if (now.slot === slot && now.home?.membership.ownerKey === ownerKey) updateHome(store, change);
+    };
     updateHome(store, (current) => withMembership(current, { ownerKey }));
-    if (!(await flush())) return 'notSaved';
 
     const sent = wholeHome(home);
-    try {
-      const { joinCode } = await api.share(ownerKey, sent);
-      const now = store.getState();
-      if (now.slot !== slot || now.home?.membership.ownerKey !== ownerKey) return null;
-      updateHome(store, (current) =>
-        withMembership(markSent(current, sent), { joinCode, sharingLost: false }),
-      );
+    const result = (await flush()) ? await server.share(ownerKey, sent).catch(failureKind) : 'notSaved';
+    if (typeof result !== 'string') {
+      const { joinCode, history } = result;
+      whileCurrent((current) => withMembership(markSent(current, sent), { joinCode, history }));
       return null;
-    } catch (error) {
-      return failureKind(error);
     }
-  }
-
-  /** Checks a code, and leaves the home in place. */
-  async function lookUp(typed: string): Promise<Invitation | JoinFailure> {
-    const code = cleanJoinCode(typed);
-    if (!api) return 'notSetUp';
-    if (!joinCodeSchema.safeParse(code).success) return 'malformed';
-    if (code === store.getState().home?.membership.joinCode) return 'ownCode';
-    return api
-      .join(code)
-      .then(async (reply) => ({ code, reply, unsent: await sendWhatIsLeft() }), failureKind);
-  }
-
-  /** Syncs, and resolves to how many changes the others would still miss. */
-  async function sendWhatIsLeft(): Promise<number> {
-    await sync.refresh();
-    return queuedRecords(store.getState().home).length;
+    // Only silence leaves it open whether the server has the home.
+    if (result !== 'offline') whileCurrent((current) => withMembership(current, { ownerKey: earlierKey }));
+    return result;
   }
 
   return {
     isSetUp: api !== null,
-    share,
-    lookUp,
-    sendWhatIsLeft,
+    disconnect,
 
-    join: ({ code, reply }: Invitation) =>
-      store.setState((state) => ({
-        ...inNewSlot(joinedHome(code, reply, world.now()), world),
-        revocations: withCurrentShare(state),
-      })),
+    /** Resolves to null once the home is shared. A lost share is given up only if it is still not there. */
+    async share(): Promise<ShareFailure | null> {
+      if (!api) return 'notSetUp';
+      if (store.getState().home?.membership.sharingLost) {
+        await sync.refresh();
+        const { home, syncFailure } = store.getState();
+        if (home && isShared(home)) return null;
+        if (syncFailure) return syncFailure;
+        disconnect();
+      }
+      return upload(api);
+    },
 
-    /** Leaves, or for the owner stops sharing. The local copy stays whole. */
-    disconnect: () =>
-      store.setState((state) => ({
-        home: state.home && withMembership(state.home, NOT_SHARED),
-        revocations: withCurrentShare(state),
-      })),
-
-    deleteHousehold: () =>
-      store.setState((state) => ({
-        home: null,
-        slot: null,
-        lastAction: null,
-        settings: initialSettings(world.newId()),
-        setAside: { total: 0, unseen: 0 },
-        revocations: withCurrentShare(state),
-      })),
+    /** Syncs for a moment, and resolves to how many changes the others would still miss. */
+    async sendWhatIsLeft(): Promise<number> {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      await Promise.race([
+        sync.refresh(),
+        new Promise((resolve) => (timer = setTimeout(resolve, LAST_SYNC_MS))),
+      ]);
+      clearTimeout(timer);
+      return queuedEntries(store.getState().home).length;
+    },
   };
 }
+
+export type Sharing = ReturnType<typeof createSharing>;

@@ -1,4 +1,4 @@
-import { NOT_SHARED, withMembership } from '@room-based-chore/core';
+import { withMembership } from '@room-based-chore/core';
 import { failureKind } from '../../api/client';
 import type { HouseholdsApi } from '../../api/households';
 import { oneAtATime } from '../oneAtATime';
@@ -6,31 +6,54 @@ import { type AppStore, updateHome, type World } from '../state';
 import { sendRevocations } from './revocations';
 import { isSameShare, syncHome } from './syncHome';
 
-export function createSync(store: AppStore, api: HouseholdsApi | null, world: World) {
+export function createSync(
+  store: AppStore,
+  api: HouseholdsApi | null,
+  world: World,
+  flush: () => Promise<unknown>,
+) {
+  let asksAfterLostShare = true;
+  let isFirstRound = true;
+
   async function syncIfShared(server: HouseholdsApi) {
     const atStart = store.getState();
-    const code = atStart.home?.membership.joinCode;
-    if (!code) return;
-    await syncHome(store, server, code).catch((error: unknown) => {
+    const { joinCode, sharingLost, unreadable = [] } = atStart.home?.membership ?? {};
+    if (!joinCode || (sharingLost && !asksAfterLostShare)) return;
+    // This may be the release that can read them.
+    if (isFirstRound && unreadable.length > 0)
+      updateHome(store, (home) => withMembership(home, { remoteVersion: 0 }));
+    isFirstRound = false;
+
+    await syncHome(store, server, joinCode, flush).catch((error: unknown) => {
       if (!isSameShare(atStart, store.getState())) return;
       if (failureKind(error) !== 'not_found') throw error;
-      updateHome(store, (home) => withMembership(home, { ...NOT_SHARED, sharingLost: true }));
+      // The code and the owner's key stay, since the server may only be on the wrong database.
+      asksAfterLostShare = false;
+      if (!sharingLost) updateHome(store, (home) => withMembership(home, { sharingLost: true }));
     });
   }
 
   /** Resolves to whether all went through. A home that is not shared makes no request. */
   const run = oneAtATime(async () => {
     if (!api) return true;
-    const results = await Promise.allSettled([sendRevocations(store, api, world), syncIfShared(api)]);
-    const offline = results.some(({ status }) => status === 'rejected');
-    if (offline !== store.getState().offline) store.setState({ offline });
-    return !offline;
+    const results = await Promise.allSettled([syncIfShared(api), sendRevocations(store, api, world)]);
+    const rejected = results.find((result) => result.status === 'rejected');
+    const syncFailure = rejected ? failureKind(rejected.reason) : null;
+    if (syncFailure !== store.getState().syncFailure) store.setState({ syncFailure });
+    return !rejected;
   });
+
+  /** Has the next round also ask whether a lost share is back. */
+  function askAgain() {
+    asksAfterLostShare = true;
+  }
 
   return {
     run,
+    askAgain,
     refresh() {
-      store.setState({ refused: new Set() });
+      askAgain();
+      store.setState({ refused: new Map() });
       return run();
     },
   };

@@ -1,61 +1,113 @@
 import {
   applySnapshot,
+  type Cursor,
   type Home,
   type HomeRecord,
+  type Kept,
+  markOffered,
   markSent,
-  queuedRecords,
+  nextToSend,
   startSyncOver,
   toRecordSet,
+  withdrawOffers,
+  withMembership,
 } from '@room-based-chore/core';
-import { failureKind } from '../../api/client';
+import { ApiFailure, failureKind } from '../../api/client';
 import type { HouseholdsApi } from '../../api/households';
 import { type AppState, type AppStore, updateHome } from '../state';
+import { outgoing } from './outgoing';
 
 const RECORDS_PER_PUSH = 500;
-
-/** The queue, less what the server has turned down. */
-export const sendableRecords = ({ home, refused }: AppState): HomeRecord[] =>
-  queuedRecords(home).filter((record) => !refused.has(record));
+/** How often one round gives way to others' changes before it waits for the next. */
+const MOST_TRIES = 4;
 
 /** Whether the device is still in the same home, under the same code, as when `before` was taken. */
 export const isSameShare = (before: AppState, now: AppState): boolean =>
   before.slot === now.slot && before.home?.membership.joinCode === now.home?.membership.joinCode;
 
-/** One round with the server. It pulls first, because a push could hide that the cursor is ahead. */
-export async function syncHome(store: AppStore, api: HouseholdsApi, code: string): Promise<void> {
+const idsOf = (entries: Kept<HomeRecord>[]) => entries.map(({ record }) => record.id);
+
+/** One round with the server. */
+export async function syncHome(
+  store: AppStore,
+  api: HouseholdsApi,
+  code: string,
+  flush: () => Promise<unknown>,
+) {
   const atStart = store.getState();
   const isCurrent = () => isSameShare(atStart, store.getState());
   const apply = (change: (home: Home) => Home) => isCurrent() && updateHome(store, change);
+  const sendable = () => (isCurrent() ? outgoing(store.getState()).sendable : []);
+
+  function cursor(): Cursor {
+    const { remoteVersion = 0, history } = store.getState().home?.membership ?? {};
+    return { since: remoteVersion, history: history ?? undefined };
+  }
 
   async function pull() {
-    const snapshot = await api.changes(code, store.getState().home?.membership.remoteVersion ?? 0);
+    const earlier = sendable().some(({ offered }) => offered) || undefined;
+    const snapshot = await api.changes(code, { ...cursor(), earlier }).catch((error: unknown) => {
+      if (failureKind(error) !== 'cursor_ahead' || !isCurrent()) throw error;
+      apply(startSyncOver);
+      return api.changes(code, cursor());
+    });
     apply((home) => applySnapshot(home, snapshot));
   }
 
-  /** A refused batch is halved until the records at fault stand alone, so they block nothing else. */
-  async function push(records: HomeRecord[]): Promise<void> {
-    if (!isCurrent()) return;
-    const sent = toRecordSet(records);
+  const refuse = (entries: Kept<HomeRecord>[], reason: 'invalid' | 'full') =>
+    store.setState(({ refused }) => ({
+      refused: new Map([...refused, ...entries.map(({ record }) => [record, reason] as const)]),
+    }));
+
+  /** Sends these records as they are now. What the server refuses is set aside, so it blocks nothing else. */
+  async function push(ids: string[]): Promise<void> {
+    const wanted = new Set(ids);
+    const batch = sendable().filter(({ record }) => wanted.has(record.id));
+    if (batch.length === 0) return;
+    const [sent, builtOn] = [toRecordSet(batch.map(nextToSend)), cursor()];
+    apply((home) => markOffered(home, sent));
+    await flush();
     try {
-      await api.push(code, sent);
+      const { history } = await api.push(code, sent, builtOn);
+      // The history is stored first, so that a restore can't take what is marked as sent unnoticed.
+      apply((home) => withMembership(home, { history }));
       apply((home) => markSent(home, sent));
     } catch (error) {
-      if (!['invalid', 'too_large'].includes(failureKind(error))) throw error;
-      if (records.length === 1)
-        return store.setState(({ refused }) => ({ refused: new Set([...refused, ...records]) }));
-      const half = Math.ceil(records.length / 2);
-      await push(records.slice(0, half));
-      await push(records.slice(half));
+      const kind = failureKind(error);
+      if (kind !== 'offline') apply((home) => withdrawOffers(home, batch));
+      if (kind !== 'invalid' && kind !== 'too_large') throw error;
+      if (kind === 'too_large' && batch.some(({ base }) => !base)) {
+        refuse(
+          sendable().filter(({ base }) => !base),
+          'full',
+        );
+        return push(ids);
+      }
+      if (batch.length === 1) return refuse(batch, 'invalid');
+      const half = Math.ceil(batch.length / 2);
+      await push(idsOf(batch.slice(0, half)));
+      await push(idsOf(batch.slice(half)));
     }
   }
 
-  await pull().catch((error: unknown) => {
-    if (failureKind(error) !== 'cursor_ahead' || !isCurrent()) throw error;
-    apply(startSyncOver);
-    return pull();
-  });
+  /** Resolves to false if someone else changed one of the records first. */
+  async function pushQueue(): Promise<boolean> {
+    const ids = idsOf(sendable());
+    try {
+      for (let from = 0; from < ids.length; from += RECORDS_PER_PUSH)
+        await push(ids.slice(from, from + RECORDS_PER_PUSH));
+      return true;
+    } catch (error) {
+      if (failureKind(error) !== 'stale') throw error;
+      return false;
+    }
+  }
 
-  const queue = sendableRecords(store.getState());
-  for (let from = 0; from < queue.length; from += RECORDS_PER_PUSH)
-    await push(queue.slice(from, from + RECORDS_PER_PUSH));
+  // A server that names its history also refuses a stale push, so changes need not wait for a long pull.
+  if (cursor().history !== undefined) await pushQueue();
+  for (let tries = 0; tries < MOST_TRIES && isCurrent(); tries++) {
+    await pull();
+    if (await pushQueue()) return;
+  }
+  if (isCurrent()) throw new ApiFailure('stale');
 }
