@@ -6,7 +6,7 @@ import type { ServerSettings } from './config/settings';
 import { httpServerFor } from './httpServer';
 import { replyUnknownRoute, replyWithError } from './middleware/errors';
 import type { ShareStore } from './models/shareStore';
-import { householdRoutes } from './routes/households';
+import { addHouseholdRoutes } from './routes/households';
 import { webApp } from './routes/webApp';
 
 export function createApp(store: ShareStore, settings: ServerSettings, webFolder: string): Server {
@@ -19,8 +19,9 @@ export function createApp(store: ShareStore, settings: ServerSettings, webFolder
       response.setHeader('Cache-Control', 'no-store');
       next();
     })
-    .use(cors())
-    .use('/households', householdRoutes(store, settings))
+    .use(cors());
+  addHouseholdRoutes(app, store, settings);
+  app
     .get('/health', async (_request, response) => {
       await store.ping();
       response.json({ status: 'ok' });

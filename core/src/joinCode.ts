@@ -12,13 +12,16 @@ const INVITATION_CODE = new RegExp(`Join\\s+code:\\s*(${SYMBOL}{${JOIN_CODE_LENG
 const LABELLED_CODE = new RegExp(`code\\W*(?:is\\W+)?${CODE_AS_A_WORD}`, 'gi');
 const CAPITALISED_CODE = new RegExp(`\\b${CODE_AS_A_WORD}`, 'g');
 
-export const joinCodeSchema = z.string().check(z.regex(new RegExp(`^${SYMBOL}{${JOIN_CODE_LENGTH}}$`)));
+const WHOLE_CODE = new RegExp(`^${SYMBOL}{${JOIN_CODE_LENGTH}}$`);
+
+export const joinCodeSchema = z.string().check(z.regex(WHOLE_CODE));
 
 /**
  * Upper-cases what was typed and drops what no code holds. From a whole pasted message it takes the code
  * alone; the last match wins, because a household's name comes earlier and may look like a code.
  */
 export function cleanJoinCode(typed: string): string {
+  if (WHOLE_CODE.test(typed)) return typed;
   const invited = [...typed.matchAll(INVITATION_CODE)].at(-1)?.[1];
   if (invited) return invited;
   const text = typed.slice(-LONGEST_PASTE).normalize('NFKC');

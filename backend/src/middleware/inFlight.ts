@@ -8,9 +8,11 @@ const MB = 1024 * KB;
 const LONGEST_WAIT_MS = 500;
 const RETRY_AFTER_MS = 5000;
 
+/** No more than a connection holds anyway, and their number is limited. */
+const NEGLIGIBLE = 8 * KB;
+
 /** Each size has a lane of its own, so that stalled large transfers can't hold up small ones. */
 const LANES = [
-  { upTo: 8 * KB, atOnce: 1000 },
   { upTo: 128 * KB, atOnce: 64 },
   { upTo: MB, atOnce: 8 },
   { upTo: 4 * MB, atOnce: 3 },
@@ -28,6 +30,7 @@ export function createInFlightLimit() {
 
   /** Runs `work` once there is room for `bytes`, and keeps the room until the reply has left or been dropped. */
   return async (bytes: number, response: Response, work: () => Promise<void>): Promise<void> => {
+    if (bytes <= NEGLIGIBLE) return work();
     const lane = lanes.find(({ upTo }) => bytes <= upTo)?.lane ?? largeLane;
     const [, release] = await lane.acquire().catch(() => {
       const retryAt = new Date(Date.now() + RETRY_AFTER_MS);

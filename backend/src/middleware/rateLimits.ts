@@ -11,7 +11,14 @@ const WRONG_CODE_WINDOW_MS = 15 * MINUTE_MS;
 const GOOD_CODE_MEMORY_MS = 7 * 24 * 60 * MINUTE_MS;
 const MOST_REMEMBERED = 20_000;
 
-const addressOf = (request: Request) => ipKeyGenerator(request.ip ?? '');
+const addresses = new WeakMap<Request, string>();
+
+/** Express works `ip` out afresh each time that it is read. */
+function addressOf(request: Request): string {
+  const address = addresses.get(request) ?? ipKeyGenerator(request.ip ?? '');
+  addresses.set(request, address);
+  return address;
+}
 
 export const limitPerAddress = (limit: number, windowMs: number, what: string) =>
   rateLimit({

@@ -34,8 +34,8 @@ const MIGRATIONS = [
     writtenAt INTEGER NOT NULL,
     key TEXT,
     json TEXT,
-    UNIQUE (code, serial)
-  ) STRICT;
+    PRIMARY KEY (code, serial)
+  ) STRICT, WITHOUT ROWID;
   CREATE INDEX historyTextByAge ON history (writtenAt) WHERE json IS NOT NULL;
 `,
 ];

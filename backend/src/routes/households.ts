@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { cleanJoinCode, householdSchema, OWNER_KEY_HEADER, type RecordSet } from '@room-based-chore/core';
 import compression from 'compression';
-import { type Request, type Response, Router } from 'express';
+import type { Express, Request, Response } from 'express';
 import * as z from 'zod/mini';
 import type { ServerSettings } from '../config/settings';
 import { createInFlightLimit } from '../middleware/inFlight';
@@ -16,6 +16,8 @@ import { createSnapshots, FEW_RECORDS, type PendingSnapshot } from '../services/
 /** A record with its name and note full of four-byte characters. */
 const BYTES_A_RECORD = 1500;
 
+const JSON_TYPE = 'application/json; charset=utf-8';
+
 const ownerKeySchema = z.string().check(z.minLength(32), z.maxLength(256));
 const joinSchema = z.object({ code: z.string() });
 
@@ -23,14 +25,18 @@ const recordsBody = jsonBodyOfAtMost(RECORDS_BODY_BYTES);
 const joinBody = jsonBodyOfAtMost(JOIN_BODY_BYTES);
 const compress = promisify(compression());
 
-export function householdRoutes(store: ShareStore, settings: ServerSettings): Router {
+const sendJson = (response: Response, json: string) =>
+  void response.setHeader('Content-Type', JSON_TYPE).end(json);
+
+export function addHouseholdRoutes(app: Express, store: ShareStore, settings: ServerSettings): void {
   const households = createHouseholds(store);
   const snapshots = createSnapshots(store);
   const codeGuard = createWrongCodeGuard();
   const withRoomFor = createInFlightLimit();
+  const limitCalls = limitPerAddress(settings.REQUESTS_PER_MINUTE, MINUTE_MS, 'requests');
   const limitShares = limitPerAddress(settings.SHARES_PER_HOUR, 60 * MINUTE_MS, 'new shares');
 
-  async function findShare(request: Request, typed: string) {
+  async function findShare(request: Request, typed = String(request.params.code)) {
     const code = cleanJoinCode(typed);
     return codeGuard.judge(request, code, await store.findByCode(code));
   }
@@ -38,10 +44,9 @@ export function householdRoutes(store: ShareStore, settings: ServerSettings): Ro
   async function sendSnapshot(request: Request, response: Response, { mostRecords, read }: PendingSnapshot) {
     async function send() {
       const pieces = await read();
-      response.type('json');
+      if (mostRecords <= FEW_RECORDS) return sendJson(response, [...pieces].join(''));
       // A caller who goes away in mid-reply is no failure of ours.
-      if (mostRecords > FEW_RECORDS) await pipeline(pieces, response).catch(() => undefined);
-      else response.end([...pieces].join(''));
+      await pipeline(pieces, response.setHeader('Content-Type', JSON_TYPE)).catch(() => undefined);
     }
     if (mostRecords === 0) return send();
     await compress(request, response);
@@ -54,30 +59,31 @@ export function householdRoutes(store: ShareStore, settings: ServerSettings): Ro
     take: (records: RecordSet) => Promise<object>,
   ) =>
     withRoomFor(recordsBody.sizeOf(request), response, async () => {
-      response.json(await take(checkedRecords(await recordsBody.read(request, response))));
+      sendJson(
+        response,
+        JSON.stringify(await take(checkedRecords(await recordsBody.read(request, response)))),
+      );
     });
 
-  return Router()
-    .use(limitPerAddress(settings.REQUESTS_PER_MINUTE, MINUTE_MS, 'requests'))
-
-    .get('/:code/changes', async (request, response) => {
+  app
+    .get('/households/:code/changes', limitCalls, async (request, response) => {
       const cursor = checkedCursor(request.query) ?? { since: 0 };
-      const share = await findShare(request, request.params.code);
+      const share = await findShare(request);
       await sendSnapshot(request, response, await snapshots.changes(share, cursor));
     })
 
-    .put('/:code/records', async (request, response) => {
+    .put('/households/:code/records', limitCalls, async (request, response) => {
       const builtOn = checkedCursor(request.query);
-      const share = await findShare(request, request.params.code);
+      const share = await findShare(request);
       await receiveRecords(request, response, (records) => households.push(share, records, builtOn));
     })
 
-    .post('/join', async (request, response) => {
+    .post('/households/join', limitCalls, async (request, response) => {
       const { code } = checked(joinSchema, await joinBody.read(request, response));
       await sendSnapshot(request, response, snapshots.whole(await findShare(request, code)));
     })
 
-    .post('/', limitShares, async (request, response) => {
+    .post('/households', limitCalls, limitShares, async (request, response) => {
       const ownerKey = checked(ownerKeySchema, request.get(OWNER_KEY_HEADER), OWNER_KEY_HEADER);
       await receiveRecords(request, response, async (records) => {
         const household = checked(householdSchema, records.household, 'household');
@@ -88,11 +94,8 @@ export function householdRoutes(store: ShareStore, settings: ServerSettings): Ro
       });
     })
 
-    .delete('/:code', async (request, response) => {
-      await households.revoke(
-        await findShare(request, request.params.code),
-        request.get(OWNER_KEY_HEADER) ?? '',
-      );
+    .delete('/households/:code', limitCalls, async (request, response) => {
+      await households.revoke(await findShare(request), request.get(OWNER_KEY_HEADER) ?? '');
       response.status(204).end();
     });
 }
