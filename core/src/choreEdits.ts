@@ -1,6 +1,6 @@
 import { type Day, dayOf } from './days';
 import { tombstoneOf } from './deletion';
-import { anchorFor, nextDueDate } from './dueDates';
+import { anchorFor, keptWeekday, nextDueDate } from './dueDates';
 import type { Home, Moment } from './home';
 import { LIMITS } from './limits';
 import {
@@ -20,7 +20,9 @@ import { revise } from './versions';
 import { choresInRoom, findChore, findRoom, liveChores } from './views';
 
 /** What the editor holds: text as typed, not yet checked. */
-export type ChoreDraft = Pick<Chore, 'name' | 'note' | 'recurrence' | 'interval' | 'dueDate' | 'roomId'>;
+export type ChoreDraft = Pick<Chore, 'name' | 'note' | 'recurrence' | 'interval' | 'dueDate' | 'roomId'> & {
+  keepsWeekday?: boolean;
+};
 
 export const blankChoreDraft = (roomId: string, today: Day): ChoreDraft => ({
   name: '',
@@ -29,16 +31,13 @@ export const blankChoreDraft = (roomId: string, today: Day): ChoreDraft => ({
   interval: 1,
   dueDate: today,
   roomId,
+  keepsWeekday: false,
 });
 
-export const draftOf = ({ name, note, recurrence, interval, dueDate, roomId }: Chore): ChoreDraft => ({
-  name,
-  note,
-  recurrence,
-  interval,
-  dueDate,
-  roomId,
-});
+export function draftOf(chore: Chore): ChoreDraft {
+  const { name, note, recurrence, interval, dueDate, roomId } = chore;
+  return { name, note, recurrence, interval, dueDate, roomId, keepsWeekday: keptWeekday(chore) !== null };
+}
 
 const tidyDraft = <T extends ChoreDraft>(draft: T): T => ({
   ...draft,
@@ -47,7 +46,7 @@ const tidyDraft = <T extends ChoreDraft>(draft: T): T => ({
   interval: draft.recurrence === 'once' ? 1 : draft.interval,
 });
 
-function isPossibleDate(day: string): boolean {
+export function isPossibleDate(day: string): boolean {
   const year = Number(day.slice(0, 4));
   return daySchema.safeParse(day).success && year >= LIMITS.firstYear && year <= LIMITS.lastYear;
 }
@@ -71,11 +70,11 @@ export function addChores(
   const drafts = typed.map(tidyDraft);
   const problems = drafts.map((draft) => draftProblems(home, draft)).find(hasProblems);
   return unlessProblems(problems ?? {}, () => ({
-    chores: drafts.map((draft) => ({
+    chores: drafts.map(({ keepsWeekday, ...draft }) => ({
       ...draft,
       ...NO_TICK,
       id: draft.id ?? moment.newId(),
-      anchorDay: anchorFor(draft.recurrence, draft.dueDate),
+      anchorDay: anchorFor(draft.recurrence, draft.dueDate, keepsWeekday),
       suggestionId: draft.suggestionId ?? null,
       updatedAt: moment.now.toISOString(),
       deleted: false,
@@ -87,35 +86,37 @@ export function addChores(
  * The dates that an edit leads to. A date that the user gave wins; without one, a done chore with a new
  * rhythm is worked out afresh from the day of its tick.
  */
-export function scheduleAfter(
-  chore: Chore,
-  edited: Partial<ChoreDraft>,
-  today: Day,
-): Partial<Chore> & { dueDate: Day } {
-  const { recurrence, interval, dueDate } = { ...chore, ...edited };
+function scheduleAfter(chore: Chore, edited: Partial<ChoreDraft>, today: Day): Partial<Chore> {
+  const before = draftOf(chore);
+  const { recurrence, interval, dueDate, keepsWeekday } = { ...before, ...edited };
   const isNewKind = recurrence !== chore.recurrence;
   if (dueDate !== chore.dueDate || (recurrence === 'once') !== (chore.recurrence === 'once'))
-    return { ...NO_TICK, dueDate, anchorDay: anchorFor(recurrence, dueDate) };
+    return { ...NO_TICK, dueDate, anchorDay: anchorFor(recurrence, dueDate, keepsWeekday) };
 
   const isNewRhythm = isNewKind || interval !== chore.interval;
   const from = isNewRhythm && edited.dueDate === undefined ? doneOn(chore, today) : null;
   const anchorDay = isNewKind ? anchorFor(recurrence, from ?? dueDate) : chore.anchorDay;
-  return {
-    anchorDay,
-    dueDate: from ? nextDueDate({ recurrence, interval, anchorDay, dueDate: from }, from) : dueDate,
-  };
+  const next = from ? nextDueDate({ recurrence, interval, anchorDay, dueDate: from }, from) : dueDate;
+  const isNewWeekday = recurrence === 'weekly' && (isNewKind || keepsWeekday !== before.keepsWeekday);
+  return { dueDate: next, anchorDay: isNewWeekday ? anchorFor(recurrence, next, keepsWeekday) : anchorDay };
+}
+
+/** The chore as an edit would leave it. The editor shows its dates before anything is saved. */
+export function withEdits(chore: Chore, edited: Partial<ChoreDraft>, today: Day): Chore {
+  const { keepsWeekday: _, ...fields } = edited;
+  return { ...chore, ...fields, ...scheduleAfter(chore, edited, today) };
 }
 
 /** Puts only the `edited` fields onto the chore as it is now, so a tick made meanwhile stands. */
 export function editChore(home: Home, id: string, edited: Partial<ChoreDraft>, now: Date): Outcome {
   const chore = findChore(home, id);
   if (!chore) return { problems: { form: { kind: 'choreGone' } } };
-  const fields = changedFields(chore, tidyDraft({ ...draftOf(chore), ...edited }));
+  const before = draftOf(chore);
+  const fields = changedFields(before, tidyDraft({ ...before, ...edited }));
   if (isEmpty(fields)) return { changes: {} };
+  const given = edited.dueDate === undefined ? fields : { ...fields, dueDate: edited.dueDate };
   return unlessProblems(draftProblems(home, fields), () => ({
-    chores: [
-      revise(chore, { ...fields, ...scheduleAfter(chore, { ...edited, ...fields }, dayOf(now)) }, now),
-    ],
+    chores: [revise(chore, withEdits(chore, given, dayOf(now)), now)],
   }));
 }
 

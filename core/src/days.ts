@@ -1,25 +1,36 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-
 /** A calendar day, `YYYY-MM-DD`. Days order as text. */
 export type Day = string;
 
-const LAST_YEAR = 9999;
+const LAST_DAY = '9999-12-31';
 const HOUR_MS = 3_600_000;
 const MINUTES_A_DAY = 24 * 60;
 
+export const DAY_MS = 24 * HOUR_MS;
+
+const padded = (number: number, length = 2) => String(number).padStart(length, '0');
+
 /** The device-local day of an instant. */
 export const dayOf = (instant: Date): Day =>
-  instant.getFullYear() > LAST_YEAR ? `${LAST_YEAR}-12-31` : lightFormat(instant, 'yyyy-MM-dd');
+  instant.getFullYear() > 9999
+    ? LAST_DAY
+    : `${padded(instant.getFullYear(), 4)}-${padded(instant.getMonth() + 1)}-${padded(instant.getDate())}`;
+
+/** The device-local `HH:mm` of an instant. */
+export const timeOf = (instant: Date): string =>
+  `${padded(instant.getHours())}:${padded(instant.getMinutes())}`;
 
 /** Noon, because some days have no midnight and engines disagree on which way to move it. */
-export const noonOf = (day: Day): Date => parseISO(`${day}T12:00`);
+export const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 
-export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(noonOf(day), days));
+// A day on its own parses as UTC, where every day is as long as the next.
 
-export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(noonOf(to), noonOf(from));
+export const shiftDay = (day: Day, days: number): Day =>
+  new Date(Math.min(Date.parse(day) + days * DAY_MS, Date.parse(LAST_DAY))).toISOString().slice(0, 10);
+
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** From 1 for Monday to 7 for Sunday. */
+export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7;
 
 export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
 
@@ -52,6 +63,6 @@ export const instantOfTime = (time: string): Date => instantOn('2026-01-15', tim
 export function lastInstantOn(day: Day, time: string): Date {
   const first = instantOn(day, time);
   const hourLater = new Date(first.getTime() + HOUR_MS);
-  const isPlain = lightFormat(first, 'HH:mm') === time && lightFormat(hourLater, 'HH:mm') !== time;
+  const isPlain = timeOf(first) === time && timeOf(hourLater) !== time;
   return isPlain ? first : hourLater;
 }

@@ -1,13 +1,32 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
-import { type Day, dayOf, dayOfMonth, daysBetween, laterDay, noonOf, shiftDay } from './days';
+import { type Day, dayOf, dayOfMonth, daysBetween, laterDay, noonOf, shiftDay, weekdayOf } from './days';
 import type { Chore, Recurrence } from './records';
 
 type Rhythm = Pick<Chore, 'recurrence' | 'interval' | 'anchorDay' | 'dueDate'>;
 
-export const anchorFor = (recurrence: Recurrence, dueDate: Day): number | null =>
-  recurrence === 'monthly' || recurrence === 'yearly' ? dayOfMonth(dueDate) : null;
+export const countsInMonths = (recurrence: Recurrence): boolean =>
+  recurrence === 'monthly' || recurrence === 'yearly';
+
+export function anchorFor(recurrence: Recurrence, dueDate: Day, keepsWeekday = false): number | null {
+  if (recurrence === 'weekly') return keepsWeekday ? weekdayOf(dueDate) : null;
+  return countsInMonths(recurrence) ? dayOfMonth(dueDate) : null;
+}
+
+/** The anchor that a chore must carry once its date is no longer the one that implies it. */
+export const anchorOf = (chore: Rhythm): number | null =>
+  chore.anchorDay ?? anchorFor(chore.recurrence, chore.dueDate);
+
+/** The weekday that a weekly chore is kept to, if it is. */
+export const keptWeekday = ({ recurrence, anchorDay }: Rhythm): number | null =>
+  recurrence === 'weekly' && anchorDay !== null && anchorDay <= 7 ? anchorDay : null;
+
+/** The series runs every `step` days from the last such weekday on or before the due date. */
+function nextInSeries(weekday: number, step: number, dueDate: Day, after: Day): Day {
+  const start = shiftDay(dueDate, -((weekdayOf(dueDate) - weekday + 7) % 7));
+  return shiftDay(start, (Math.floor(daysBetween(start, after) / step) + 1) * step);
+}
 
 /** The anchor day, clamped to its month, that lies nearest `target`; the earlier on a tie. */
 function nearestAnchor(target: Date, anchorDay: number): Day {
@@ -18,7 +37,9 @@ function nearestAnchor(target: Date, anchorDay: number): Day {
     .reduce((nearest, day) => (distance(day) < distance(nearest) ? day : nearest));
 }
 
-export function nextDueDate({ recurrence, interval, anchorDay, dueDate }: Rhythm, today: Day): Day {
+export function nextDueDate(rhythm: Rhythm, today: Day): Day {
+  const { recurrence, interval, anchorDay, dueDate } = rhythm;
+  const weekday = keptWeekday(rhythm);
   const from = laterDay(today, dueDate);
   switch (recurrence) {
     case 'once':
@@ -26,7 +47,7 @@ export function nextDueDate({ recurrence, interval, anchorDay, dueDate }: Rhythm
     case 'daily':
       return shiftDay(from, interval);
     case 'weekly':
-      return shiftDay(from, interval * 7);
+      return weekday ? nextInSeries(weekday, interval * 7, dueDate, from) : shiftDay(from, interval * 7);
     case 'monthly':
     case 'yearly': {
       const months = recurrence === 'yearly' ? interval * 12 : interval;

@@ -90,6 +90,7 @@ export const settingsSchema = z.object({
   reminderEnabled: z.boolean(),
   reminderTime: timeSchema,
   reminderOffered: z.boolean(),
+  spreadDismissedOn: z.optional(daySchema),
   deviceId: z.guid(),
 });
 

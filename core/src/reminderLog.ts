@@ -1,9 +1,8 @@
 import * as z from 'zod/mini';
-import { type Day, dayOf, daysBetween, instantOn, shiftDay } from './days';
+import { type Day, DAY_MS, dayOf, daysBetween, instantOn, shiftDay } from './days';
 import { daySchema, instantSchema, timeSchema } from './records';
 
 const SPENT_DAYS_KEPT = 8;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The system repeats an entry at `time` on the local clock, every day or every week. */
 export const repeatSchema = z.object({ everyDays: z.literal([1, 7]), time: timeSchema });

@@ -1,5 +1,5 @@
-import { type Day, dayOf } from './days';
-import { anchorFor, nextDueDate } from './dueDates';
+import { type Day, dayOf, shiftDay } from './days';
+import { anchorOf, nextDueDate } from './dueDates';
 import type { Chore } from './records';
 import { revise } from './versions';
 
@@ -38,7 +38,7 @@ export function tick(chore: Chore, deviceId: string, now: Date): Chore {
       // Two ticks on one day are taken back together.
       prevDueDate: doneOn(chore, today) === today ? chore.prevDueDate : chore.dueDate,
       dueDate: nextDueDate(chore, today),
-      anchorDay: chore.anchorDay ?? anchorFor(chore.recurrence, chore.dueDate),
+      anchorDay: anchorOf(chore),
     },
     now,
   );
@@ -48,3 +48,21 @@ export const dateBeforeTick = (chore: Chore): Day => chore.prevDueDate ?? chore.
 
 export const untick = (chore: Chore, now: Date): Chore =>
   revise(chore, { ...NO_TICK, dueDate: dateBeforeTick(chore) }, now);
+
+/** A tick that was moved to yesterday has no time of its own, and carries this one. */
+export const endOfDay = (day: Day): Date => new Date(`${day}T23:59:59.999`);
+
+/** The date that today's tick would have given yesterday. Null if it is the same, or there is no such tick. */
+export function dateIfDoneYesterday(chore: Chore, today: Day): Day | null {
+  if (doneOn(chore, today) !== today) return null;
+  const day = nextDueDate({ ...chore, dueDate: dateBeforeTick(chore) }, shiftDay(today, -1));
+  return day === chore.dueDate ? null : day;
+}
+
+export function backdateTick(chore: Chore, now: Date): Chore | null {
+  const today = dayOf(now);
+  const dueDate = dateIfDoneYesterday(chore, today);
+  return dueDate
+    ? revise(chore, { dueDate, lastDoneAt: endOfDay(shiftDay(today, -1)).toISOString() }, now)
+    : null;
+}

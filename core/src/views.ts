@@ -88,3 +88,13 @@ export const orderChores = (chores: readonly Chore[], today: Day): Chore[] =>
         compareCodeUnits(a.chore.id, b.chore.id),
     )
     .map(({ chore }) => chore);
+
+/** The next room after this one that has something due, going round to the first. */
+export function nextDueRoom(home: Home, roomId: string, today: Day): RoomSummary | undefined {
+  const due = countDue(home, today);
+  const rooms = liveRooms(home).map((room) => ({ room, due: due.get(room.id) ?? 0 }));
+  const index = rooms.findIndex(({ room }) => room.id === roomId);
+  return [...rooms.slice(index + 1), ...rooms.slice(0, Math.max(0, index))].find(
+    (summary) => summary.due > 0,
+  );
+}

@@ -152,6 +152,15 @@ describe('suggestions', () => {
     }
   });
 
+  test('what every home has is offered outside the garage and the basement, and no idea presumes a season', () => {
+    const everyday = SUGGESTIONS.filter(({ roomType }) => ['kitchen', 'hallway'].includes(roomType)).map(
+      ({ name }) => name,
+    );
+    for (const word of ['bins out', 'boiler', 'smoke alarm', 'carbon monoxide', 'food waste', 'pets'])
+      expect(everyday).toContainEqual(expect.stringContaining(word));
+    expect(SUGGESTIONS.filter(({ name }) => /winter|summer|spring|autumn|season/.test(name))).toEqual([]);
+  });
+
   test('each makes a valid chore, due today', () => {
     const home = homeOf({ Room: [] });
     for (const idea of SUGGESTIONS) {

@@ -15,17 +15,21 @@ const HOME = {
   Attic: [],
 };
 
+const BACKLOG = { Kitchen: due(...'ABCDEFGHIJKLMNOPQRSTUVWX') };
+
 const IN_KITCHEN = ['Kitchen, '];
 const EDITOR = [...IN_KITCHEN, 'Edit Mop, '];
 
 /**
  * Every screen and sheet: what is stored, and the controls that lead there, each by the start of its name. A
- * pair types into a field. `only` narrows a place to the controls that it adds to another.
+ * pair types into a field, and a step can also `hold` a control or `wait`. `only` narrows a place to the controls that it adds to another.
  */
 export const PLACES = {
   Onboarding: { home: null, path: [] },
   'No rooms': { home: {}, path: [], only: /^Add room/ },
   Rooms: { path: [], settings: { reminderOffered: false } },
+  'Spread offer': { home: BACKLOG, path: [], only: /^(Spread out|Not now)/ },
+  'Spread question': { home: BACKLOG, path: ['Spread out'] },
   'Add room': { path: ['Add room'] },
   Suggestions: { path: ['Add room', 'Save', 'Wipe the sink'] },
   'Room menu': { path: ['Options for Attic'] },
@@ -36,6 +40,8 @@ export const PLACES = {
   'Empty room': { path: ['Shed, '] },
   'Quiet room': { path: ['Porch, '], only: /Step|^Next/ },
   'Done menu': { path: [...IN_KITCHEN, 'Bins'] },
+  'Put off': { path: [...IN_KITCHEN, { hold: 'Edit Mop, ' }] },
+  'Done today': { path: [...IN_KITCHEN, 'Dust', { wait: 2500 }, 'Dust'], only: /^Done yesterday/ },
   'New chore': { path: [...IN_KITCHEN, 'Add chore', ['Name', 'Windows']], only: /^(Save|Cancel)/ },
   Editor: { path: EDITOR },
   'Delete chore': { path: [...EDITOR, 'Delete'] },

@@ -28,7 +28,9 @@ async function tour(app, inspect) {
   await visit('Room menu', 'Options for Kitchen');
   await visit('Rename', 'Rename');
   await visit('Room', 'Cancel', 'Kitchen, 4 due');
-  await app.press('Add chore');
+  await app.edit('Mop the floor');
+  await visit('Editor');
+  await app.press('Cancel', 'Add chore');
   await visit('Editor, with an error', 'Save');
   await app.press('Cancel', 'Back', 'Laundry, 1 due');
   await app.tick('Wash the towels');

@@ -88,7 +88,15 @@ async function visitor(newApp, [width, height], entries, path) {
     await app.store(entries, { replacing: true });
     await app.page.goto(app.url);
     await app.page.getByRole('button').first().waitFor();
-    for (const step of path) await (Array.isArray(step) ? app.field(step[0]).fill(step[1]) : tap(step));
+    for (const step of path) {
+      if (Array.isArray(step)) await app.field(step[0]).fill(step[1]);
+      else if (step.wait) await app.page.waitForTimeout(step.wait);
+      else if (step.hold)
+        await finger
+          .tap(await spotOf(step.hold), { whileDown: () => app.page.waitForTimeout(900) })
+          .then(() => app.page.waitForTimeout(520));
+      else await tap(step);
+    }
   }
 
   return { app, tap, arrive };

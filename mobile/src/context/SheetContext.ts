@@ -8,6 +8,8 @@ export interface Question {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Set when confirming loses nothing. */
+  isHarmless?: boolean;
   onConfirm?: () => void;
 }
 

@@ -12,6 +12,7 @@ import {
   noonOf,
   type PlannedReminder,
   type Problem,
+  shiftDay,
 } from '@room-based-chore/core';
 import { format } from 'date-fns/format';
 import { t, type TextKey } from '.';
@@ -32,13 +33,19 @@ const DAYS_BY_NAME = new Map<number, TextKey>([
   [1, 'day.tomorrow'],
 ]);
 
-export function dayName(day: Day, today: Day): string {
-  const distance = daysBetween(today, day);
-  const name = DAYS_BY_NAME.get(distance);
-  if (name) return t(name);
-  if (Math.abs(distance) <= DAYS_WITH_WEEKDAY) return format(noonOf(day), 'EEE d MMM');
+export function shortDate(day: Day, today: Day): string {
+  if (Math.abs(daysBetween(today, day)) <= DAYS_WITH_WEEKDAY) return format(noonOf(day), 'EEE d MMM');
   return format(noonOf(day), day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
 }
+
+export function dayName(day: Day, today: Day): string {
+  const name = DAYS_BY_NAME.get(daysBetween(today, day));
+  return name ? t(name) : shortDate(day, today);
+}
+
+const A_SUNDAY = '2026-01-04';
+
+export const weekdayName = (weekday: number): string => format(noonOf(shiftDay(A_SUNDAY, weekday)), 'EEEE');
 
 /** Where a choice leaves a chore. */
 export const dueText = (day: Day, today: Day): string =>

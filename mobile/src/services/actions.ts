@@ -29,12 +29,13 @@ export function createActions(store: AppStore, world: World) {
 
   function changeChore(
     id: string,
-    change: (chore: core.Chore, now: Date) => core.Chore,
+    change: (chore: core.Chore, now: Date) => core.Chore | null,
     kind?: Undoable['kind'],
   ) {
     apply((home) => {
       const chore = core.findChore(home, id);
-      return { changes: { chores: chore ? [change(chore, world.now())] : [] } };
+      const changed = chore && change(chore, world.now());
+      return { changes: { chores: changed ? [changed] : [] } };
     }, kind);
   }
 
@@ -77,6 +78,10 @@ export function createActions(store: AppStore, world: World) {
     tick: (id: string) =>
       changeChore(id, (chore, now) => core.tick(chore, store.getState().settings.deviceId, now), 'tick'),
     untick: (id: string) => changeChore(id, core.untick),
+    doneYesterday: (id: string) => changeChore(id, core.backdateTick, 'doneYesterday'),
+    postpone: (id: string, kind: core.Postponement) =>
+      changeChore(id, (chore, now) => core.postpone(chore, kind, now), 'postponement'),
+    spreadOut: () => void apply((home) => core.spreadOut(home, world.now()), 'spread'),
     undo() {
       const changes = undoableAction(store.getState())?.changes ?? [];
       const chores = changes.map(({ before, after }) => core.revertTo(before, after, world.now()));

@@ -34,7 +34,7 @@ export interface StoredState {
 
 /** An action that the toast offers to take back. */
 export interface Undoable {
-  kind: 'tick' | 'changeOfRoom';
+  kind: 'tick' | 'doneYesterday' | 'postponement' | 'spread' | 'changeOfRoom';
   changes: { before: Chore; after: Chore }[];
 }
 

@@ -37,7 +37,13 @@ const both =
 function screensOf(phone) {
   const { home, today } = phone.state();
   const describe = (chore) =>
-    [chore.name, chore.note, choreState(chore, today) === 'done' && chore.dueDate].filter(Boolean).join(' ');
+    [
+      chore.name,
+      chore.note,
+      { done: chore.dueDate, upcoming: `for ${chore.dueDate}` }[choreState(chore, today)],
+    ]
+      .filter(Boolean)
+      .join(' ');
   return Object.fromEntries(
     liveRooms(home).map(({ id, name, color }) => [
       color === '#2F7A4B' ? name : `${name} ${color}`,
@@ -58,6 +64,12 @@ describe.each(['A', 'B'])('when %s syncs first', (first) => {
     ['a new name and a tick', edit('Bins', { name: 'Trash' }), tick('Bins'), kitchen('Trash 2027-01-13')],
     ['a move and a tick', move('Bins', 'Hall'), tick('Bins'), { ...kitchen(), Hall: ['Bins 2027-01-13'] }],
     ['a tick, and a tick undone', tick('Bins'), both(tick('Bins'), undo), kitchen('Bins 2027-01-13')],
+    [
+      'a postponement and a note',
+      (phone) => phone.actions.postpone(phone.chore('Bins').id, 'tomorrow'),
+      edit('Bins', { note: 'green' }),
+      kitchen('Bins green for 2027-01-07'),
+    ],
     ['two ticks', tick('Bins'), tick('Bins'), kitchen('Bins 2027-01-13')],
     ['two names', edit('Bins', { name: 'Z' }), edit('Bins', { name: 'Trash' }), kitchen('Trash')],
     ['a deletion and a tick', remove('Bins'), tick('Bins'), kitchen()],

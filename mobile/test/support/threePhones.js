@@ -22,6 +22,8 @@ function randomEdit(chance, { actions, state }, chosenChore) {
   chance.weighted([
     [14, () => actions.tick(chore)],
     [3, () => [actions.tick(chore), actions.undo()]],
+    [2, () => actions.postpone(chore, chance.pick(['tomorrow', 'nextWeek', 'skip']))],
+    [1, () => actions.doneYesterday(chore)],
     [4, actions.undo],
     [3, () => actions.untick(chore)],
     [7, () => actions.editChore(chore, { name })],

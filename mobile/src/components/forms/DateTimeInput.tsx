@@ -1,6 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { dayOf, instantOfTime, noonOf } from '@room-based-chore/core';
-import { lightFormat } from 'date-fns/lightFormat';
+import { dayOf, instantOfTime, noonOf, timeOf } from '@room-based-chore/core';
 import { Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { fullDate, timeOfDay } from '../../locales/phrases';
@@ -24,8 +23,7 @@ export function DateTimeInput({ mode, label, value, onChange, style }: DateTimeI
   const picker = {
     mode,
     value: isDate ? noonOf(value) : instantOfTime(value),
-    onValueChange: (_event: unknown, picked: Date) =>
-      onChange(isDate ? dayOf(picked) : lightFormat(picked, 'HH:mm')),
+    onValueChange: (_event: unknown, picked: Date) => onChange(isDate ? dayOf(picked) : timeOf(picked)),
   };
 
   if (Platform.OS === 'ios') {

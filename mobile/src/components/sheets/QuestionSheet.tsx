@@ -9,6 +9,7 @@ export function QuestionSheet({
   message,
   confirmLabel,
   cancelLabel = t('common.cancel'),
+  isHarmless,
   onConfirm,
 }: Question) {
   const { closeThen, dismiss } = useSheets();
@@ -17,7 +18,7 @@ export function QuestionSheet({
     <SheetFrame
       title={title}
       cancel={{ label: cancelLabel, onPress: dismiss }}
-      confirm={{ label: confirmLabel, onPress: closeThen(onConfirm), destructive: true }}
+      confirm={{ label: confirmLabel, onPress: closeThen(onConfirm), destructive: !isHarmless }}
     >
       <AppText tone="grey" role="alert">
         {message}

@@ -7,11 +7,21 @@ export function toastText({ kind, changes }: Undoable, home: Home, today: Day) {
   const chore = changes[0]?.after;
   if (!chore) return null;
   const { name } = chore;
+  const back = t('toast.back', { day: dayName(chore.dueDate, today) });
   switch (kind) {
     case 'tick':
       return {
         title: t('toast.ticked', { name }),
-        detail: isFinished(chore) ? undefined : t('toast.back', { day: dayName(chore.dueDate, today) }),
+        detail: isFinished(chore) ? undefined : back,
+      };
+    case 'doneYesterday':
+      return { title: t('toast.doneYesterday', { name }), detail: back };
+    case 'postponement':
+      return { title: t('toast.moved', { name }), detail: back };
+    case 'spread':
+      return {
+        title: t('spread.action'),
+        detail: t('toast.spread', { count: changes.filter(({ after }) => after.dueDate > today).length }),
       };
     case 'changeOfRoom':
       return {

@@ -4,7 +4,7 @@ import { radius, space, type Tints } from '../../theme';
 import { AppText } from './AppText';
 import { Tappable, type TappableProps } from './Tappable';
 
-interface Props extends Pick<TappableProps, 'style' | 'disabled'> {
+interface Props extends Pick<TappableProps, 'style' | 'disabled' | 'isSteady'> {
   label: string;
   /** A second line, which is also part of the name. */
   detail?: string;
@@ -24,6 +24,7 @@ export function Button({
   busy,
   tints,
   disabled,
+  isSteady,
   style,
 }: Props) {
   const { colors, brand } = useTheme();
@@ -40,6 +41,7 @@ export function Button({
       aria-label={detail ? `${label}, ${detail}` : label}
       aria-busy={busy}
       disabled={disabled || busy}
+      isSteady={isSteady}
       onPress={onPress}
       style={[styles.button, kind !== 'plain' && styles.solid, { backgroundColor: background }, style]}
     >

@@ -5,14 +5,16 @@ import { DateTimeInput } from '../../components/forms/DateTimeInput';
 import { Field, useInputStyle } from '../../components/forms/Field';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
+import { ToggleField } from '../../components/forms/ToggleField';
 import { SheetFrame } from '../../components/sheets/SheetFrame';
 import { useFirstFocus } from '../../components/sheets/useFirstFocus';
 import { Button } from '../../components/ui/Button';
 import { useAppState, useServices, useToday } from '../../context/ServicesContext';
 import { useSheets } from '../../context/SheetContext';
 import { t } from '../../locales';
-import { problemText, rhythmOf } from '../../locales/phrases';
+import { problemText, rhythmOf, weekdayName } from '../../locales/phrases';
 import { space, useTextScale } from '../../theme';
+import { postponementChoices } from './postponementChoices';
 import { useChoreForm } from './useChoreForm';
 
 const INTERVALS = Array.from({ length: LIMITS.interval }, (_, index) => ({
@@ -54,6 +56,14 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
     close();
     onSaved?.(form.id);
   }
+  // What else was typed is saved with it. A chore that is put off is not followed down the page.
+  const postponing = form.preview
+    ? postponementChoices(form.preview, today, (kind) => {
+        if (!form.save()) return;
+        close();
+        actions.postpone(form.id, kind);
+      })
+    : [];
   const askToDelete = ({ id, name }: Chore) =>
     ask({
       title: t('editor.deleteTitle', { name }),
@@ -115,6 +125,20 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
           style={dateStyle}
         />
       </Field>
+      {postponing.length > 0 && (
+        <View style={styles.choices}>
+          {postponing.map((choice) => (
+            <Button key={choice.label} {...choice} kind="soft" style={styles.choice} />
+          ))}
+        </View>
+      )}
+      {draft.recurrence === 'weekly' && (
+        <ToggleField
+          label={t('editor.keepTo', { weekday: weekdayName(form.weekday) })}
+          value={draft.keepsWeekday ?? false}
+          onChange={(keepsWeekday) => change({ keepsWeekday })}
+        />
+      )}
       <TextField
         label={t('editor.note')}
         value={draft.note ?? ''}
@@ -136,5 +160,7 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs + 2 },
+  choice: { flexGrow: 1, paddingHorizontal: space.xxs + 2 },
   note: { minHeight: 68, textAlignVertical: 'top' },
 });

@@ -57,6 +57,7 @@ export const ChoreRow = memo(function ChoreRow({ id, tints, actions }: Props) {
         aria-label={t('room.edit', { name: chore.name, details })}
         {...aim}
         onPress={() => actions.pressRow(chore)}
+        onLongPress={() => actions.holdRow(chore)}
         style={styles.text}
       >
         <StruckName

@@ -1,4 +1,13 @@
-import { type Chore, dateBeforeTick, type Day, dayOf, isFinished, nextDueDate } from '@room-based-chore/core';
+import {
+  type Chore,
+  dateBeforeTick,
+  dateIfDoneYesterday,
+  type Day,
+  dayOf,
+  endOfDay,
+  isFinished,
+  nextDueDate,
+} from '@room-based-chore/core';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { useAppState, useServices, useToday } from '../../context/ServicesContext';
 import { useSheets } from '../../context/SheetContext';
@@ -10,10 +19,12 @@ import { useOpenChore } from './useOpenChore';
 function whenDone({ lastDoneAt, lastDoneBy }: Chore, deviceId: string, today: Day): string | false {
   if (lastDoneAt === null) return false;
   const at = new Date(lastDoneAt);
-  return t(lastDoneBy === null || lastDoneBy === deviceId ? 'room.doneAt' : 'room.doneElsewhereAt', {
-    day: dayName(dayOf(at), today),
-    time: timeOfDay(at, uses24HourClock()),
-  });
+  const day = dayName(dayOf(at), today);
+  const hasTime = at.getTime() !== endOfDay(dayOf(at)).getTime();
+  const done = hasTime
+    ? t('room.doneAt', { day, time: timeOfDay(at, uses24HourClock()) })
+    : t('room.doneOn', { day });
+  return lastDoneBy === null || lastDoneBy === deviceId ? done : t('room.elsewhere', { done });
 }
 
 export function DoneMenu({ chore, onDoneAgain }: { chore: Chore; onDoneAgain: () => void }) {
@@ -30,12 +41,16 @@ export function DoneMenu({ chore, onDoneAgain }: { chore: Chore; onDoneAgain: ()
   });
   const notDone = choice(t('room.notDone'), dateBeforeTick(chore), () => actions.untick(chore.id));
   const doneAgain = choice(t('room.doneAgain'), nextDueDate(chore, today), onDoneAgain);
+  const earlierDate = dateIfDoneYesterday(chore, today);
+  const yesterday = earlierDate
+    ? [choice(t('room.doneYesterday'), earlierDate, () => actions.doneYesterday(chore.id))]
+    : [];
 
   return (
     <MenuSheet
       title={chore.name}
       note={whenDone(chore, deviceId, today)}
-      actions={isFinished(chore) ? [notDone] : [notDone, doneAgain]}
+      actions={isFinished(chore) ? [notDone] : [notDone, ...yesterday, doneAgain]}
     />
   );
 }

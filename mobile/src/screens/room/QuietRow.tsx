@@ -9,6 +9,8 @@ import { useHome, useToday } from '../../context/ServicesContext';
 import { t } from '../../locales';
 import { dayName } from '../../locales/phrases';
 import { space, timing, type Tints } from '../../theme';
+import { NextRoomButton } from './NextRoomButton';
+import { QUIET_ROW } from './sink/order';
 import type { Sink } from './sink/sink';
 
 const FADE_IN = play({ opacity: 0 }, { opacity: 1 }, timing.sink * 1.5);
@@ -31,6 +33,7 @@ export function QuietRow({ roomId, tints, sink }: { roomId: string; tints: Tints
         <AppText variant="caption" tone="grey" centered>
           {nextUp && nextUp > today ? t('room.nextUp', { day: dayName(nextUp, today) }) : ' '}
         </AppText>
+        <NextRoomButton roomId={roomId} tints={tints} isSteady={() => sink.isSteady(QUIET_ROW)} />
       </MotionView>
     </View>
   );
@@ -43,7 +46,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xxs,
-    padding: space.md,
+    paddingVertical: space.xs,
+    paddingRight: space.md,
     paddingLeft: BINDING,
     borderBottomWidth: 1,
   },

@@ -5,7 +5,10 @@ import {
   type Day,
   draftOf,
   findChore,
-  scheduleAfter,
+  isPossibleDate,
+  keptWeekday,
+  weekdayOf,
+  withEdits,
 } from '@room-based-chore/core';
 import { useState } from 'react';
 import { useHome, useServices, useToday } from '../../context/ServicesContext';
@@ -25,14 +28,20 @@ export function useChoreForm(roomId: string, chore?: Chore) {
   useOpenChore(id);
 
   const { dueDate: givenDate, ...edited } = form.edited;
-  const ownDate = chore && latest ? scheduleAfter(latest, edited, today).dueDate : today;
+  const ownDate = chore && latest ? withEdits(latest, edited, today).dueDate : today;
   const date = givenDate === null || givenDate === undefined ? {} : { dueDate: givenDate };
+  const dueDate = givenDate ?? ownDate;
+  const isWhole = isPossibleDate(dueDate);
+  const preview = chore && latest && isWhole ? withEdits(latest, { ...edited, ...date }, today) : undefined;
 
   return {
     ...form,
     id,
-    dueDate: givenDate ?? ownDate,
-    changeDate: (dueDate: Day) => form.change({ dueDate: dueDate === ownDate ? null : dueDate }),
+    dueDate,
+    /** The chore as saving would leave it. */
+    preview,
+    weekday: (preview && keptWeekday(preview)) ?? weekdayOf(isWhole ? dueDate : today),
+    changeDate: (day: Day) => form.change({ dueDate: day === ownDate ? null : day }),
     /** Returns whether it went through. */
     save: () =>
       form.accept(

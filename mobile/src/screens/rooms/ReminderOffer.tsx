@@ -39,7 +39,7 @@ export function ReminderOffer() {
       title={t('reminder.offerTitle')}
       accept={{ label: t('reminder.accept'), onPress: accept }}
       dismiss={{
-        label: t('reminder.decline'),
+        label: t('common.notNow'),
         onPress: () => actions.changeSettings({ reminderOffered: true }),
       }}
     >

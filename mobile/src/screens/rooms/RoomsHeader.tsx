@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LostSharingNotice } from '../../components/LostSharingNotice';
 import { RefreshButton } from '../../components/RefreshButton';
@@ -7,10 +8,9 @@ import { useAppState, useHome, useServices } from '../../context/ServicesContext
 import { useTheme } from '../../context/ThemeContext';
 import { t } from '../../locales';
 import { space } from '../../theme';
-import { ReminderOffer } from './ReminderOffer';
 
 /** `dueCount` is null in a home with no rooms. */
-export function RoomsHeader({ dueCount }: { dueCount: number | null }) {
+export function RoomsHeader({ dueCount, children }: { dueCount: number | null; children: ReactNode }) {
   const { actions } = useServices();
   const { colors } = useTheme();
   const name = useHome((home) => home.household.record.name);
@@ -35,7 +35,7 @@ export function RoomsHeader({ dueCount }: { dueCount: number | null }) {
           onAction={actions.dismissSetAside}
         />
       )}
-      <ReminderOffer />
+      {children}
     </View>
   );
 }

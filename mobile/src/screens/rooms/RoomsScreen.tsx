@@ -15,6 +15,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { t } from '../../locales';
 import { size, space, useTextScale } from '../../theme';
 import { AddRoomSheet } from './AddRoomSheet';
+import { Offers } from './Offers';
 import { RoomMenu } from './RoomMenu';
 import { RoomsHeader } from './RoomsHeader';
 import { RoomTile } from './RoomTile';
@@ -59,7 +60,11 @@ export function RoomsScreen() {
           styles.content,
           { paddingBottom: aboveTabBar + size.floatingButton + space.xs },
         ]}
-        ListHeaderComponent={<RoomsHeader dueCount={tiles.length > 0 ? totalDue(tiles) : null} />}
+        ListHeaderComponent={
+          <RoomsHeader dueCount={tiles.length > 0 ? totalDue(tiles) : null}>
+            <Offers home={home} today={today} />
+          </RoomsHeader>
+        }
         ListEmptyComponent={
           <Card style={styles.empty}>
             <EmptyState icon="grid-outline" title={t('rooms.emptyTitle')} message={t('rooms.emptyMessage')}>

@@ -1,14 +1,16 @@
 import {
   distinctByName,
   findRoom,
+  nameKey,
   type Problems,
   type Suggestion,
   suggestionsFor,
 } from '@room-based-chore/core';
 import { FlashList } from '@shopify/flash-list';
-import { type Ref, useCallback, useState } from 'react';
+import { type Ref, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SheetFrame } from '../../components/sheets/SheetFrame';
+import { Button } from '../../components/ui/Button';
 import { Remark } from '../../components/ui/Remark';
 import { useServices } from '../../context/ServicesContext';
 import { useSheets } from '../../context/SheetContext';
@@ -38,11 +40,17 @@ export function SuggestionsSheet({ roomId }: { roomId: string }) {
   const [problems, setProblems] = useState<Problems | null>(null);
   useUnsavedInput(picked.length > 0);
 
+  const pickedNames = new Set(picked.map(({ name }) => nameKey(name)));
+  const allIdeas = useMemo(() => distinctByName(ideas), [ideas]);
+  const hasAll = picked.length === allIdeas.length;
+
+  // One name is one choice, under however many room types it is listed.
   const toggle = useCallback(
     (idea: Suggestion) =>
-      setPicked((current) =>
-        current.includes(idea) ? current.filter((other) => other !== idea) : [...current, idea],
-      ),
+      setPicked((current) => {
+        const others = current.filter(({ name }) => nameKey(name) !== nameKey(idea.name));
+        return others.length < current.length ? others : [...current, idea];
+      }),
     [],
   );
 
@@ -55,9 +63,18 @@ export function SuggestionsSheet({ roomId }: { roomId: string }) {
   return (
     <SheetFrame
       title={t('suggestions.title')}
+      corner={
+        ideas.length > 0 && (
+          <Button
+            kind="plain"
+            label={t(hasAll ? 'suggestions.selectNone' : 'suggestions.selectAll')}
+            onPress={() => setPicked(hasAll ? [] : distinctByName([...picked, ...ideas]))}
+          />
+        )
+      }
       cancel={{ label: t('suggestions.skip'), onPress: close }}
       confirm={{
-        label: t('suggestions.add', { count: distinctByName(picked).length }),
+        label: t('suggestions.add', { count: picked.length }),
         onPress: add,
         disabled: picked.length === 0,
       }}
@@ -83,7 +100,7 @@ export function SuggestionsSheet({ roomId }: { roomId: string }) {
               <SuggestionRow
                 idea={item}
                 startsGroup={room?.type === 'custom' && ideas[index - 1]?.roomType !== item.roomType}
-                picked={picked.includes(item)}
+                picked={pickedNames.has(nameKey(item.name))}
                 onToggle={toggle}
               />
             )}

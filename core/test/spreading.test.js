@@ -1,0 +1,106 @@
+import { seeded } from '../../test-support/chance';
+import { numbered } from '../../test-support/records';
+import * as core from '../src';
+import { homeOf, local, momentAt, ZONES } from './support';
+
+const TODAY = '2027-01-06';
+const SEVEN_ROOMS = ['kitchen', 'bathroom', 'bedroom', 'living', 'office', 'hallway', 'garden'];
+
+const apply = (home, { changes }) => core.commit(home, changes);
+const spread = (home, day) => apply(home, core.spreadOut(home, local(day)));
+const dueOn = (home, day) => core.liveChores(home).filter(({ dueDate }) => dueDate <= day);
+
+function homeFrom(types, day, isPicked = () => true) {
+  let home = homeOf(Object.fromEntries(types.map((type) => [type, { type }])));
+  for (const room of core.liveRooms(home))
+    home = apply(
+      home,
+      core.addSuggestions(
+        home,
+        room.id,
+        core.suggestionsFor(home, room, day).filter(isPicked),
+        momentAt(local(day)),
+      ),
+    );
+  return home;
+}
+
+/** Ticks what is due each day for eight weeks, and returns the heaviest day's load over the mean. */
+function live(first, start, awayFrom = Infinity) {
+  let home = spread(first, start);
+  const loads = [];
+  for (let days = 0; days < 56; days++) {
+    const day = core.shiftDay(start, days);
+    if (days >= awayFrom && days < awayFrom + 14) continue;
+    if (days === awayFrom + 14) home = spread(home, day);
+    const due = dueOn(home, day);
+    loads.push(due.length);
+    home = core.commit(home, { chores: due.map((chore) => core.tick(chore, 'device', local(day))) });
+  }
+  return (Math.max(...loads) * loads.length) / loads.reduce((sum, load) => sum + load);
+}
+
+afterEach(() => setTimeZone('UTC'));
+
+test.each(ZONES)('in %s, every idea for seven rooms gives eight even weeks', (zone) => {
+  setTimeZone(zone);
+  expect(live(homeFrom(SEVEN_ROOMS, TODAY), TODAY)).toBeLessThanOrEqual(1.3);
+});
+
+test('so do other homes, begun on any day, with a fortnight away in the middle', () => {
+  const heaviest = numbered(Number(process.env.SEEDS ?? 30)).map((_, seed) => {
+    const chance = seeded(seed);
+    const start = core.shiftDay(TODAY, chance.between(0, 364));
+    const extras = core.ROOM_TYPES.slice(3, -1).filter(() => chance.between(0, 2) === 0);
+    const home = homeFrom([...core.ROOM_TYPES.slice(0, 3), ...extras], start, () => chance.between(0, 4) > 0);
+    return live(home, start, chance.between(18, 24));
+  });
+  expect(Math.max(...heaviest)).toBeLessThanOrEqual(1.3);
+});
+
+test('each chore stays within a period and 90 days, the same every time, and then no more is offered', () => {
+  const home = homeFrom(SEVEN_ROOMS, TODAY);
+  const { changes } = core.spreadOut(home, local(TODAY));
+  for (const chore of changes.chores) {
+    const period = core.nextDueDate({ ...chore, anchorDay: null, dueDate: TODAY }, TODAY);
+    expect(chore.dueDate < period && core.daysBetween(TODAY, chore.dueDate) <= 90).toBe(true);
+  }
+  const shuffled = { ...home, chores: new Map([...home.chores].reverse()) };
+  expect(core.spreadOut(shuffled, local(TODAY)).changes).toEqual(changes);
+  expect(dueOn(apply(home, { changes }), TODAY)).toHaveLength(core.spreadToOffer(home, TODAY).staying);
+  expect(core.spreadToOffer(apply(home, { changes }), TODAY)).toBeNull();
+});
+
+test('one-offs, every-day chores and kept weekdays stay, and only an idea never ticked takes a new anchor', () => {
+  const monthly = { recurrence: 'monthly', anchorDay: 1, dueDate: '2027-01-01' };
+  const late = { dueDate: '2027-01-05' };
+  const home = homeOf({
+    Kitchen: [
+      { recurrence: 'once', ...late },
+      { recurrence: 'daily', ...late },
+      { anchorDay: 2, ...late },
+      { ...monthly, name: 'Own' },
+      {
+        ...monthly,
+        name: 'Ticked',
+        suggestionId: 'a',
+        lastDoneAt: '2026-12-01T08:00:00.000Z',
+        prevDueDate: '2026-12-01',
+      },
+      { ...monthly, name: 'Fresh', suggestionId: 'a' },
+    ],
+  });
+  const moved = core.spreadOut(home, local(TODAY)).changes.chores;
+  expect(moved.map((chore) => [chore.name, chore.anchorDay, core.choreState(chore, TODAY)])).toEqual([
+    ['Own', 1, 'upcoming'],
+    ['Ticked', 1, 'upcoming'],
+    ['Fresh', core.dayOfMonth(moved[2].dueDate), 'upcoming'],
+  ]);
+});
+
+test.each([
+  [17, null],
+  [18, 15],
+])('with %d weekly chores due, the offer takes %s off today', (count, leaving) => {
+  expect(core.spreadToOffer(homeOf({ Kitchen: numbered(count) }), TODAY)?.leaving ?? null).toBe(leaving);
+});

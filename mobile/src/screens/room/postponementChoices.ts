@@ -1,0 +1,10 @@
+import { type Chore, type Day, type Postponement, postponements } from '@room-based-chore/core';
+import { t } from '../../locales';
+import { shortDate } from '../../locales/phrases';
+
+export const postponementChoices = (chore: Chore, today: Day, choose: (kind: Postponement) => void) =>
+  postponements(chore, today).map(({ kind, day }) => ({
+    label: t(`postpone.${kind}`),
+    detail: shortDate(day, today),
+    onPress: () => choose(kind),
+  }));

@@ -1,0 +1,42 @@
+import { daysBetween, type Home, spreadToOffer } from '@room-based-chore/core';
+import { useMemo } from 'react';
+import { Offer } from '../../components/ui/Offer';
+import { Remark } from '../../components/ui/Remark';
+import { useAppState, useServices } from '../../context/ServicesContext';
+import { useSheets } from '../../context/SheetContext';
+import { t } from '../../locales';
+import { ReminderOffer } from './ReminderOffer';
+
+const DAYS_DISMISSED = 7;
+
+/** One offer at a time, the most pressing first. */
+export function Offers({ home, today }: { home: Home; today: string }) {
+  const { actions } = useServices();
+  const { ask } = useSheets();
+  const dismissedOn = useAppState(({ settings }) => settings.spreadDismissedOn);
+  const isDismissed = dismissedOn !== undefined && Math.abs(daysBetween(dismissedOn, today)) < DAYS_DISMISSED;
+  const spread = useMemo(() => (isDismissed ? null : spreadToOffer(home, today)), [isDismissed, home, today]);
+  if (!spread) return <ReminderOffer />;
+
+  const { leaving, staying } = spread;
+  const askToSpread = () =>
+    ask({
+      title: t('spread.question', { leaving }),
+      message: t('spread.explanation', { staying }),
+      confirmLabel: t('spread.action'),
+      isHarmless: true,
+      onConfirm: actions.spreadOut,
+    });
+  return (
+    <Offer
+      title={t('spread.offerTitle')}
+      accept={{ label: t('spread.action'), onPress: askToSpread }}
+      dismiss={{
+        label: t('common.notNow'),
+        onPress: () => actions.changeSettings({ spreadDismissedOn: today }),
+      }}
+    >
+      <Remark text={t('spread.offerMessage', { staying })} />
+    </Offer>
+  );
+}
