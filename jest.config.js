@@ -21,7 +21,7 @@ const onPhone = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
-  globalSetup: '<rootDir>/test-support/firstRelease.js',
+  globalSetup: '<rootDir>/test-support/jestSetup.js',
 
   projects: [
     inNode('core', 'core/test'),

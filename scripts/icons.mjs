@@ -19,13 +19,15 @@ const zoomed = (svg, inset) =>
 
 const browser = await chromium.launch({ executablePath: findBrowser() });
 for (const [name, svg, side, background] of [
-  ['icon', zoomed(mark, 150), 1024, '#2F7A4B'],
-  ['mark', mark, 1024],
-  ['silhouette', silhouette, 1024],
-  ['notification', zoomed(silhouette, 255), 96],
+  ['assets/icon', zoomed(mark, 150), 1024, '#2F7A4B'],
+  ['assets/mark', mark, 1024],
+  ['assets/silhouette', silhouette, 1024],
+  ['assets/notification', zoomed(silhouette, 255), 96],
+  ['public/icon-192', zoomed(mark, 150), 192, '#2F7A4B'],
+  ['public/icon-512', zoomed(mark, 100), 512, '#2F7A4B'],
 ]) {
   const page = await browser.newPage({ viewport: { width: side, height: side } });
   await page.setContent(`<body style="margin:0;display:grid;background:${background ?? 'none'}">${svg}`);
-  await page.screenshot({ path: inRoot(`mobile/assets/${name}.png`), omitBackground: !background });
+  await page.screenshot({ path: inRoot(`mobile/${name}.png`), omitBackground: !background });
 }
 await browser.close();

@@ -21,5 +21,5 @@ writeFileSync(
   ].join('\n'),
 );
 
-for (const project of ['core', 'backend', 'mobile'])
+for (const project of ['core', 'backend', 'mobile', 'mobile/serviceWorker'])
   node([inRoot('node_modules/typescript/bin/tsc'), '-p', project]);

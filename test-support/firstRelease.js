@@ -33,5 +33,4 @@ async function buildFirstRelease() {
   });
 }
 
-// Jest runs the module itself, once, before the tests.
-module.exports = Object.assign(buildFirstRelease, { FIRST_RELEASE });
+module.exports = { FIRST_RELEASE, buildFirstRelease };

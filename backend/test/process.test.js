@@ -132,6 +132,16 @@ test('the app is served compressed, its scripts cached for good and its page nev
   await script.text();
 });
 
+test('a screen’s address is answered with the app, and nothing else is', async () => {
+  const { url } = await start();
+  const answers = async (...paths) =>
+    Promise.all(paths.map(async (path) => (await fetch(url + path, { redirect: 'manual' })).status));
+  expect(await answers('/settings', '/join', '/room/a-1?sheet', '/sw.js')).toEqual([200, 200, 200, 200]);
+  expect(await answers('/households', '/api/join', '/room/a/b', '/_expo/gone.js')).toEqual([
+    404, 404, 404, 404,
+  ]);
+});
+
 describeWithMongo('on MongoDB', () => {
   let mongo;
   beforeAll(async () => (mongo = await startMongo()));

@@ -1,3 +1,4 @@
+export * from './addresses';
 export * from './choreEdits';
 export * from './days';
 export * from './dueDates';

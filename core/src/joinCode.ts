@@ -8,7 +8,7 @@ const LONGEST_PASTE = 2000;
 const SYMBOL = `[${JOIN_CODE_ALPHABET}]`;
 const NOT_A_SYMBOL = new RegExp(`[^${JOIN_CODE_ALPHABET}]`, 'g');
 const CODE_AS_A_WORD = `(${SYMBOL}{4}[\\s\\u2010-\\u2015-]?${SYMBOL}{4})(?![A-Za-z0-9])`;
-const INVITATION_CODE = new RegExp(`Join\\s+code:\\s*(${SYMBOL}{${JOIN_CODE_LENGTH}})`, 'g');
+const INVITATION_CODE = new RegExp(`(?:Join\\s+code:\\s*|/join#)(${SYMBOL}{${JOIN_CODE_LENGTH}})`, 'g');
 const LABELLED_CODE = new RegExp(`code\\W*(?:is\\W+)?${CODE_AS_A_WORD}`, 'gi');
 const CAPITALISED_CODE = new RegExp(`\\b${CODE_AS_A_WORD}`, 'g');
 

@@ -91,6 +91,7 @@ export const settingsSchema = z.object({
   reminderTime: timeSchema,
   reminderOffered: z.boolean(),
   spreadDismissedOn: z.optional(daySchema),
+  installHintSeen: z.optional(z.boolean()),
   deviceId: z.guid(),
 });
 

@@ -1,5 +1,5 @@
 import type { Day } from './days';
-import { type Home, recordsOf } from './home';
+import { type Home, isShared, recordsOf } from './home';
 import type { Chore, Room } from './records';
 import { compareCodeUnits, compareNames } from './text';
 import { choreState, type ChoreState, hasExpired, isFinished } from './ticking';
@@ -26,6 +26,9 @@ export const liveRooms = (home: Home): Room[] =>
   recordsOf(home.rooms)
     .filter((room) => !room.deleted)
     .sort((a, b) => a.sortOrder - b.sortOrder || compareCodeUnits(a.id, b.id));
+
+/** Whether replacing this home calls for a question. */
+export const hasAnythingToLose = (home: Home): boolean => liveRooms(home).length > 0 || isShared(home);
 
 // Several screens ask after each change, and a home never changes in place.
 const liveChoresByHome = new WeakMap<Home, readonly Chore[]>();

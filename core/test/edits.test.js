@@ -194,6 +194,7 @@ test.each([
   'hey, the code is abcd 2345!',
   'Join “Us” in Room Based Chore. Join code: ABCD2345 and the door code is WXYZ6789, code whatever',
   `Join code: ABCD2345see you ${'there '.repeat(400)}`,
+  'look: https://chores.example/join#ABCD2345 ok',
   'use ABCD2345 when you get back',
 ])('the join code is found in %j', (typed) => {
   expect(core.cleanJoinCode(typed)).toBe('ABCD2345');

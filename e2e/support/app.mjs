@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { homeRecords, storedEntries } from '../../test-support/records.js';
 
@@ -34,9 +35,11 @@ export class App {
     await this.page.goto(this.url);
   }
 
+  reopen = () => this.page.goto(this.url);
+
   async reopenAt(time) {
     await this.page.clock.setSystemTime(time);
-    await this.page.reload();
+    await this.reopen();
   }
 
   role = (role, name) => this.page.getByRole(role, { name, exact: true });
@@ -128,6 +131,19 @@ export class App {
         key.includes('/chore/') ? JSON.parse(value).record : [],
       ),
     );
+
+  async saveBackup() {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.press('Save a backup')]);
+    return readFile(await download.path(), 'utf8');
+  }
+
+  async restoreBackup(buffer, name = 'backup.json') {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.press('Restore a backup'),
+    ]);
+    await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
+  }
 
   /** From Rooms to Rooms. Returns the join code. */
   async share() {

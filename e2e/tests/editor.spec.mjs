@@ -15,7 +15,7 @@ test.describe('in a small home', () => {
       due: '2027-02-02',
       note: '<i>Gloves</i>',
     });
-    await app.page.reload();
+    await app.reopen();
     await app.openRoom('Kitchen');
     await app.expectRow(name, 'Every 3 months · next: 2 Feb · <i>Gloves</i>');
     await app.tick(name);
@@ -88,7 +88,7 @@ test.describe('in a small home', () => {
     await app.press('Delete');
     await app.answer('Delete');
     await app.expectChores(['Sweep']);
-    await app.page.reload();
+    await app.reopen();
     await app.expectTiles(['Kitchen, 1 due', 'Hall, all quiet']);
   });
 
@@ -144,7 +144,7 @@ test.describe('in a small home', () => {
     await expect(app.page.getByRole('alert')).toContainText('could not be saved');
     await app.page.evaluate(() => void (Storage.prototype.setItem = window.realSetItem));
     await expect(app.page.getByRole('alert')).toHaveCount(0);
-    await app.page.reload();
+    await app.reopen();
     await expect(app.button('Kitchen, 1 due')).toBeVisible();
   });
 

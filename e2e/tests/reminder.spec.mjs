@@ -102,7 +102,7 @@ test.describe('with permission', () => {
     await app.addChore('Mop');
     await app.press('Back', 'Remind me');
     await expect(app.text('Next reminder: Thu 7 Jan, 09:00 · 1 chore due today')).toBeVisible();
-    await app.page.reload();
+    await app.reopen();
     await expect(app.tile('Kitchen')).toBeVisible();
     await expect(app.button('Remind me')).toHaveCount(0);
     await app.openTab('Settings');

@@ -113,7 +113,7 @@ test('the household is renamed as it is typed, and a bad name changes nothing', 
   await app.field('Household name').blur();
   await app.field('Household name').pressSequentially('x'.repeat(30));
   await expect(app.page.getByRole('alert')).toContainText('at most 40 characters');
-  await app.page.reload();
+  await app.reopen();
   await expect(app.role('heading', '<b>Flat</b> %{count}')).toBeVisible();
 });
 

@@ -11,11 +11,15 @@ const expectStrike = (app, name, line) =>
 
 test('check 1: an empty start, with no account', async ({ app }) => {
   await app.launch();
-  await expect(app.page.getByRole('button')).toHaveText(['Start a home', 'Join a household']);
+  await expect(app.page.getByRole('button')).toHaveText([
+    'Start a home',
+    'Join a household',
+    'Restore a backup',
+  ]);
   await app.press('Start a home');
   await expect(app.text('No rooms yet')).toBeVisible();
   await expect(app.page.getByRole('textbox')).toHaveCount(0);
-  await app.page.reload();
+  await app.reopen();
   await expect(app.text('No rooms yet')).toBeVisible();
 });
 
@@ -157,7 +161,9 @@ test('with the room left open, midnight removes a ticked one-off and returns a d
   await expect(app.text('All done here')).toHaveCount(0);
 });
 
-test('a home that is not shared makes no request beyond loading the app', async ({ app, context }) => {
+test('a home that is not shared makes no request beyond loading the app', async ({ browser, newApp }) => {
+  const context = await browser.newContext({ serviceWorkers: 'allow' });
+  const app = await newApp({ context });
   await context.grantPermissions(['notifications']);
   const requests = [];
   context.on('request', (request) => requests.push(request.url().replace(app.url, '')));
@@ -171,6 +177,11 @@ test('a home that is not shared makes no request beyond loading the app', async 
   await app.press('Share');
   await app.page.clock.runFor(20_000);
   expect(
-    requests.filter((path) => !/^\/(_expo\/static\/.*\.js|assets\/.*\.ttf|favicon\.ico)?$/.test(path)),
+    requests.filter(
+      (path) =>
+        !/^\/(_expo\/static\/.*\.js|assets\/.*\.(ttf|png)|favicon\.ico|sw\.js|manifest\.webmanifest|index\.html|icon-\d+\.png)?$/.test(
+          path,
+        ),
+    ),
   ).toEqual([]);
 });

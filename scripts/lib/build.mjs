@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
@@ -5,9 +6,16 @@ import { EXPO, EXPO_ENV, inRoot, node } from './shell.mjs';
 import { stamp } from './stamp.mjs';
 
 const COMMON_INPUTS = ['package-lock.json', 'core/src', 'scripts/lib/build.mjs'];
-const WEB_INPUTS = ['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.config.ts', 'metro.config.js'].map(
-  (path) => `mobile/${path}`,
-);
+const WEB_INPUTS = [
+  'src',
+  'assets',
+  'public',
+  'serviceWorker',
+  'App.tsx',
+  'index.ts',
+  'app.config.ts',
+  'metro.config.js',
+].map((path) => `mobile/${path}`);
 
 export function exportApp(platform, folder, ...flags) {
   rmSync(folder, { recursive: true, force: true });
@@ -19,8 +27,29 @@ export function exportApp(platform, folder, ...flags) {
   });
 }
 
-function buildWeb(folder) {
-  exportApp('web', folder);
+/** Gives the service worker the list of files to keep. A file whose name lacks a hash is given one. */
+async function buildServiceWorker(folder) {
+  const files = readdirSync(folder, { recursive: true })
+    .filter((name) => /\.(js|ttf|html|png|ico|webmanifest)$/.test(name))
+    .map((name) => ({
+      url: `/${name.replaceAll('\\', '/')}`,
+      revision: /[.-][0-9a-f]{32}[.@]/.test(name)
+        ? null
+        : createHash('md5')
+            .update(readFileSync(join(folder, name)))
+            .digest('hex'),
+    }));
+  const { build } = await import('esbuild');
+  await build({
+    entryPoints: [inRoot('mobile/serviceWorker/index.ts')],
+    outfile: join(folder, 'sw.js'),
+    bundle: true,
+    minify: true,
+    define: { APP_FILES: JSON.stringify(files), 'process.env.NODE_ENV': '"production"' },
+  });
+}
+
+export function compressFiles(folder) {
   for (const name of readdirSync(folder, { recursive: true }).filter((file) =>
     /\.(js|ttf|html)$/.test(file),
   )) {
@@ -28,6 +57,12 @@ function buildWeb(folder) {
     writeFileSync(join(folder, `${name}.br`), brotliCompressSync(content));
     writeFileSync(join(folder, `${name}.gz`), gzipSync(content, { level: 9 }));
   }
+}
+
+async function buildWeb(folder) {
+  exportApp('web', folder);
+  await buildServiceWorker(folder);
+  compressFiles(folder);
 }
 
 async function buildServer(outfile) {

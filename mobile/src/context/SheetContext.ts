@@ -61,6 +61,7 @@ export function createSheets() {
     dismiss,
     open: (content: ReactElement) =>
       store.setState(({ serial }) => ({ isOpen: true, content, question: null, serial: serial + 1 })),
+    hasUnsavedInput: () => hasUnsavedInput && store.getState().isOpen,
     setHasUnsavedInput(value: boolean) {
       hasUnsavedInput = value;
     },

@@ -102,7 +102,10 @@ export const replacementText = (current: Home, next: Home, unsent: number) => ({
   title: t('home.replaceTitle', { name: current.household.record.name }),
   message: sentences(
     t('home.replaceMessage', { current: homeSummary(current), next: homeSummary(next) }),
-    isShared(current) && current.membership.role === 'owner' && t('share.stopsSharing'),
+    isShared(current) &&
+      current.membership.role === 'owner' &&
+      current.membership.joinCode !== next.membership.joinCode &&
+      t('share.stopsSharing'),
     unsentWarning(unsent),
   ),
   confirmLabel: t('home.replace'),

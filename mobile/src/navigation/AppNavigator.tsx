@@ -6,12 +6,12 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { IsLiveContext } from '../components/taps/useTap';
 import { UndoToast } from '../components/toast/UndoToast';
-import { useServices } from '../context/ServicesContext';
+import { useAppState, useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { RoomScreen } from '../screens/room/RoomScreen';
@@ -19,8 +19,11 @@ import { RoomsScreen } from '../screens/rooms/RoomsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { JoinScreen } from '../screens/sharing/JoinScreen';
 import { ShareScreen } from '../screens/sharing/ShareScreen';
+import { linkingFor } from './addresses';
 import { PillTabBar } from './PillTabBar';
 import type { StackRoutes, TabRoutes } from './routes';
+import { SheetRoute } from './SheetRoute';
+import { useSheetHistory } from './useSheetHistory';
 
 // Phones do this by default. Without it, the web leaves the hidden tab within reach of the keyboard.
 if (Platform.OS === 'web') enableScreens();
@@ -29,6 +32,10 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const NO_HEADER = { headerShown: false };
+const UNSEEN = {
+  presentation: 'transparentModal',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
 
 function Tabs() {
   return (
@@ -39,11 +46,17 @@ function Tabs() {
   );
 }
 
-export function AppNavigator({ hasHome }: { hasHome: boolean }) {
+export function AppNavigator() {
+  const slot = useAppState((state) => state.slot);
+  const hasHome = slot !== null;
+  const linking = useMemo(() => linkingFor(hasHome), [hasHome]);
   const { reminders } = useServices();
   const { isDark } = useTheme();
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [showsTabBar, setShowsTabBar] = useState(true);
+  const noteScreen = () =>
+    setShowsTabBar(navigation.getRootState()?.routes.filter(({ name }) => name !== 'Sheet').length === 1);
+  useSheetHistory(navigation);
 
   useEffect(() => {
     if (!hasHome) return;
@@ -54,9 +67,11 @@ export function AppNavigator({ hasHome }: { hasHome: boolean }) {
     <>
       <NavigationContainer
         ref={navigation}
+        linking={linking}
         theme={isDark ? DarkTheme : DefaultTheme}
         documentTitle={{ enabled: false }}
-        onStateChange={(state) => setShowsTabBar(state?.index === 0)}
+        onReady={noteScreen}
+        onStateChange={noteScreen}
       >
         <Stack.Navigator
           screenOptions={NO_HEADER}
@@ -64,16 +79,20 @@ export function AppNavigator({ hasHome }: { hasHome: boolean }) {
             <IsLiveContext value={screen.navigation.isFocused}>{screen.children}</IsLiveContext>
           )}
         >
-          {hasHome ? (
-            <>
-              <Stack.Screen name="Tabs" component={Tabs} />
-              <Stack.Screen name="Room" component={RoomScreen} />
-              <Stack.Screen name="Share" component={ShareScreen} />
-            </>
-          ) : (
-            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-          )}
-          <Stack.Screen name="Join" component={JoinScreen} />
+          {/* Starting, joining, restoring or deleting a home starts the screens afresh. */}
+          <Stack.Group navigationKey={slot ?? 'none'}>
+            {hasHome ? (
+              <>
+                <Stack.Screen name="Tabs" component={Tabs} />
+                <Stack.Screen name="Room" component={RoomScreen} />
+                <Stack.Screen name="Share" component={ShareScreen} />
+              </>
+            ) : (
+              <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+            )}
+            <Stack.Screen name="Join" component={JoinScreen} />
+            <Stack.Screen name="Sheet" component={SheetRoute} options={UNSEEN} />
+          </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>
       <UndoToast aboveTabBar={showsTabBar} />

@@ -27,8 +27,7 @@ function OpenHome() {
         <SaveFailedNotice />
         {/* Its own safe area, since the notice may already cover the status bar's. */}
         <SafeAreaProvider>
-          {/* Starting, joining or deleting a home starts the screens afresh. */}
-          <AppNavigator key={slot} hasHome={slot !== null} />
+          <AppNavigator />
         </SafeAreaProvider>
       </View>
       <SheetHost />

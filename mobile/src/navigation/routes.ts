@@ -9,6 +9,7 @@ export type StackRoutes = {
   Room: { roomId: string };
   Share: undefined;
   Join: undefined;
+  Sheet: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -106,6 +106,7 @@ export function createActions(store: AppStore, world: World) {
 
     changeSettings: (fields: Partial<core.Settings>) =>
       store.setState(({ settings }) => ({ settings: { ...settings, ...fields } })),
+    dismissRestored: () => store.setState({ isJustRestored: false }),
     dismissSetAside: () => store.setState(({ setAside }) => ({ setAside: { ...setAside, unseen: 0 } })),
   };
 }

@@ -1,5 +1,6 @@
 import type { HouseholdsApi } from '../api/households';
 import { createActions } from './actions';
+import { createBackups } from './backup/backups';
 import { createReminders } from './reminders/reminders';
 import type { Notifier } from './reminders/scheduler';
 import { createAppStore, type World } from './state';
@@ -14,6 +15,7 @@ interface Device extends World {
   notifier: Notifier;
   /** Null in a build with no server address. */
   api: HouseholdsApi | null;
+  serverAddress?: string | null;
 }
 
 /** The whole app below its screens. It sets no timers, which stop when a phone app is in the background. */
@@ -49,6 +51,8 @@ export function createServices(device: Device) {
     sync,
     sharing,
     join,
+    backups: createBackups(store, device),
+    serverAddress: device.serverAddress,
     newId: device.newId,
     open,
     workInBackground,

@@ -11,6 +11,7 @@ export function createDeviceServices(): Services {
     storage: AsyncStorage,
     notifier,
     api: address === null ? null : createHouseholdsApi(address),
+    serverAddress: address,
     now: () => new Date(),
     newId,
   });

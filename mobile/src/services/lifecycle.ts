@@ -2,6 +2,7 @@ import { dayOf } from '@room-based-chore/core';
 import { AppState as NativeAppState } from 'react-native';
 import type { Services } from './createServices';
 import { setBackgroundWork } from './device/backgroundTask';
+import { keepAppOffline, keepStorage } from './device/installation';
 import { watchOtherWindows } from './device/otherWindows';
 import { followTimeZone } from './device/timeZone';
 import { outgoing } from './sync/outgoing';
@@ -58,6 +59,7 @@ export function runWhileShown({ store, actions, persistence, reminders, sync }: 
   const stopFollowing = store.subscribe((state, previous) => {
     const hasChanged = FOLLOWED.some((part) => state[part] !== previous[part]);
     if (hasChanged) afterChange ??= setTimeout(followChanges, AFTER_CHANGE_MS);
+    if (state.home && !previous.home) keepStorage();
     if (state.settings.reminderEnabled !== previous.settings.reminderEnabled)
       setBackgroundWork(state.settings.reminderEnabled);
   });
@@ -75,6 +77,8 @@ export function runWhileShown({ store, actions, persistence, reminders, sync }: 
   const beating = setInterval(heartbeat, HEARTBEAT_MS);
   setBackgroundWork(store.getState().settings.reminderEnabled);
   void comeToFront();
+  keepAppOffline();
+  if (store.getState().home) keepStorage();
 
   return () => {
     isRunning = false;

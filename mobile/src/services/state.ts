@@ -44,6 +44,8 @@ export interface AppState extends StoredState {
   lastAction: Undoable | null;
   /** The chore whose editor or menu is open. */
   openChoreId: string | null;
+  /** Rooms says what a restore brought, until that is dismissed. */
+  isJustRestored: boolean;
   saveFailed: boolean;
   setAside: { total: number; unseen: number };
   permission: ReminderPermission;
@@ -78,6 +80,7 @@ export const createAppStore = (world: World): AppStore =>
     today: dayOf(world.now()),
     lastAction: null,
     openChoreId: null,
+    isJustRestored: false,
     saveFailed: false,
     setAside: { total: 0, unseen: 0 },
     permission: 'undetermined',
@@ -98,6 +101,7 @@ export const inNewSlot = (home: Home, world: World) => ({
   home,
   slot: world.newId().slice(-8),
   lastAction: null,
+  isJustRestored: false,
 });
 
 const isAsItWas = (chore: Chore, now?: Chore) =>

@@ -11,6 +11,9 @@ import {
   ScrollView,
   Share,
 } from 'react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { nextId } from '../../../test-support/records';
 import { serverAddress } from '../../src/api/address';
@@ -125,6 +128,20 @@ test('sharing sends an invitation through the share sheet, and pulling down sync
   const changes = jest.spyOn(api, 'changes');
   await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   expect(changes).toHaveBeenCalledTimes(1);
+});
+
+test('a backup goes out through the share sheet, and comes back through the document picker', async () => {
+  await openApp({ Kitchen: ['Mop'] });
+  await openSettings();
+  await press('Save a backup', 'Delete household', 'Delete');
+  const [[uri]] = shareAsync.mock.calls;
+  expect(uri).toMatch(/chores-2027-01-06\.json$/);
+
+  getDocumentAsync
+    .mockResolvedValueOnce({ canceled: true, assets: null })
+    .mockResolvedValueOnce({ assets: [{ uri }] });
+  await press('Restore a backup', 'Restore a backup');
+  expect([button('Kitchen, 1 due'), new File(uri).exists]).toEqual([expect.anything(), false]);
 });
 
 test('polls pause in the background, and start again on return', async () => {

@@ -28,6 +28,8 @@ jest.mock('expo', () => ({
   registerRootComponent: jest.fn(),
   isRunningInExpoGo: () => false,
 }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

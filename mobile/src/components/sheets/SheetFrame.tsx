@@ -63,13 +63,14 @@ export function SheetFrame({
 const styles = StyleSheet.create({
   head: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     minHeight: 60,
     paddingLeft: space.lg,
     paddingRight: space.xs,
     paddingTop: space.xs,
   },
-  title: { flex: 1, paddingVertical: space.xs },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
   foot: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1, minWidth: '40%' },

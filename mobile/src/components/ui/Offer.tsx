@@ -17,7 +17,7 @@ interface Props {
   isOutcome?: boolean;
   accept?: Choice;
   dismiss: Choice;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A card that suggests something, and can be sent away. */

@@ -4,11 +4,13 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Page } from '../../components/ui/Page';
 import { Remark } from '../../components/ui/Remark';
 import { useAppState, useServices } from '../../context/ServicesContext';
+import { useRestore } from '../../hooks/useRestore';
 import { t } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const { actions } = useServices();
+  const { restore, error } = useRestore();
   const isRevoking = useAppState(
     ({ revocations, syncFailure }) => syncFailure !== null && revocations.length > 0,
   );
@@ -18,6 +20,8 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
         <EmptyState icon="home-outline" title={t('onboarding.title')} message={t('onboarding.message')}>
           <Button label={t('onboarding.start')} onPress={actions.startHome} />
           <Button label={t('join.title')} kind="soft" onPress={() => navigation.navigate('Join')} />
+          <Button label={t('backup.restore')} kind="plain" onPress={restore} />
+          <Remark text={error} isError />
         </EmptyState>
       </Card>
       <Remark text={isRevoking && t('share.revoking')} />

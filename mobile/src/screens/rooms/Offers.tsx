@@ -5,6 +5,9 @@ import { Remark } from '../../components/ui/Remark';
 import { useAppState, useServices } from '../../context/ServicesContext';
 import { useSheets } from '../../context/SheetContext';
 import { t } from '../../locales';
+import { homeSummary } from '../../locales/phrases';
+import { isStorageAtRisk } from '../../services/device/installation';
+import { InstallHint } from './InstallHint';
 import { ReminderOffer } from './ReminderOffer';
 
 const DAYS_DISMISSED = 7;
@@ -16,7 +19,13 @@ export function Offers({ home, today }: { home: Home; today: string }) {
   const dismissedOn = useAppState(({ settings }) => settings.spreadDismissedOn);
   const isDismissed = dismissedOn !== undefined && Math.abs(daysBetween(dismissedOn, today)) < DAYS_DISMISSED;
   const spread = useMemo(() => (isDismissed ? null : spreadToOffer(home, today)), [isDismissed, home, today]);
-  if (!spread) return <ReminderOffer />;
+  const isHintSeen = useAppState(({ settings }) => settings.installHintSeen);
+  const isJustRestored = useAppState((state) => state.isJustRestored);
+  if (isJustRestored) {
+    const dismiss = { label: t('common.dismiss'), onPress: actions.dismissRestored };
+    return <Offer title={t('backup.restored', { home: homeSummary(home) })} isOutcome dismiss={dismiss} />;
+  }
+  if (!spread) return !isHintSeen && isStorageAtRisk() ? <InstallHint /> : <ReminderOffer />;
 
   const { leaving, staying } = spread;
   const askToSpread = () =>

@@ -33,7 +33,7 @@ export function ReminderOffer() {
       </Offer>
     );
   }
-  if (!isOffered || reminders.reach === 'never') return null;
+  if (!isOffered || !reminders.isPossible) return null;
   return (
     <Offer
       title={t('reminder.offerTitle')}

@@ -22,8 +22,10 @@ export function ReminderSection() {
     if (isWhole) actions.changeSettings({ reminderTime: typed });
   }
 
-  if (reminders.reach === 'never')
-    return <Section title={t('reminder.section')} footer={<Remark text={t('reminder.never')} />} />;
+  if (reminders.reach === 'notInThisBrowser' || reminders.reach === 'notOverHttp')
+    return (
+      <Section title={t('reminder.section')} footer={<Remark text={t(`reminder.${reminders.reach}`)} />} />
+    );
 
   return (
     <Section title={t('reminder.section')} footer={<ReminderRemarks />}>

@@ -7,6 +7,7 @@ import { Remark } from '../../components/ui/Remark';
 import { useAppState } from '../../context/ServicesContext';
 import { t } from '../../locales';
 import { size, space } from '../../theme';
+import { BackupSection } from './BackupSection';
 import { HouseholdSection } from './HouseholdSection';
 import { ReminderSection } from './ReminderSection';
 
@@ -20,6 +21,7 @@ export function SettingsScreen() {
       <LostSharingNotice />
       <ReminderSection />
       <HouseholdSection />
+      <BackupSection />
       <Section title={t('settings.privacy')} footer={<Remark text={t('settings.privacyNote')} />} />
       <Remark text={setAside > 0 && t('trouble.setAside', { count: setAside })} />
     </Page>

@@ -1,3 +1,4 @@
+import { joinLink } from '@room-based-chore/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
@@ -13,7 +14,7 @@ import { space } from '../../theme';
 import { shareFailureText } from './failureText';
 
 export function JoinCodePanel({ code }: { code: string }) {
-  const { sharing } = useServices();
+  const { sharing, serverAddress } = useServices();
   const { ask } = useSheets();
   const { busy, run } = useBusy();
   const name = useHome((home) => home.household.record.name) ?? '';
@@ -21,7 +22,10 @@ export function JoinCodePanel({ code }: { code: string }) {
   const failure = useAppState((state) => state.syncFailure);
   const [handedOver, setHandedOver] = useState<boolean>();
 
-  const invite = () => void handOverInvitation(t('share.invitation', { name, code })).then(setHandedOver);
+  const invite = () =>
+    void handOverInvitation(
+      t('share.invitation', { name, code, link: joinLink(serverAddress ?? '', code) }),
+    ).then(setHandedOver);
   const askToStop = (unsent: number) =>
     ask({
       title: t('share.stopTitle'),

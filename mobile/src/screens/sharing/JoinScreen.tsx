@@ -1,5 +1,5 @@
 import { cleanJoinCode } from '@room-based-chore/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { TextField } from '../../components/forms/TextField';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -8,6 +8,7 @@ import { useSheets } from '../../context/SheetContext';
 import { useBusy } from '../../hooks/useBusy';
 import { t } from '../../locales';
 import { replacementText } from '../../locales/phrases';
+import { watchLinkedCode } from '../../navigation/addresses';
 import type { JoinFailure, Replacement } from '../../services/sync/joining';
 import { joinFailureText } from './failureText';
 import { SharingPage } from './SharingPage';
@@ -18,6 +19,8 @@ export function JoinScreen() {
   const { busy, run } = useBusy();
   const [code, setCode] = useState('');
   const [failure, setFailure] = useState<JoinFailure | null>(null);
+
+  useEffect(() => watchLinkedCode((linked) => setCode(cleanJoinCode(linked))), []);
 
   const askToReplace = ({ current, joined, unsent }: Replacement) =>
     ask({ ...replacementText(current, joined, unsent), onConfirm: () => submit({ isAgreed: true }) });

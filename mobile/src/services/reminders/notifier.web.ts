@@ -14,21 +14,38 @@ async function getPermission(): Promise<ReminderPermission> {
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
 
+const noteOpened = () => openedListeners.forEach((listener) => listener());
+
+async function clearDelivered() {
+  lastShown?.close();
+  const registration = await navigator.serviceWorker?.getRegistration();
+  for (const notification of (await registration?.getNotifications?.()) ?? []) notification.close();
+}
+
+async function show(title: string, options: NotificationOptions) {
+  await clearDelivered();
+  try {
+    lastShown = new Notification(title, options);
+    lastShown.onclick = () => {
+      window.focus();
+      noteOpened();
+    };
+  } catch (refusal) {
+    // A phone's browser shows only what comes through a service worker.
+    const registration = await navigator.serviceWorker.getRegistration();
+    if (!registration) throw refusal;
+    await registration.showNotification(title, options);
+  }
+}
+
 /** The first tab takes the day's lock and keeps it, so the others stay silent. */
 function showOnce({ at, title, body }: ScheduledReminder) {
   return new Promise<void>((shown, failed) => {
     navigator.locks
-      .request(`reminder-${dayOf(at)}`, { ifAvailable: true }, (lock) => {
-        if (!lock) return shown();
-        // Under one tag, a new reminder would replace an unread one without a sound.
-        lastShown?.close();
-        lastShown = new Notification(title, { body });
-        lastShown.onclick = () => {
-          window.focus();
-          openedListeners.forEach((listener) => listener());
-        };
+      .request(`reminder-${dayOf(at)}`, { ifAvailable: true }, async (lock) => {
+        if (lock) await show(title, { body, icon: '/icon-192.png' });
         shown();
-        return new Promise(() => {});
+        if (lock) await new Promise(() => {});
       })
       .catch(failed);
   });
@@ -51,11 +68,13 @@ function onPermissionChange(listener: () => void) {
   return () => listening.abort();
 }
 
+navigator.serviceWorker?.addEventListener('message', ({ data }) => data === 'reminderOpened' && noteOpened());
+
 export const notifier: Notifier = {
   scheduler: createMemoryScheduler(getPermission),
-  reach: isOffered ? 'whileOpen' : 'never',
+  reach: isOffered ? 'whileOpen' : window.isSecureContext ? 'notInThisBrowser' : 'notOverHttp',
   deliver,
-  clearDelivered: async () => lastShown?.close(),
+  clearDelivered,
   onPermissionChange,
   getPermission,
   requestPermission: async () => isOffered && Notification.requestPermission(),

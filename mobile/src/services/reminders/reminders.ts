@@ -87,6 +87,7 @@ export function createReminders(
     },
 
     reach: notifier.reach,
+    isPossible: notifier.reach === 'always' || notifier.reach === 'whileOpen',
     onPermissionChange: notifier.onPermissionChange,
     onOpened: notifier.onOpened,
     openSystemSettings: notifier.openSystemSettings,

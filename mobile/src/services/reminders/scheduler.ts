@@ -18,7 +18,7 @@ export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
 export interface Notifier {
   scheduler: ReminderScheduler;
   /** When a reminder can come here. */
-  reach: 'always' | 'whileOpen' | 'never';
+  reach: 'always' | 'whileOpen' | 'notInThisBrowser' | 'notOverHttp';
   /** Where no system delivers: shows an entry whose time has come, and resolves to whether it was shown. */
   deliver?: (entry: ScheduledReminder, now: Date) => Promise<boolean>;
   clearDelivered(): Promise<void>;

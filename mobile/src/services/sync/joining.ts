@@ -1,10 +1,10 @@
 import {
   cleanJoinCode,
+  hasAnythingToLose,
   type Home,
   isShared,
   joinCodeSchema,
   joinedHome,
-  liveRooms,
   LONG_AGO,
 } from '@room-based-chore/core';
 import { type FailureKind, failureKind } from '../../api/client';
@@ -51,7 +51,7 @@ export function createJoining(store: AppStore, api: HouseholdsApi | null, world:
     const joined = await lookUp(typed);
     if (typeof joined === 'string') return joined;
     const current = store.getState().home;
-    if (current && !isAgreed && (liveRooms(current).length > 0 || isShared(current)))
+    if (current && !isAgreed && hasAnythingToLose(current))
       return { current, joined, unsent: await sharing.sendWhatIsLeft() };
     store.setState((state) => ({ ...inNewSlot(joined, world), revocations: withCurrentShare(state) }));
     return null;

@@ -1,0 +1,68 @@
+import { readFileSync } from 'node:fs';
+import { apiCalls } from '../../test-support/apiCalls.js';
+import { numbered } from '../../test-support/records.js';
+import { expect, test } from '../support/fixtures.mjs';
+
+const byId = (chores) => chores.sort((a, b) => a.id.localeCompare(b.id));
+
+test('a full-size home goes to a new browser whole, though an editor and a mail app have had it', async ({
+  newApp,
+}) => {
+  const [old, fresh] = [await newApp(), await newApp()];
+  const chores = numbered(20).map((name) => ({
+    name: `${name} 洗う 🧽`.padEnd(58, 'é'),
+    note: 'ü'.repeat(200),
+    dueDate: '2027-02-01',
+  }));
+  await old.launch(Object.fromEntries(numbered(100, 'Room').map((name) => [name, chores])), {
+    settings: { reminderTime: '18:30' },
+  });
+  await old.openTab('Settings');
+  const text = await old.saveBackup();
+
+  await fresh.launch();
+  const resaved = `\uFEFF${JSON.stringify(JSON.parse(text), null, 2).replaceAll('\n', '\r\n')}\r\n`;
+  await fresh.restoreBackup(Buffer.from(resaved, 'utf16le'), 'ATT00001.bin');
+  await expect(fresh.text('Restored “Our home” (100 rooms, 2000 chores) from a backup.')).toBeVisible();
+  await fresh.reopen();
+  await fresh.openTab('Settings');
+  await expect(fresh.field('Reminder time')).toHaveValue('18:30');
+  expect(byId(await fresh.storedChores())).toEqual(byId(await old.storedChores()));
+});
+
+test('a bad file is named for what it is and changes nothing, and a good one asks first', async ({ app }) => {
+  await app.launch({ Shed: ['Tidy'] });
+  await app.openTab('Settings');
+  const good = readFileSync(new URL('../../mobile/test/fixtures/backup-1.json', import.meta.url), 'utf8');
+  const before = await app.storedChores();
+  for (const [text, cause] of [
+    [good.slice(0, 900), 'cut off'],
+    ['%PDF-1.7', 'not a backup'],
+    [JSON.stringify({ ...JSON.parse(good), format: 2 }), 'newer version'],
+    [good.padEnd(21 * 2 ** 20), 'over 20 MB'],
+  ]) {
+    await app.restoreBackup(Buffer.from(text));
+    await expect(app.page.getByRole('alert')).toContainText(cause);
+  }
+  await app.restoreBackup(Buffer.from(good));
+  await expect(app.page.getByRole('alertdialog')).toContainText(
+    '(1 room, 1 chore) will be replaced by “Our home” (2 rooms, 3 chores)',
+  );
+  expect(await app.storedChores()).toEqual(before);
+  await app.answer('Replace');
+  await expect(app.tile('庭 🌿')).toBeVisible();
+});
+
+test('an owner who restores on a new phone is still the owner', async ({ newApp, server }) => {
+  const [old, fresh] = [await newApp(), await newApp()];
+  await old.launch({ Kitchen: ['Mop'] });
+  const code = await old.share();
+  await old.openTab('Settings');
+  await expect(old.page.getByText('It holds the join code')).toBeVisible();
+  await fresh.launch();
+  await fresh.restoreBackup(Buffer.from(await old.saveBackup()));
+  await fresh.openTab('Settings');
+  await fresh.press('Share', 'Stop sharing');
+  await fresh.answer('Stop sharing');
+  await expect.poll(async () => (await apiCalls(server.url).join(code)).status).toBe(404);
+});

@@ -1,0 +1,8 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { StackRoutes } from './routes';
+
+/** A phone's screens have no addresses. */
+export const linkingFor = (_hasHome: boolean): LinkingOptions<StackRoutes> | undefined => undefined;
+
+/** Gives the join code in the link that the app was opened by, now and if it changes. Returns how to stop. */
+export const watchLinkedCode = (_listener: (code: string) => void) => (): void => {};

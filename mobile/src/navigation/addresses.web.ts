@@ -1,0 +1,50 @@
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { StackRoutes } from './routes';
+
+const WITH_SHEET = '?sheet';
+
+const WITH_HOME: LinkingOptions<StackRoutes>['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { initialRouteName: 'Rooms', screens: { Rooms: '', Settings: 'settings' } },
+    Room: 'room/:roomId',
+    Share: 'share',
+    Join: 'join',
+  },
+};
+
+const WITHOUT_HOME: LinkingOptions<StackRoutes>['config'] = {
+  initialRouteName: 'Onboarding',
+  screens: { Onboarding: '', Join: 'join' },
+};
+
+const { location, history } = window;
+let linkedCode = location.hash.slice(1);
+
+// A reload closes the sheet, so its entry goes. An address opened afresh gets Rooms beneath it, for Back.
+if (location.search === WITH_SHEET && history.state) history.back();
+else if (location.pathname !== '/' && !history.state) {
+  const { pathname } = location;
+  history.replaceState(null, '', '/');
+  history.pushState({}, '', pathname);
+}
+
+export const linkingFor = (hasHome: boolean): LinkingOptions<StackRoutes> | undefined => ({
+  prefixes: [],
+  config: hasHome ? WITH_HOME : WITHOUT_HOME,
+  getStateFromPath: (path, options) => getStateFromPath(path.replace(/\?.*/, ''), options),
+  // A sheet has its screen's address.
+  getPathFromState(state, options) {
+    const routes = state.routes.filter(({ name }) => name !== 'Sheet');
+    const path = getPathFromState({ ...state, routes, index: routes.length - 1 } as typeof state, options);
+    return routes.length < state.routes.length ? path + WITH_SHEET : path;
+  },
+});
+
+export function watchLinkedCode(listener: (code: string) => void): () => void {
+  const onChange = ({ newURL }: HashChangeEvent) => listener(new URL(newURL).hash.slice(1));
+  if (linkedCode) listener(linkedCode);
+  linkedCode = '';
+  window.addEventListener('hashchange', onChange);
+  return () => window.removeEventListener('hashchange', onChange);
+}
