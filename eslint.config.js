@@ -13,7 +13,7 @@ const IMPORT_DIRECTION = [
   { target: 'mobile/src', from: 'backend' },
   { target: inBackend('models'), from: inBackend('config', 'middleware', 'routes', 'services') },
   { target: inBackend('services'), from: inBackend('config', 'middleware', 'routes') },
-  { target: inMobile('api', 'locales', 'theme', 'constants'), from: [...UI, ...inMobile('services')] },
+  { target: inMobile('api', 'locales', 'theme'), from: [...UI, ...inMobile('services')] },
   { target: inMobile('services'), from: UI },
   { target: inMobile('components', 'hooks', 'context'), from: inMobile('screens', 'navigation') },
   { target: UI, from: inMobile('api', 'services/storage', 'services/reminders') },
@@ -29,6 +29,7 @@ module.exports = [
   ...expo,
   {
     files: ['**/*.{ts,tsx}'],
+    settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

@@ -3,6 +3,7 @@ const inNode = (displayName, folder) => ({
   testMatch: [`<rootDir>/${folder}/*.test.js`],
   testEnvironment: '<rootDir>/test-support/nodeEnvironment.js',
   modulePathIgnorePatterns: ['<rootDir>/.cache'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/src/$1' },
   // This one file of the MongoDB driver uses `import()`.
   transformIgnorePatterns: ['/node_modules/(?!mongodb/lib/runtime_adapters)'],
 });
@@ -12,6 +13,7 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: 'mobile',
   testMatch: ['<rootDir>/test/phone/*.test.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|i18n-js|make-plural))',

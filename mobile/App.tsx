@@ -1,13 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { TapGuardProvider } from './src/components/taps/useTap';
-import { Column } from './src/components/ui/Column';
-import { ScreenReaderProvider } from './src/context/ScreenReaderContext';
-import { ServicesContext } from './src/context/ServicesContext';
-import { ThemeProvider } from './src/context/ThemeContext';
-import { Shell } from './src/navigation/Shell';
-import { ErrorBoundary } from './src/screens/trouble/ErrorBoundary';
-import type { Services } from './src/services/createServices';
+import { TapGuardProvider } from '@/components/taps/useTap';
+import { Column } from '@/components/ui/Column';
+import { ScreenReaderProvider } from '@/context/ScreenReaderContext';
+import { ServicesContext } from '@/context/ServicesContext';
+import { ThemeProvider } from '@/context/ThemeContext';
+import { Shell } from '@/navigation/Shell';
+import { ErrorBoundary } from '@/screens/trouble/ErrorBoundary';
+import type { Services } from '@/services/createServices';
 
 export function App({ services }: { services: Services }) {
   return (

@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+// Jest's sandbox has no `import()`.
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

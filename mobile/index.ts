@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { getLocales } from 'expo-localization';
 import { createElement } from 'react';
 import { App } from './App';
-import { i18n } from './src/locales';
-import { defineBackgroundWork } from './src/services/device/backgroundTask';
-import { createDeviceServices } from './src/services/deviceServices';
+import { i18n } from '@/locales';
+import { defineBackgroundWork } from '@/services/device/backgroundTask';
+import { createDeviceServices } from '@/services/deviceServices';
 
 i18n.locale = getLocales()[0].languageTag;
 

@@ -1,7 +1,7 @@
 import { type Day, dayOf } from './days';
 import { tombstoneOf } from './deletion';
 import { anchorFor, keptWeekday, nextDueDate } from './dueDates';
-import type { Home, Moment } from './home';
+import type { Home, EditContext } from './home';
 import { LIMITS } from './limits';
 import {
   changedFields,
@@ -62,7 +62,7 @@ const draftProblems = (home: Home, { name, note, dueDate, roomId }: Partial<Chor
 export function addChores(
   home: Home,
   typed: (ChoreDraft & Partial<Pick<Chore, 'id' | 'suggestionId'>>)[],
-  moment: Moment,
+  context: EditContext,
 ): Outcome {
   if (liveChores(home).length + typed.length > LIMITS.chores) {
     return { problems: { form: { kind: 'tooManyChores', limit: LIMITS.chores } } };
@@ -73,10 +73,10 @@ export function addChores(
     chores: drafts.map(({ keepsWeekday, ...draft }) => ({
       ...draft,
       ...NO_TICK,
-      id: draft.id ?? moment.newId(),
+      id: draft.id ?? context.newId(),
       anchorDay: anchorFor(draft.recurrence, draft.dueDate, keepsWeekday),
       suggestionId: draft.suggestionId ?? null,
-      updatedAt: moment.now.toISOString(),
+      updatedAt: context.now.toISOString(),
       deleted: false,
     })),
   }));

@@ -5,7 +5,7 @@ import { hasSameContent } from './versions';
 import { type RecordSet, versionSchema } from './wire';
 
 /** A record, with what sync needs to know of it. These are always stored together. */
-export interface Kept<T> {
+export interface LocalRecord<T> {
   readonly record: T;
   /** Whether it holds a change that the server has yet to confirm. */
   readonly queued: boolean;
@@ -19,7 +19,7 @@ export interface Kept<T> {
   readonly confirmedAt?: string;
 }
 
-export type Table<T> = ReadonlyMap<string, Kept<T>>;
+export type Table<T> = ReadonlyMap<string, LocalRecord<T>>;
 
 /** How this device stands to the household. It is shared while it has a `joinCode` that is not lost. */
 export const membershipSchema = z.object({
@@ -38,14 +38,14 @@ export const membershipSchema = z.object({
 export type Membership = z.infer<typeof membershipSchema>;
 
 export interface Home {
-  readonly household: Kept<Household>;
+  readonly household: LocalRecord<Household>;
   readonly rooms: Table<Room>;
   readonly chores: Table<Chore>;
   readonly membership: Membership;
 }
 
 /** What a rule needs from outside: the clock and a source of ids. */
-export interface Moment {
+export interface EditContext {
   now: Date;
   newId: () => string;
 }
@@ -75,21 +75,24 @@ export const withMembership = (home: Home, fields: Partial<Membership>): Home =>
   membership: { ...home.membership, ...fields },
 });
 
-export const recordsOf = <T>(table: Table<T>): T[] => Array.from(table.values(), (kept) => kept.record);
+export const recordsOf = <T>(table: Table<T>): T[] => Array.from(table.values(), (local) => local.record);
 
 /** Given what is kept (if anything) and a version of that record, says what to keep from now on. */
-export type Resolver = <T extends HomeRecord>(kept: Kept<T> | undefined, record: T) => Kept<T> | undefined;
+export type Resolver = <T extends HomeRecord>(
+  local: LocalRecord<T> | undefined,
+  record: T,
+) => LocalRecord<T> | undefined;
 
 // For each table, the ids by which those made from it differ.
 const editsOf = new WeakMap<Table<unknown>, WeakMap<Table<unknown>, readonly string[]>>();
 
 function resolveTable<T extends Room | Chore>(table: Table<T>, records: T[], resolve: Resolver): Table<T> {
-  let copy: Map<string, Kept<T>> | undefined;
+  let copy: Map<string, LocalRecord<T>> | undefined;
   const ids: string[] = [];
   for (const record of records) {
-    const kept = table.get(record.id);
-    const next = resolve(kept, record);
-    if (!next || next === kept) continue;
+    const local = table.get(record.id);
+    const next = resolve(local, record);
+    if (!next || next === local) continue;
     (copy ??= new Map(table)).set(record.id, next);
     ids.push(record.id);
   }
@@ -117,23 +120,27 @@ export function resolveRecords(home: Home, records: Partial<RecordSet>, resolve:
 
 /** Takes changes made on this device and queues them to be sent. One that undoes an unsent change is none. */
 export const commit = (home: Home, changes: Partial<RecordSet>): Home =>
-  resolveRecords(home, changes, <T extends HomeRecord>(kept: Kept<T> | undefined, record: T): Kept<T> => {
-    if (!kept || home.membership.joinCode === null) return { record, queued: true, base: null };
-    const { offered } = kept;
-    const base: T | null | undefined = kept.queued ? kept.base : kept.record;
-    if (base && !offered && hasSameContent(record, base)) return { record: base, queued: false };
-    return { record, queued: true, base, offered, lost: kept.lost };
-  });
+  resolveRecords(
+    home,
+    changes,
+    <T extends HomeRecord>(local: LocalRecord<T> | undefined, record: T): LocalRecord<T> => {
+      if (!local || home.membership.joinCode === null) return { record, queued: true, base: null };
+      const { offered } = local;
+      const base: T | null | undefined = local.queued ? local.base : local.record;
+      if (base && !offered && hasSameContent(record, base)) return { record: base, queued: false };
+      return { record, queued: true, base, offered, lost: local.lost };
+    },
+  );
 
-export const allEntries = (home: Home): Kept<HomeRecord>[] => [
+export const allEntries = (home: Home): LocalRecord<HomeRecord>[] => [
   home.household,
   ...home.rooms.values(),
   ...home.chores.values(),
 ];
 
-export function dropRecords(home: Home, shouldDrop: (kept: Kept<Room | Chore>) => boolean): Home {
+export function dropRecords(home: Home, shouldDrop: (local: LocalRecord<Room | Chore>) => boolean): Home {
   const sift = <T extends Room | Chore>(table: Table<T>): Table<T> => {
-    const rest = [...table].filter(([, kept]) => !shouldDrop(kept));
+    const rest = [...table].filter(([, local]) => !shouldDrop(local));
     return rest.length === table.size ? table : new Map(rest);
   };
   const rooms = sift(home.rooms);

@@ -6,7 +6,7 @@ import {
   dropRecords,
   emptyHome,
   type Home,
-  type Moment,
+  type EditContext,
   recordsOf,
   resolveRecords,
 } from './home';
@@ -18,7 +18,7 @@ import { tidyName } from './text';
 import { hasExpired } from './ticking';
 import { isDeleted, LONG_AGO, revise } from './versions';
 
-export const startHome = (name: string, { now, newId }: Moment): Home =>
+export const startHome = (name: string, { now, newId }: EditContext): Home =>
   emptyHome({ id: newId(), name, updatedAt: now.toISOString() }, now);
 
 export function renameHousehold(home: Home, typed: string, now: Date): Outcome {
@@ -41,7 +41,7 @@ function forgetOldTombstones(home: Home, now: Date): Home {
   const noted = resolveRecords(
     home,
     toRecordSet(unnoted.map(({ record }) => record)),
-    (kept) => kept && { ...kept, confirmedAt: now.toISOString() },
+    (local) => local && { ...local, confirmedAt: now.toISOString() },
   );
   return dropRecords(noted, ({ confirmedAt }) => confirmedAt !== undefined && confirmedAt < oldest);
 }

@@ -1,6 +1,6 @@
 import { addChores, blankChoreDraft, namesInRoom } from './choreEdits';
 import { type Day, dayOf } from './days';
-import type { Home, Moment } from './home';
+import type { Home, EditContext } from './home';
 import type { Outcome } from './outcome';
 import type { Chore, Room, RoomType } from './records';
 import bundled from './suggestions.json';
@@ -29,12 +29,12 @@ export function addSuggestions(
   home: Home,
   roomId: string,
   picked: readonly Suggestion[],
-  moment: Moment,
+  context: EditContext,
 ): Outcome {
-  const today = dayOf(moment.now);
+  const today = dayOf(context.now);
   const blank = blankChoreDraft(roomId, today);
   const drafts = distinctByName(picked, namesInRoom(home, roomId, today)).map(
     ({ id, name, recurrence, interval }) => ({ ...blank, name, recurrence, interval, suggestionId: id }),
   );
-  return addChores(home, drafts, moment);
+  return addChores(home, drafts, context);
 }

@@ -18,6 +18,7 @@ export * from './reminderLog';
 export * from './reminderPlan';
 export * from './roomEdits';
 export * from './roomless';
+export * from './roomLooks';
 export * from './spreading';
 export * from './text';
 export * from './ticking';

@@ -2,7 +2,7 @@ import {
   dropRecords,
   emptyHome,
   type Home,
-  type Kept,
+  type LocalRecord,
   recordsOf,
   resolveRecords,
   withMembership,
@@ -27,9 +27,9 @@ function takeRecords(home: Home, snapshot: Snapshot): Home {
     snapshot.rooms.some(
       (room) => room.deleted && room.id === record.roomId && room.updatedAt === record.updatedAt,
     );
-  return resolveRecords(home, snapshot, (kept, record) => {
-    if (kept?.queued) return rebase(kept, record, wentWithRoom(record));
-    return kept && compareVersions(kept.record, record) === 0 ? kept : { record, queued: false };
+  return resolveRecords(home, snapshot, (local, record) => {
+    if (local?.queued) return rebase(local, record, wentWithRoom(record));
+    return local && compareVersions(local.record, record) === 0 ? local : { record, queued: false };
   });
 }
 
@@ -37,27 +37,27 @@ function takeRecords(home: Home, snapshot: Snapshot): Home {
 function dropPurged(home: Home, snapshot: Snapshot): Home {
   const onServer = new Set([...recordsIn(snapshot).map(({ id }) => id), ...snapshot.unreadable]);
   const purged = new Set(snapshot.purged);
-  const isGone = ({ record: { id }, queued, base }: Kept<HomeRecord>) =>
+  const isGone = ({ record: { id }, queued, base }: LocalRecord<HomeRecord>) =>
     !onServer.has(id) && (!queued || Boolean(base) || purged.has(id));
 
-  const outlivesDeletion = (kept: Kept<Chore>) => {
-    const last = kept.base ?? kept.offered?.[0] ?? kept.record;
+  const outlivesDeletion = (local: LocalRecord<Chore>) => {
+    const last = local.base ?? local.offered?.[0] ?? local.record;
     const tombstone = revise(last, { deleted: true }, LONG_AGO);
-    return kept.queued && !rebase(kept, tombstone, !onServer.has(last.roomId)).record.deleted;
+    return local.queued && !rebase(local, tombstone, !onServer.has(last.roomId)).record.deleted;
   };
-  const asNew = <T>(_kept: unknown, record: T) => ({ record, queued: true, base: null });
-  const chores = [...home.chores.values()].filter((kept) => isGone(kept) && outlivesDeletion(kept));
+  const asNew = <T>(_local: unknown, record: T) => ({ record, queued: true, base: null });
+  const chores = [...home.chores.values()].filter((local) => isGone(local) && outlivesDeletion(local));
   const spared = new Set(chores.map(({ record }) => record.id));
   const sifted = dropRecords(
     home,
-    (kept) => isChore(kept.record) && isGone(kept) && !spared.has(kept.record.id),
+    (local) => isChore(local.record) && isGone(local) && !spared.has(local.record.id),
   );
 
   const occupied = occupiedRoomIds(sifted);
-  const rooms = [...home.rooms.values()].filter((kept) => isGone(kept) && occupied.has(kept.record.id));
+  const rooms = [...home.rooms.values()].filter((local) => isGone(local) && occupied.has(local.record.id));
   const rest = dropRecords(
     sifted,
-    (kept) => !isChore(kept.record) && isGone(kept) && !occupied.has(kept.record.id),
+    (local) => !isChore(local.record) && isGone(local) && !occupied.has(local.record.id),
   );
   return resolveRecords(
     rest,

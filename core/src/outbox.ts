@@ -1,4 +1,4 @@
-import { allEntries, type Home, isShared, type Kept, resolveRecords } from './home';
+import { allEntries, type Home, isShared, type LocalRecord, resolveRecords } from './home';
 import { type HomeRecord, isChore, isRoom } from './records';
 import { compareVersions, isDeleted } from './versions';
 import type { RecordSet } from './wire';
@@ -7,14 +7,14 @@ import type { RecordSet } from './wire';
 const OFFERS_KEPT = 6;
 
 /** Rooms come before their chores and go after them, so that no part of a change leaves a chore roomless. */
-export const inSafeOrder = <T extends Kept<HomeRecord>>(entries: T[]): T[] => {
+export const inSafeOrder = <T extends LocalRecord<HomeRecord>>(entries: T[]): T[] => {
   const goesLast = ({ record }: T) => isRoom(record) && isDeleted(record);
   return [...entries.filter((entry) => !goesLast(entry)), ...entries.filter(goesLast)];
 };
 
 /** What the others have yet to hear of: nothing, unless the home is shared. */
-export const queuedEntries = (home: Home | null): Kept<HomeRecord>[] =>
-  home && isShared(home) ? inSafeOrder(allEntries(home).filter((kept) => kept.queued)) : [];
+export const queuedEntries = (home: Home | null): LocalRecord<HomeRecord>[] =>
+  home && isShared(home) ? inSafeOrder(allEntries(home).filter((local) => local.queued)) : [];
 
 export const toRecordSet = (records: HomeRecord[]): RecordSet => ({
   household: records.find((record) => !isRoom(record) && !isChore(record)),
@@ -22,32 +22,32 @@ export const toRecordSet = (records: HomeRecord[]): RecordSet => ({
   chores: records.filter(isChore),
 });
 
-export const nextToSend = ({ lost, record }: Kept<HomeRecord>): HomeRecord =>
+export const nextToSend = ({ lost, record }: LocalRecord<HomeRecord>): HomeRecord =>
   lost && !isDeleted(record) ? lost : record;
 
 /** Notes what is about to be sent, so that it is known for this device's own if the reply is lost. */
 export const markOffered = (home: Home, sent: RecordSet): Home =>
-  resolveRecords(home, sent, (kept, record) =>
-    !kept || kept.offered?.some((offer) => compareVersions(offer, record) === 0)
-      ? kept
-      : { ...kept, offered: [...(kept.offered ?? []).slice(0, OFFERS_KEPT - 1), record] },
+  resolveRecords(home, sent, (local, record) =>
+    !local || local.offered?.some((offer) => compareVersions(offer, record) === 0)
+      ? local
+      : { ...local, offered: [...(local.offered ?? []).slice(0, OFFERS_KEPT - 1), record] },
   );
 
 /** After a refusal, the offers are again what they were `before` it was sent. */
-export function withdrawOffers(home: Home, before: Kept<HomeRecord>[]): Home {
+export function withdrawOffers(home: Home, before: LocalRecord<HomeRecord>[]): Home {
   const offers = new Map(before.map(({ record, offered }) => [record.id, offered]));
   const records = toRecordSet(before.map(({ record }) => record));
-  return resolveRecords(home, records, (kept, { id }) =>
-    kept?.offered ? { ...kept, offered: offers.get(id) as typeof kept.offered } : kept,
+  return resolveRecords(home, records, (local, { id }) =>
+    local?.offered ? { ...local, offered: offers.get(id) as typeof local.offered } : local,
   );
 }
 
 /** A record leaves the queue only if it has not changed since it was sent. */
 export const markSent = (home: Home, sent: RecordSet): Home =>
-  resolveRecords(home, sent, (kept, record) => {
-    if (!kept?.queued) return kept;
-    const isUnchanged = compareVersions(kept.record, record) === 0;
+  resolveRecords(home, sent, (local, record) => {
+    if (!local?.queued) return local;
+    const isUnchanged = compareVersions(local.record, record) === 0;
     return isUnchanged
-      ? { record: kept.record, queued: false }
-      : { record: kept.record, queued: true, base: record };
+      ? { record: local.record, queued: false }
+      : { record: local.record, queued: true, base: record };
   });

@@ -1,7 +1,7 @@
 import { dayOf } from './days';
 import { causeOf, DELETION_CAUSES, type DeletionCause } from './deletion';
 import { nextDueDate } from './dueDates';
-import type { Kept } from './home';
+import type { LocalRecord } from './home';
 import { type Chore, type HomeRecord, isChore } from './records';
 import { compareVersions, hasSameContent, isDeleted, LONG_AGO, revise } from './versions';
 
@@ -79,12 +79,16 @@ function settleDeletion<T extends HomeRecord>(
  * Rebuilds this device's unsent change on the server's newer version of the record, so that sending it takes
  * nothing from anyone. With no base to compare with, the later version wins whole.
  */
-export function rebase<T extends HomeRecord>(kept: Kept<T>, theirs: T, wentWithRoom = false): Kept<T> {
-  const { record: mine, offered = [] } = kept;
+export function rebase<T extends HomeRecord>(
+  local: LocalRecord<T>,
+  theirs: T,
+  wentWithRoom = false,
+): LocalRecord<T> {
+  const { record: mine, offered = [] } = local;
   if (compareVersions(mine, theirs) === 0) return { record: theirs, queued: false };
-  if (kept.base && compareVersions(theirs, kept.base) <= 0) return kept;
+  if (local.base && compareVersions(theirs, local.base) <= 0) return local;
 
-  const base = kept.base === null ? offered[0] : kept.base;
+  const base = local.base === null ? offered[0] : local.base;
   const merged = base ? mergeThings(base, offered, mine, theirs) : later(mine, theirs);
   const result = settleDeletion(merged, mine, theirs, causeOf(theirs, wentWithRoom), base);
   if (hasSameContent(result, theirs)) return { record: theirs, queued: false };

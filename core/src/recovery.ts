@@ -1,38 +1,47 @@
-import { allEntries, type Home, type Kept, resolveRecords, withMembership } from './home';
+import { allEntries, type Home, type LocalRecord, resolveRecords, withMembership } from './home';
 import { toRecordSet } from './outbox';
 import { rebase } from './rebase';
 import type { HomeRecord } from './records';
 import { compareVersions } from './versions';
 import { recordsIn, type Snapshot } from './wire';
 
-function mapEntries(home: Home, change: <T extends HomeRecord>(kept: Kept<T>) => Kept<T>): Home {
+function mapEntries(
+  home: Home,
+  change: <T extends HomeRecord>(local: LocalRecord<T>) => LocalRecord<T>,
+): Home {
   const records = toRecordSet(allEntries(home).map(({ record }) => record));
-  return resolveRecords(home, records, (kept) => kept && change(kept));
+  return resolveRecords(home, records, (local) => local && change(local));
 }
 
 /** `versions` are those that the server has held since its history and this device's parted, oldest first. */
-function requeueIfLost<T extends HomeRecord>(kept: Kept<T>, [first, ...since]: T[]): Kept<T> {
-  const confirmed = kept.queued ? kept.base : kept.record;
-  if (!confirmed) return kept;
-  if (!first) return { record: kept.record, queued: true, base: null, offered: [confirmed], lost: confirmed };
+function requeueIfLost<T extends HomeRecord>(local: LocalRecord<T>, [first, ...since]: T[]): LocalRecord<T> {
+  const confirmed = local.queued ? local.base : local.record;
+  if (!confirmed) return local;
+  if (!first)
+    return { record: local.record, queued: true, base: null, offered: [confirmed], lost: confirmed };
   const wasLost =
     compareVersions(confirmed, first) > 0 && !since.some((held) => compareVersions(held, confirmed) === 0);
-  if (!wasLost) return kept;
+  if (!wasLost) return local;
   // One version at a time, so that each change is judged by its own stamp.
-  const requeued: Kept<T> = { record: kept.record, queued: true, base: first, offered: kept.offered };
+  const requeued: LocalRecord<T> = {
+    record: local.record,
+    queued: true,
+    base: first,
+    offered: local.offered,
+  };
   return since.reduce((entry, next) => (entry.queued ? rebase(entry, next) : entry), requeued);
 }
 
 /** If the server has held one of this device's unanswered offers, later changes to it were made knowing of it. */
-function withLandedOffer<T extends HomeRecord>(kept: Kept<T>, versions: T[]): Kept<T> {
-  const offers = kept.offered ?? [];
+function withLandedOffer<T extends HomeRecord>(local: LocalRecord<T>, versions: T[]): LocalRecord<T> {
+  const offers = local.offered ?? [];
   const index = offers
     .map((offer) => versions.some((held) => compareVersions(held, offer) === 0))
     .lastIndexOf(true);
-  if (index < 0) return kept;
+  if (index < 0) return local;
   const later = offers.slice(index + 1);
   return {
-    record: kept.record,
+    record: local.record,
     queued: true,
     base: offers[index],
     offered: later.length > 0 ? later : undefined,
@@ -48,10 +57,10 @@ export function learnFromPast(home: Home, snapshot: Snapshot): Home {
   for (const record of [...snapshot.earlier, ...recordsIn(snapshot)])
     versions.set(record.id, [...(versions.get(record.id) ?? []), record]);
   const notLost = new Set([...snapshot.purged, ...snapshot.unreadable]);
-  return mapEntries(home, <T extends HomeRecord>(kept: Kept<T>) => {
-    const held = (versions.get(kept.record.id) ?? []) as T[];
-    const entry = withLandedOffer(kept, held);
-    return snapshot.restored && !notLost.has(kept.record.id) ? requeueIfLost(entry, held) : entry;
+  return mapEntries(home, <T extends HomeRecord>(local: LocalRecord<T>) => {
+    const held = (versions.get(local.record.id) ?? []) as T[];
+    const entry = withLandedOffer(local, held);
+    return snapshot.restored && !notLost.has(local.record.id) ? requeueIfLost(entry, held) : entry;
   });
 }
 

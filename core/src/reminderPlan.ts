@@ -92,7 +92,7 @@ export function planReminder({ home, time, log, pending, isUnattended, now }: Pl
     at: instantOn(day, time),
     repeat: staysDue(home) ? fittingRepeat(day, time, spentDays, now) : undefined,
   };
-  const dueRooms = summariseRooms(home, day).filter(({ due }) => due > 0);
+  const dueRooms = summariseRooms(home, day).filter(({ isQuiet }) => !isQuiet);
   return {
     entry: { ...timing, dueCount: totalDue(dueRooms), roomNames: dueRooms.map(({ room }) => room.name) },
     log: { planned: logged(timing), spentDays },

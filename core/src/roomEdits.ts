@@ -3,7 +3,7 @@ import { tombstoneOf } from './deletion';
 import type { Home } from './home';
 import { LIMITS } from './limits';
 import { changedFields, isEmpty, nameProblem, type Outcome, unlessProblems } from './outcome';
-import { PALETTE, type Room, type RoomColor } from './records';
+import type { Room } from './records';
 import { tidyName } from './text';
 import { revise } from './versions';
 import { findRoom, liveChores, liveRooms, summariseRooms } from './views';
@@ -60,7 +60,7 @@ export function neighbourOf(home: Home, id: string, direction: Direction, today:
   const tiles = summariseRooms(home, today);
   const index = tiles.findIndex(({ room }) => room.id === id);
   const [tile, neighbour] = [tiles[index], tiles[index + direction]];
-  return tile && neighbour && Math.sign(tile.due) === Math.sign(neighbour.due) ? neighbour.room : undefined;
+  return tile && neighbour && tile.isQuiet === neighbour.isQuiet ? neighbour.room : undefined;
 }
 
 export function moveRoom(home: Home, id: string, direction: Direction, now: Date): Outcome {
@@ -81,11 +81,4 @@ export function moveRoom(home: Home, id: string, direction: Direction, now: Date
   return {
     changes: { rooms: rooms.map((each, place) => revise(each, { sortOrder: place * PLACES_APART }, now)) },
   };
-}
-
-/** `preferred` unless the home uses another colour less. */
-export function freshColor(home: Home, preferred: RoomColor): RoomColor {
-  const rooms = liveRooms(home);
-  const uses = (color: RoomColor) => rooms.filter((room) => room.color === color).length;
-  return Object.values(PALETTE).reduce((best, color) => (uses(color) < uses(best) ? color : best), preferred);
 }

@@ -28,5 +28,5 @@ export function withStandInRooms(home: Home, name: string): Home {
     deleted: false,
   });
   const rooms = [...occupiedRoomIds(home)].filter((id) => !home.rooms.has(id)).map(standIn);
-  return resolveRecords(home, { rooms }, (_kept, record) => ({ record, queued: false }));
+  return resolveRecords(home, { rooms }, (_local, record) => ({ record, queued: false }));
 }

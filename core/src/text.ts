@@ -9,8 +9,12 @@ export const compareCodeUnits = (a: string, b: string): number => (a < b ? -1 : 
 export const fitsLength = (text: string, most: number): boolean =>
   text.length <= most || (text.length <= most * 2 && [...text].length <= most);
 
+// U+2800 is the blank in Braille.
+const SOMETHING_VISIBLE = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 /** Pasted names bring line breaks and doubled spaces, and some keyboards add unseen ones. */
-export const tidyName = (typed: string): string => typed.replace(/[\s\u200B]+/g, ' ').trim();
+export const tidyName = (typed: string): string =>
+  SOMETHING_VISIBLE.test(typed) ? typed.replace(/[\s\u200B]+/g, ' ').trim() : '';
 
 /** Two names with one key are the same name to a reader. */
 export const nameKey = (name: string): string =>

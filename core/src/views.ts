@@ -7,6 +7,7 @@ import { choreState, type ChoreState, hasExpired, isFinished } from './ticking';
 export interface RoomSummary {
   room: Room;
   due: number;
+  isQuiet: boolean;
 }
 
 export function findRoom(home: Home, id: string): Room | undefined {
@@ -51,13 +52,21 @@ export function countDue(home: Home, day: Day): Map<string, number> {
   return byRoom;
 }
 
+const summariesInOrder = (home: Home, day: Day): RoomSummary[] => {
+  const counts = countDue(home, day);
+  return liveRooms(home).map((room) => ({
+    room,
+    due: counts.get(room.id) ?? 0,
+    isQuiet: !counts.has(room.id),
+  }));
+};
+
+export const summariseRoom = (home: Home, roomId: string, day: Day): RoomSummary | undefined =>
+  summariesInOrder(home, day).find(({ room }) => room.id === roomId);
+
 /** Rooms with something due on `day` come first. */
-export function summariseRooms(home: Home, day: Day): RoomSummary[] {
-  const due = countDue(home, day);
-  return liveRooms(home)
-    .map((room) => ({ room, due: due.get(room.id) ?? 0 }))
-    .sort((a, b) => Math.sign(b.due) - Math.sign(a.due));
-}
+export const summariseRooms = (home: Home, day: Day): RoomSummary[] =>
+  summariesInOrder(home, day).sort((a, b) => Number(a.isQuiet) - Number(b.isQuiet));
 
 export const totalDue = (summaries: RoomSummary[]): number =>
   summaries.reduce((sum, { due }) => sum + due, 0);
@@ -94,10 +103,9 @@ export const orderChores = (chores: readonly Chore[], today: Day): Chore[] =>
 
 /** The next room after this one that has something due, going round to the first. */
 export function nextDueRoom(home: Home, roomId: string, today: Day): RoomSummary | undefined {
-  const due = countDue(home, today);
-  const rooms = liveRooms(home).map((room) => ({ room, due: due.get(room.id) ?? 0 }));
+  const rooms = summariesInOrder(home, today);
   const index = rooms.findIndex(({ room }) => room.id === roomId);
   return [...rooms.slice(index + 1), ...rooms.slice(0, Math.max(0, index))].find(
-    (summary) => summary.due > 0,
+    (summary) => !summary.isQuiet,
   );
 }

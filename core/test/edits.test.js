@@ -1,6 +1,6 @@
 import { nextId, numbered } from '../../test-support/records';
 import * as core from '../src';
-import { homeOf, local, momentAt, named } from './support';
+import { homeOf, local, contextAt, named } from './support';
 
 const TODAY = '2027-01-06';
 const now = local(TODAY);
@@ -10,7 +10,7 @@ const add = (home, fields) =>
   core.addChores(
     home,
     [{ ...core.blankChoreDraft(core.liveRooms(home)[0].id, TODAY), name: 'Mop', ...fields }],
-    momentAt(now),
+    contextAt(now),
   );
 const tiles = (home) => core.summariseRooms(home, TODAY).map(({ room }) => room.name);
 
@@ -19,6 +19,7 @@ describe('chores', () => {
 
   test.each([
     [{ name: ' \n\u200B' }, 'name', 'emptyName'],
+    ...[...'\u3164\u2800\u200D\u2060\u00AD\uFE0F\u202E'].map((name) => [{ name }, 'name', 'emptyName']),
     [{ name: '🧹'.repeat(61) }, 'name', 'tooLong'],
     [{ note: 'n'.repeat(201) }, 'note', 'tooLong'],
     [{ dueDate: '2027-02-30' }, 'dueDate', 'impossibleDate'],
@@ -164,7 +165,7 @@ describe('suggestions', () => {
   test('each makes a valid chore, due today', () => {
     const home = homeOf({ Room: [] });
     for (const idea of SUGGESTIONS) {
-      const [chore] = core.addSuggestions(home, named(home.rooms, 'Room').id, [idea], momentAt(now)).changes
+      const [chore] = core.addSuggestions(home, named(home.rooms, 'Room').id, [idea], contextAt(now)).changes
         .chores;
       expect(core.choreSchema.parse(chore)).toMatchObject({
         name: idea.name,

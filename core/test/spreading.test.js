@@ -1,7 +1,7 @@
 import { seeded } from '../../test-support/chance';
 import { numbered } from '../../test-support/records';
 import * as core from '../src';
-import { homeOf, local, momentAt, ZONES } from './support';
+import { homeOf, local, contextAt, ZONES } from './support';
 
 const TODAY = '2027-01-06';
 const SEVEN_ROOMS = ['kitchen', 'bathroom', 'bedroom', 'living', 'office', 'hallway', 'garden'];
@@ -19,7 +19,7 @@ function homeFrom(types, day, isPicked = () => true) {
         home,
         room.id,
         core.suggestionsFor(home, room, day).filter(isPicked),
-        momentAt(local(day)),
+        contextAt(local(day)),
       ),
     );
   return home;

@@ -6,7 +6,7 @@ export const ZONES = ['UTC', 'America/New_York', 'America/Santiago', 'Pacific/Au
 /** A wall-clock time in the zone that the test has set. */
 export const local = (day, time = '10:00') => new Date(`${day}T${time}`);
 
-export const momentAt = (now) => ({ now, newId: nextId });
+export const contextAt = (now) => ({ now, newId: nextId });
 
 export function homeOf(plan) {
   const records = homeRecords(plan);

@@ -33,7 +33,7 @@ export const PLACES = {
   'Add room': { path: ['Add room'] },
   Suggestions: { path: ['Add room', 'Save', 'Wipe the sink'] },
   'Room menu': { path: ['Options for Attic'] },
-  'Edit room': { path: ['Options for Hall', 'Rename'] },
+  'Edit room': { path: ['Options for Hall', 'Edit room'] },
   'Delete room': { path: ['Options for Hall', 'Delete'] },
   Room: { path: IN_KITCHEN },
   Toast: { path: [...IN_KITCHEN, 'Zinc'], only: /^Undo/ },

@@ -26,7 +26,7 @@ async function tour(app, inspect) {
   await app.launch(SAMPLE_HOME, { time: null, settings: { reminderOffered: false, reminderEnabled: true } });
   await visit('Rooms');
   await visit('Room menu', 'Options for Kitchen');
-  await visit('Rename', 'Rename');
+  await visit('Edit room', 'Edit room');
   await visit('Room', 'Cancel', 'Kitchen, 4 due');
   await app.edit('Mop the floor');
   await visit('Editor');
@@ -152,7 +152,7 @@ test.describe('by keyboard', () => {
     await activate(app, 'Undo');
     await expect(app.box('Empty the bin')).not.toBeChecked();
     for (const name of ['Back', 'Options for Kitchen']) await activate(app, name);
-    await expect(app.button('Rename')).toBeVisible();
+    await expect(app.button('Edit room')).toBeVisible();
   });
 
   test('Tab follows the order on screen after a sink, and skips the tab that is not shown', async ({

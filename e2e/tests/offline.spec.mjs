@@ -61,7 +61,7 @@ test('after one visit over HTTPS, every screen and sheet works with no connectio
   await app.launch();
   await app.press('Start a home', 'Add room', 'Save', 'Select all', 'Skip');
   expect(await app.page.evaluate(() => window.askedToKeep)).toBe(true);
-  await app.press('Options for Kitchen', 'Rename', 'Cancel');
+  await app.press('Options for Kitchen', 'Edit room', 'Cancel');
   await app.openRoom('Kitchen');
   await app.addChore('Mop');
   await app.tick('Mop');

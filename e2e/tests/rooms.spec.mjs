@@ -1,4 +1,5 @@
 import { numbered } from '../../test-support/records.js';
+import { fingerOn } from '../support/finger.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 
 const idea = (app, name) => app.page.getByRole('dialog').getByRole('checkbox', { name: `${name}, ` });
@@ -84,10 +85,10 @@ test('a long press offers reorder, rename and delete', async ({ app }) => {
   await app.launch({ Kitchen: ['Mop', 'Sweep'], Shed: [], Hall: ['Dust'] });
   await app.tap(app.tile('Hall'), { delay: 800 });
   await expect(app.button('Move down')).toBeDisabled();
-  await app.press('Move up');
+  await app.press('Move up', 'Done');
   await app.expectTiles(['Hall, 1 due', 'Kitchen, 2 due', 'Shed, all quiet']);
 
-  await app.press('Options for Hall', 'Rename');
+  await app.press('Options for Hall', 'Edit room');
   await app.field('Name').fill('Porch');
   for (const name of ['Purple', 'Key']) await app.tap(app.role('radio', name));
   await app.press('Save');
@@ -97,6 +98,33 @@ test('a long press offers reorder, rename and delete', async ({ app }) => {
   await expect(app.text('Its 2 chores will be deleted too.')).toBeVisible();
   await app.answer('Delete');
   await app.expectTiles(['Porch, 1 due', 'Shed, all quiet']);
+});
+
+test('a room moves five places from one menu, and a second bedroom gets a name of its own', async ({
+  app,
+}) => {
+  const rooms = [...numbered(5, 'Room'), 'Bedroom'];
+  await app.launch(Object.fromEntries(rooms.map((name) => [name, []])));
+  await app.press('Options for Bedroom');
+  const finger = await fingerOn(app);
+  await finger.tapInTurn(Array(5).fill(await app.centreOf(app.button('Move up'))), 200);
+  await expect(app.page.getByText('Room 1 of 6')).toBeVisible();
+  await app.press('Done', 'Add room');
+  await app.tap(app.role('radio', 'Bedroom'));
+  await app.press('Save', 'Skip');
+  await app.expectTiles(['Bedroom', ...numbered(5, 'Room'), 'Bedroom 2'].map((name) => `${name}, all quiet`));
+});
+
+test('a Hebrew name and its note stand on the same side', async ({ app }) => {
+  await app.launch({ Kitchen: [{ name: 'לשטוף כלים', note: 'עם סבון' }] });
+  await app.openRoom('Kitchen');
+  const leftOf = (text) =>
+    app.text(text).evaluate((element) => {
+      const range = document.createRange();
+      range.selectNodeContents(element);
+      return Math.round(range.getBoundingClientRect().left);
+    });
+  expect(await leftOf('עם סבון')).toBe(await leftOf('לשטוף כלים'));
 });
 
 test('the 101st room is refused', async ({ app }) => {

@@ -60,7 +60,10 @@ async function outcome({ page }) {
   const shown = (await page.locator('body').ariaSnapshot()).split('\n');
   return [...stored, ...shown]
     .map((line) =>
-      line.replace(/[\da-f-]{36}|home\/\w+|"slot":"\w+"|T[\d:.]+Z|\b[A-Z2-9]{8}\b|at \d+:\d+/g, '*'),
+      line.replace(
+        /[\da-f-]{36}|home\/\w+|"(slot|history)":"[\w-]+"|"remoteVersion":\d+|T[\d:.]+Z|\b[A-Z2-9]{8}\b|at \d+:\d+/g,
+        '*',
+      ),
     )
     .sort();
 }
@@ -123,9 +126,10 @@ for (const size of SIZES) {
 
       for (const [index, { name, role }] of controls.entries()) {
         const toggles = role === 'switch' || (role === 'checkbox' && title === 'Suggestions');
+        const steps = name.startsWith('Move ');
         await Promise.all([
-          toggles ? once.tap(name, SLOW_SECOND_TAP_MS) : once.tap(name),
-          ...twice.map((each, run) => each.tap(name, ...RUNS[run])),
+          toggles || steps ? once.tap(name, SLOW_SECOND_TAP_MS) : once.tap(name),
+          ...twice.map((each, run) => each.tap(name, ...RUNS[run].slice(steps ? -1 : 0))),
         ]);
         await expect(async () => {
           const [expected, ...results] = await Promise.all(visitors.map(({ app }) => outcome(app)));

@@ -23,6 +23,14 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline: 2px solid light-dark(#2f7a4b, #8db69c);
+        outline-offset: 1px;
+      }
+      /* On the notebook's cover, green would not show. */
+      [data-cover] button:focus-visible {
+        outline-color: white;
+      }
       /* Rows and tiles clip what they overlap, so the ring is drawn inside. */
       [role='checkbox']:focus-visible,
       [data-row] button:focus-visible {

@@ -1,5 +1,5 @@
 import { type ErrorCode, errorReplySchema } from '@room-based-chore/core';
-import { type AxiosRequestConfig, create } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 import type { ZodMiniType } from 'zod/mini';
 
 /** Short enough that a change held up by a dead connection still leaves within 10 s of the network's return. */
@@ -16,12 +16,14 @@ export class ApiFailure extends Error {
 export const failureKind = (error: unknown): FailureKind =>
   error instanceof ApiFailure ? error.kind : 'offline';
 
+/** No first screen needs it. */
+export const loadHttp = () => import('axios');
+
 /** Only this API's own replies are believed. A proxy's 404, a hotel's log-in page and any 5xx mean offline. */
 export function createClient(baseURL: string) {
-  const http = create({ baseURL, validateStatus: null });
-
   /** axios's own `timeout` bounds the whole call, which a slow link can never meet. This one bounds a silence. */
-  function requestUnlessStalled({ timeout = STALL_MS, ...config }: AxiosRequestConfig) {
+  async function requestUnlessStalled({ timeout = STALL_MS, ...config }: AxiosRequestConfig) {
+    const { default: http } = await loadHttp();
     const stalling = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
     const noteProgress = () => {
@@ -32,6 +34,8 @@ export function createClient(baseURL: string) {
     return http
       .request<unknown>({
         ...config,
+        baseURL,
+        validateStatus: null,
         signal: stalling.signal,
         onUploadProgress: noteProgress,
         onDownloadProgress: noteProgress,

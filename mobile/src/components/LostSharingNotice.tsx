@@ -1,5 +1,5 @@
-import { useHome, useServices } from '../context/ServicesContext';
-import { t } from '../locales';
+import { useHome, useServices } from '@/context/ServicesContext';
+import { t } from '@/locales';
 import { Notice } from './ui/Notice';
 
 export function LostSharingNotice() {

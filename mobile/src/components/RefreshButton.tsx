@@ -1,6 +1,6 @@
-import { useAppState, useIsShared, useServices } from '../context/ServicesContext';
-import { useBusy } from '../hooks/useBusy';
-import { t } from '../locales';
+import { useAppState, useIsShared, useServices } from '@/context/ServicesContext';
+import { useBusy } from '@/hooks/useBusy';
+import { t } from '@/locales';
 import { IconButton } from './ui/IconButton';
 
 /** Pull-to-refresh for those who can't pull. Its icon shows when the server is out of reach. */

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppState, useServices } from '../context/ServicesContext';
-import { t } from '../locales';
-import { space } from '../theme';
+import { useAppState, useServices } from '@/context/ServicesContext';
+import { t } from '@/locales';
+import { space } from '@/theme';
 import { Notice } from './ui/Notice';
 
 export function SaveFailedNotice() {

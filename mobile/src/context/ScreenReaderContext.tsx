@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { watchScreenReader } from '../services/device/screenReader';
+import { watchScreenReader } from '@/services/device/screenReader';
 
 const ScreenReaderContext = createContext(false);
 

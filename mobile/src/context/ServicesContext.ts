@@ -1,8 +1,8 @@
 import { type Home, isShared } from '@room-based-chore/core';
 import { createContext, startTransition, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import type { Services } from '../services/createServices';
-import type { AppState } from '../services/state';
+import type { Services } from '@/services/createServices';
+import type { AppState } from '@/services/state';
 import { useRequired } from './required';
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,6 +1,6 @@
 import { createContext, type ReactElement } from 'react';
 import { createStore } from 'zustand/vanilla';
-import { t } from '../locales';
+import { t } from '@/locales';
 import { useRequired } from './required';
 
 export interface Question {

@@ -1,7 +1,7 @@
 import { PALETTE, type RoomColor } from '@room-based-chore/core';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
-import { BRAND, type Colors, dark, light, type Tints, tintsOf } from '../theme/colors';
+import { BRAND, type Colors, dark, light, type Tints, tintsOf } from '@/theme/colors';
 
 function createTheme(colors: Colors, isDark: boolean) {
   const entries = Object.values(PALETTE).map((color) => [color, tintsOf(color, colors, isDark)]);

@@ -1,6 +1,6 @@
 import { changedFields, isEmpty, type Problems } from '@room-based-chore/core';
 import { useEffect, useState } from 'react';
-import { useSheets } from '../context/SheetContext';
+import { useSheets } from '@/context/SheetContext';
 
 export function useUnsavedInput(hasInput: boolean): void {
   const { setHasUnsavedInput } = useSheets();

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, useSyncExternalStore } from 'react';
-import { useServices } from '../context/ServicesContext';
-import { useSheets } from '../context/SheetContext';
+import { useServices } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
 
 /** A screen that another covers stops following the home, so that it costs a tick nothing. A sheet covers none. */
 export function useHomeWhileFocused() {

@@ -1,5 +1,5 @@
 import { Platform, RefreshControl } from 'react-native';
-import { useIsShared, useServices } from '../context/ServicesContext';
+import { useIsShared, useServices } from '@/context/ServicesContext';
 import { useBusy } from './useBusy';
 
 /** Pull-to-refresh for a list, while the home is shared. The web has only the Refresh button. */

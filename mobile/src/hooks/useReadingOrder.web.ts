@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { timing } from '../theme';
+import { timing } from '@/theme';
 
 const CELL = '[data-row]';
 

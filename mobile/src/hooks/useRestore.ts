@@ -1,11 +1,11 @@
 import { dayOf, hasAnythingToLose, isShared, queuedEntries } from '@room-based-chore/core';
 import { useState } from 'react';
-import { useServices } from '../context/ServicesContext';
-import { useSheets } from '../context/SheetContext';
-import { t } from '../locales';
-import { fullDate, replacementText, sentences } from '../locales/phrases';
-import type { Backup, BackupProblem } from '../services/backup/backupFile';
-import { pickBackup } from '../services/backup/pickBackup';
+import { useServices } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { t } from '@/locales';
+import { fullDate, replacementText, sentences } from '@/locales/phrases';
+import type { Backup, BackupProblem } from '@/services/backup/backupFile';
+import { pickBackup } from '@/services/backup/pickBackup';
 
 /** Picks a backup, says what it holds, and restores it. */
 export function useRestore() {

@@ -9,6 +9,9 @@ export type TextKey = Paths<typeof en>;
 
 export const i18n = new I18n({ en }, { enableFallback: true });
 
+// The library's own rule comes with those of two hundred other languages, which the bundle leaves out.
+i18n.pluralization.register('default', (_i18n, count) => [['zero', 'one'][count] ?? 'other', 'other']);
+
 // The library fills one placeholder after another, so it would also fill those that a user typed in a name.
 i18n.interpolate = (_i18n, message, values) =>
   message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));

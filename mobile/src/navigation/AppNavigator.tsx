@@ -9,16 +9,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { IsLiveContext } from '../components/taps/useTap';
-import { UndoToast } from '../components/toast/UndoToast';
-import { useAppState, useServices } from '../context/ServicesContext';
-import { useTheme } from '../context/ThemeContext';
-import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { RoomScreen } from '../screens/room/RoomScreen';
-import { RoomsScreen } from '../screens/rooms/RoomsScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { JoinScreen } from '../screens/sharing/JoinScreen';
-import { ShareScreen } from '../screens/sharing/ShareScreen';
+import { IsLiveContext } from '@/components/taps/useTap';
+import { useAppState, useServices } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeContext';
+import { later, useLaterParts } from '@/screens/later';
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { RoomsScreen } from '@/screens/rooms/RoomsScreen';
 import { linkingFor } from './addresses';
 import { PillTabBar } from './PillTabBar';
 import type { StackRoutes, TabRoutes } from './routes';
@@ -27,6 +23,12 @@ import { useSheetHistory } from './useSheetHistory';
 
 // Phones do this by default. Without it, the web leaves the hidden tab within reach of the keyboard.
 if (Platform.OS === 'web') enableScreens();
+
+const RoomScreen = later('RoomScreen');
+const SettingsScreen = later('SettingsScreen');
+const ShareScreen = later('ShareScreen');
+const JoinScreen = later('JoinScreen');
+const UndoToast = later('UndoToast');
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -57,6 +59,7 @@ export function AppNavigator() {
   const noteScreen = () =>
     setShowsTabBar(navigation.getRootState()?.routes.filter(({ name }) => name !== 'Sheet').length === 1);
   useSheetHistory(navigation);
+  useLaterParts();
 
   useEffect(() => {
     if (!hasHome) return;

@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../components/ui/AppText';
-import { Icon } from '../components/ui/Icon';
-import { Tappable } from '../components/ui/Tappable';
-import { useTheme } from '../context/ThemeContext';
-import { t } from '../locales';
-import { radius, shadow, space } from '../theme';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { useTheme } from '@/context/ThemeContext';
+import { t } from '@/locales';
+import { radius, shadow, space } from '@/theme';
 
 const TABS = [
   { route: 'Rooms', icon: 'grid', label: 'rooms.title' },
@@ -13,11 +13,25 @@ const TABS = [
 ] as const;
 
 export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { colors, brand } = useTheme();
+  const { colors, brand, isDark } = useTheme();
+
+  function press(name: string) {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  }
+
   return (
     <View
       role="tablist"
-      style={[styles.bar, { bottom: insets.bottom + space.md, backgroundColor: colors.card }]}
+      style={[
+        styles.bar,
+        {
+          bottom: insets.bottom + space.md,
+          backgroundColor: colors.card,
+          borderColor: isDark ? colors.fieldBorder : colors.border,
+        },
+      ]}
     >
       {TABS.map(({ route, icon, label }) => {
         const isCurrent = state.routeNames[state.index] === route;
@@ -28,7 +42,7 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={t(label)}
             aria-selected={isCurrent}
-            onPress={() => navigation.navigate(route)}
+            onPress={() => press(route)}
             style={[styles.tab, isCurrent && { backgroundColor: brand.wash }]}
           >
             <Icon name={isCurrent ? icon : `${icon}-outline`} size={20} color={color} />
@@ -47,7 +61,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignSelf: 'center',
     flexDirection: 'row',
-    padding: 6,
+    padding: 5,
+    borderWidth: 1,
     borderRadius: radius.pill,
     ...shadow.raised,
   },

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useSheets } from '../context/SheetContext';
+import { useSheets } from '@/context/SheetContext';
 import type { ScreenProps } from './routes';
 
 /** Draws nothing. It stands for the open sheet in a browser's history, and turns Back into dismissing it. */

@@ -2,14 +2,16 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { SaveFailedNotice } from '../components/SaveFailedNotice';
-import { SheetHost } from '../components/sheets/SheetHost';
-import { useAppState, useServices } from '../context/ServicesContext';
-import { createSheets, SheetContext } from '../context/SheetContext';
-import { t } from '../locales';
-import { TroubleScreen } from '../screens/trouble/TroubleScreen';
-import { runWhileShown } from '../services/lifecycle';
+import { SaveFailedNotice } from '@/components/SaveFailedNotice';
+import { useAppState, useServices } from '@/context/ServicesContext';
+import { createSheets, SheetContext } from '@/context/SheetContext';
+import { t } from '@/locales';
+import { later } from '@/screens/later';
+import { TroubleScreen } from '@/screens/trouble/TroubleScreen';
+import { runWhileShown } from '@/services/lifecycle';
 import { AppNavigator } from './AppNavigator';
+
+const SheetHost = later('SheetHost');
 
 function OpenHome() {
   const services = useServices();

@@ -41,6 +41,10 @@ export const linkingFor = (hasHome: boolean): LinkingOptions<StackRoutes> | unde
   },
 });
 
+export function resetAddress(): void {
+  history.replaceState(null, '', '/');
+}
+
 export function watchLinkedCode(listener: (code: string) => void): () => void {
   const onChange = ({ newURL }: HashChangeEvent) => listener(new URL(newURL).hash.slice(1));
   if (linkedCode) listener(linkedCode);

@@ -1,6 +1,6 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useSheets } from '../context/SheetContext';
+import { useSheets } from '@/context/SheetContext';
 import type { StackRoutes } from './routes';
 
 /** Keeps a Sheet route on top while a sheet is open, so that Back has an entry to take. */

@@ -1,13 +1,13 @@
 import * as core from '@room-based-chore/core';
-import { t } from '../locales';
-import { type AppStore, inNewSlot, type Undoable, undoableAction, updateHome, type World } from './state';
-import { withCurrentShare } from './sync/revocations';
+import { t } from '@/locales';
+import { type Undoable, undoableAction, type ClockAndIds } from './state';
+import type { AppStore } from './store';
 
 type NewChore = Omit<core.ChoreDraft, 'dueDate'> & Partial<Pick<core.Chore, 'id' | 'dueDate'>>;
 
 /** What a tap can do to the home. `core` works out the changed records, and they are committed here. */
-export function createActions(store: AppStore, world: World) {
-  const moment = (): core.Moment => ({ now: world.now(), newId: world.newId });
+export function createActions(store: AppStore, device: ClockAndIds) {
+  const context = (): core.EditContext => ({ now: device.now(), newId: device.newId });
 
   /** Returns null once the edit is committed, or else why it was refused. With a `kind`, Undo is offered. */
   function apply(edit: (home: core.Home) => core.Outcome, kind?: Undoable['kind']): core.Problems | null {
@@ -15,15 +15,7 @@ export function createActions(store: AppStore, world: World) {
     if (!home) return { form: { kind: 'roomGone' } };
     const { changes, problems } = edit(home);
     if (problems) return problems;
-    const pairs = (kind ? (changes.chores ?? []) : []).flatMap((after) => {
-      const before = core.findChore(home, after.id);
-      return before ? { before, after } : [];
-    });
-    store.setState({
-      home: core.commit(home, changes),
-      today: core.dayOf(world.now()),
-      ...(kind && pairs.length > 0 && { lastAction: { kind, changes: pairs } }),
-    });
+    store.commit(changes, kind);
     return null;
   }
 
@@ -34,46 +26,37 @@ export function createActions(store: AppStore, world: World) {
   ) {
     apply((home) => {
       const chore = core.findChore(home, id);
-      const changed = chore && change(chore, world.now());
+      const changed = chore && change(chore, device.now());
       return { changes: { chores: changed ? [changed] : [] } };
     }, kind);
   }
 
   return {
-    startHome: () =>
-      store.setState((state) =>
-        state.home ? state : inNewSlot(core.startHome(t('onboarding.firstName'), moment()), world),
-      ),
-    deleteHousehold: () =>
-      store.setState((state) => ({
-        home: null,
-        slot: null,
-        lastAction: null,
-        settings: core.initialSettings(world.newId()),
-        setAside: { total: 0, unseen: 0 },
-        revocations: withCurrentShare(state),
-      })),
-    renameHousehold: (name: string) => apply((home) => core.renameHousehold(home, name, world.now())),
+    startHome() {
+      if (!store.getState().home) store.replaceHome(core.startHome(t('home.defaultName'), context()));
+    },
+    deleteHousehold: store.eraseHome,
+    renameHousehold: (name: string) => apply((home) => core.renameHousehold(home, name, device.now())),
 
     addRoom: (id: string, draft: core.RoomDraft) =>
-      apply((home) => core.addRoom(home, id, draft, world.now())),
+      apply((home) => core.addRoom(home, id, draft, device.now())),
     editRoom: (id: string, edited: Partial<core.RoomDraft>) =>
-      apply((home) => core.editRoom(home, id, edited, world.now())),
+      apply((home) => core.editRoom(home, id, edited, device.now())),
     moveRoom: (id: string, direction: core.Direction) =>
-      apply((home) => core.moveRoom(home, id, direction, world.now())),
-    deleteRoom: (id: string) => apply((home) => core.deleteRoom(home, id, world.now())),
+      apply((home) => core.moveRoom(home, id, direction, device.now())),
+    deleteRoom: (id: string) => apply((home) => core.deleteRoom(home, id, device.now())),
 
     /** Without a date, it is due on the day that it is saved. */
-    addChore: ({ dueDate = core.dayOf(world.now()), ...draft }: NewChore) =>
-      apply((home) => core.addChores(home, [{ ...draft, dueDate }], moment())),
+    addChore: ({ dueDate = core.dayOf(device.now()), ...draft }: NewChore) =>
+      apply((home) => core.addChores(home, [{ ...draft, dueDate }], context())),
     addSuggestions: (roomId: string, picked: core.Suggestion[]) =>
-      apply((home) => core.addSuggestions(home, roomId, picked, moment())),
+      apply((home) => core.addSuggestions(home, roomId, picked, context())),
     editChore: (id: string, edited: Partial<core.ChoreDraft>) =>
       apply(
-        (home) => core.editChore(home, id, edited, world.now()),
+        (home) => core.editChore(home, id, edited, device.now()),
         edited.roomId ? 'changeOfRoom' : undefined,
       ),
-    deleteChore: (id: string) => apply((home) => core.deleteChore(home, id, world.now())),
+    deleteChore: (id: string) => apply((home) => core.deleteChore(home, id, device.now())),
 
     tick: (id: string) =>
       changeChore(id, (chore, now) => core.tick(chore, store.getState().settings.deviceId, now), 'tick'),
@@ -81,32 +64,32 @@ export function createActions(store: AppStore, world: World) {
     doneYesterday: (id: string) => changeChore(id, core.backdateTick, 'doneYesterday'),
     postpone: (id: string, kind: core.Postponement) =>
       changeChore(id, (chore, now) => core.postpone(chore, kind, now), 'postponement'),
-    spreadOut: () => void apply((home) => core.spreadOut(home, world.now()), 'spread'),
+    spreadOut: () => void apply((home) => core.spreadOut(home, device.now()), 'spread'),
     undo() {
       const changes = undoableAction(store.getState())?.changes ?? [];
-      const chores = changes.map(({ before, after }) => core.revertTo(before, after, world.now()));
-      apply(() => ({ changes: { chores } }));
+      const chores = changes.map(({ before, after }) => core.revertTo(before, after, device.now()));
+      store.commit({ chores });
     },
-    expireUndo: (action: Undoable) =>
-      store.setState((state) => (state.lastAction === action ? { lastAction: null } : state)),
-    setOpenChore: (openChoreId: string | null) => store.setState({ openChoreId }),
+    expireUndo(action: Undoable) {
+      if (store.getState().lastAction === action) store.setStatus({ lastAction: null });
+    },
+    setOpenChore: (openChoreId: string | null) => store.setStatus({ openChoreId }),
 
     /** A chore's state is derived from the day, so its return writes nothing. */
     catchUpWithClock() {
-      const now = world.now();
+      const now = device.now();
       const state = store.getState();
       const inUse = [state.openChoreId, undoableAction(state)?.changes[0]?.after.id].flatMap(
         (id) => id ?? [],
       );
-      if (state.today !== core.dayOf(now)) store.setState({ today: core.dayOf(now) });
-      updateHome(store, (home) =>
+      store.setStatus({ today: core.dayOf(now) });
+      store.updateHome((home) =>
         core.withStandInRooms(core.tidyHome(home, now, inUse), t('rooms.recovered')),
       );
     },
 
-    changeSettings: (fields: Partial<core.Settings>) =>
-      store.setState(({ settings }) => ({ settings: { ...settings, ...fields } })),
-    dismissRestored: () => store.setState({ isJustRestored: false }),
-    dismissSetAside: () => store.setState(({ setAside }) => ({ setAside: { ...setAside, unseen: 0 } })),
+    changeSettings: store.changeSettings,
+    dismissRestored: () => store.setStatus({ isJustRestored: false }),
+    dismissSetAside: () => store.setStatus({ setAside: { ...store.getState().setAside, unseen: 0 } }),
   };
 }

@@ -1,16 +1,18 @@
-import type { HouseholdsApi } from '../api/households';
+import { loadHttp } from '@/api/client';
+import type { HouseholdsApi } from '@/api/households';
 import { createActions } from './actions';
 import { createBackups } from './backup/backups';
 import { createReminders } from './reminders/reminders';
 import type { Notifier } from './reminders/scheduler';
-import { createAppStore, type World } from './state';
+import type { ClockAndIds } from './state';
+import { createAppStore } from './store';
 import type { KeyValueStorage } from './storage/format';
 import { createPersistence } from './storage/persistence';
 import { createJoining } from './sync/joining';
 import { createSharing } from './sync/sharing';
 import { createSync } from './sync/sync';
 
-interface Device extends World {
+interface Device extends ClockAndIds {
   storage: KeyValueStorage;
   notifier: Notifier;
   /** Null in a build with no server address. */
@@ -51,6 +53,7 @@ export function createServices(device: Device) {
     sync,
     sharing,
     join,
+    prepareNetwork: loadHttp,
     backups: createBackups(store, device),
     serverAddress: device.serverAddress,
     newId: device.newId,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { serverAddress } from '../api/address';
-import { createHouseholdsApi } from '../api/households';
+import { serverAddress } from '@/api/address';
+import { createHouseholdsApi } from '@/api/households';
 import { createServices, type Services } from './createServices';
 import { newId } from './device/newId';
 import { notifier } from './reminders/notifier';

@@ -2,7 +2,6 @@ import {
   type Chore,
   compareVersions,
   type Day,
-  dayOf,
   EMPTY_REMINDER_LOG,
   type Home,
   type HomeRecord,
@@ -12,8 +11,7 @@ import {
   type Settings,
 } from '@room-based-chore/core';
 import * as z from 'zod/mini';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { FailureKind } from '../api/client';
+import type { FailureKind } from '@/api/client';
 import type { ReminderPermission, ScheduledReminder } from './reminders/scheduler';
 
 /** A share to take off the server. It has no code if the reply to sharing never came. */
@@ -57,10 +55,8 @@ export interface AppState extends StoredState {
   refused: ReadonlyMap<HomeRecord, 'invalid' | 'full'>;
 }
 
-export type AppStore = StoreApi<AppState>;
-
 /** The clock and chance, which tests replace. */
-export interface World {
+export interface ClockAndIds {
   now(): Date;
   newId(): string;
 }
@@ -71,37 +67,6 @@ export const blankStoredState = (deviceId: string): StoredState => ({
   settings: initialSettings(deviceId),
   reminderLog: EMPTY_REMINDER_LOG,
   revocations: [],
-});
-
-export const createAppStore = (world: World): AppStore =>
-  createStore<AppState>(() => ({
-    ...blankStoredState(world.newId()),
-    phase: 'opening',
-    today: dayOf(world.now()),
-    lastAction: null,
-    openChoreId: null,
-    isJustRestored: false,
-    saveFailed: false,
-    setAside: { total: 0, unseen: 0 },
-    permission: 'undetermined',
-    isAskingPermission: false,
-    scheduled: [],
-    reminderFailed: false,
-    syncFailure: null,
-    refused: new Map(),
-  }));
-
-export function updateHome(store: AppStore, change: (home: Home) => Home): void {
-  const { home } = store.getState();
-  const next = home && change(home);
-  if (next !== home) store.setState({ home: next });
-}
-
-export const inNewSlot = (home: Home, world: World) => ({
-  home,
-  slot: world.newId().slice(-8),
-  lastAction: null,
-  isJustRestored: false,
 });
 
 const isAsItWas = (chore: Chore, now?: Chore) =>

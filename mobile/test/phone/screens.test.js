@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import dateDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import timeDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -17,7 +17,9 @@ import { shareAsync } from 'expo-sharing';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { nextId } from '../../../test-support/records';
 import { serverAddress } from '../../src/api/address';
+import { TapGuardProvider } from '../../src/components/taps/useTap';
 import * as phrases from '../../src/locales/phrases';
+import { PillTabBar } from '../../src/navigation/PillTabBar';
 import { createServices } from '../../src/services/createServices';
 import { notifier } from '../../src/services/reminders/notifier';
 import { directServer } from '../support/directApi';
@@ -55,7 +57,7 @@ test('from first launch to a first tick, and on to deleting the household', asyn
 
   fireEvent(button('Kitchen, 1 due'), 'longPress');
   await wait();
-  await press('Rename');
+  await press('Edit room');
   type('Name', 'Galley');
   await press('Save');
   expect(button('Galley, 1 due')).toBeOnTheScreen();
@@ -142,6 +144,22 @@ test('a backup goes out through the share sheet, and comes back through the docu
     .mockResolvedValueOnce({ assets: [{ uri }] });
   await press('Restore a backup', 'Restore a backup');
   expect([button('Kitchen, 1 due'), new File(uri).exists]).toEqual([expect.anything(), false]);
+});
+
+test('the tab bar emits tabPress, and obeys a listener that prevents it', () => {
+  const navigation = { emit: jest.fn(() => ({ defaultPrevented: true })), navigate: jest.fn() };
+  const routes = ['Rooms', 'Settings'].map((name) => ({ name, key: `${name}-key` }));
+  const state = { index: 0, routes, routeNames: ['Rooms', 'Settings'] };
+  render(
+    <TapGuardProvider>
+      <PillTabBar state={state} navigation={navigation} insets={{ bottom: 0 }} />
+    </TapGuardProvider>,
+  );
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  expect([navigation.emit.mock.calls, navigation.navigate.mock.calls]).toMatchObject([
+    [[{ type: 'tabPress', target: 'Settings-key' }]],
+    [],
+  ]);
 });
 
 test('polls pause in the background, and start again on return', async () => {

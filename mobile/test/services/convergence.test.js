@@ -51,8 +51,8 @@ test.each([
   {
     rule: 'only a queued record outlives the server’s',
     file: 'core/src/merging.ts',
-    from: 'if (kept?.queued) return rebase',
-    to: 'if (kept) return rebase',
+    from: 'if (local?.queued) return rebase',
+    to: 'if (local) return rebase',
   },
   {
     rule: 'a change is rebuilt on the newer version',

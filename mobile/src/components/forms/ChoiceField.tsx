@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { radius, space } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { radius, space } from '@/theme';
 import { Tappable } from '../ui/Tappable';
 import { Field } from './Field';
 

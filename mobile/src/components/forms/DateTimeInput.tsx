@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { dayOf, instantOfTime, noonOf, timeOf } from '@room-based-chore/core';
 import { Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { fullDate, timeOfDay } from '../../locales/phrases';
-import { uses24HourClock } from '../../services/device/hourCycle';
+import { useTheme } from '@/context/ThemeContext';
+import { fullDate, timeOfDay } from '@/locales/phrases';
+import { uses24HourClock } from '@/services/device/hourCycle';
 import { GuardedInput } from '../taps/GuardedInput';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';

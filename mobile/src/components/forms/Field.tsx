@@ -1,7 +1,7 @@
 import { type ReactNode, use, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { radius, space, type } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { radius, space, type } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Remark } from '../ui/Remark';
 import { RevealContext } from './FormScroll';

@@ -8,7 +8,7 @@ import {
   useRef,
 } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
-import { space } from '../../theme';
+import { space } from '@/theme';
 
 const ROOM_FOR_A_LABEL = space.xxl;
 

@@ -1,9 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { Keyboard, Platform, StyleSheet, View, type TextStyle } from 'react-native';
+import { useTheme } from '@/context/ThemeContext';
 import { GuardedInput } from '../taps/GuardedInput';
+import { space } from '@/theme';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Field, type FieldProps, useInputStyle } from './Field';
 
@@ -11,9 +13,17 @@ interface Props<T> extends FieldProps {
   options: readonly { value: T; label: string }[];
   value: T;
   onChange: (value: T) => void;
+  /** Shown after the value, for one that is a number. */
+  unit?: string;
 }
 
-export function SelectField<T extends string | number>({ options, value, onChange, ...field }: Props<T>) {
+export function SelectField<T extends string | number>({
+  options,
+  value,
+  onChange,
+  unit,
+  ...field
+}: Props<T>) {
   const { colors } = useTheme();
   const inputStyle = useInputStyle(field.error);
   const [isUnfolded, setUnfolded] = useState(false);
@@ -28,7 +38,7 @@ export function SelectField<T extends string | number>({ options, value, onChang
         mode="dropdown"
         dropdownIconColor={colors.grey}
         itemStyle={{ color: colors.ink }}
-        style={Platform.OS === 'web' ? inputStyle : { color: colors.ink }}
+        style={Platform.OS === 'web' ? [inputStyle, styles.webSelect] : { color: colors.ink }}
       >
         {options.map((option) => (
           <Picker.Item key={option.value} {...option} />
@@ -37,17 +47,30 @@ export function SelectField<T extends string | number>({ options, value, onChang
     </GuardedInput>
   );
 
-  if (Platform.OS === 'web') return <Field {...field}>{picker}</Field>;
-  if (Platform.OS === 'android') {
+  const chosen = options.find((option) => option.value === value)?.label;
+  if (Platform.OS !== 'ios') {
     return (
       <Field {...field}>
-        <View style={[inputStyle, styles.bare]}>{picker}</View>
+        <View style={Platform.OS === 'android' && [inputStyle, styles.bare]}>
+          {picker}
+          <View aria-hidden style={styles.adornments}>
+            {unit && (
+              <AppText numberOfLines={1}>
+                <AppText style={styles.spacer}>{chosen}</AppText> {unit}
+              </AppText>
+            )}
+            {Platform.OS === 'web' && (
+              <View style={styles.arrow}>
+                <Icon name="chevron-down" size={18} color={colors.grey} />
+              </View>
+            )}
+          </View>
+        </View>
       </Field>
     );
   }
 
   // On iOS a picker is a tall wheel, so it stays folded until it is wanted.
-  const chosen = options.find((option) => option.value === value)?.label;
   const toggleWheel = () => {
     Keyboard.dismiss();
     setUnfolded(!isUnfolded);
@@ -62,11 +85,24 @@ export function SelectField<T extends string | number>({ options, value, onChang
         onPress={toggleWheel}
         style={inputStyle}
       >
-        <AppText>{chosen}</AppText>
+        <AppText>{unit ? `${chosen} ${unit}` : chosen}</AppText>
       </Tappable>
       {isUnfolded && picker}
     </Field>
   );
 }
 
-const styles = StyleSheet.create({ bare: { paddingHorizontal: 0, paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  bare: { paddingHorizontal: 0, paddingVertical: 0 },
+  webSelect: { appearance: 'none', paddingRight: space.xxl + space.xxs, fontFamily: 'System' } as TextStyle,
+  adornments: {
+    ...StyleSheet.absoluteFill,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: Platform.OS === 'web' ? space.sm + 1 : space.md,
+    pointerEvents: 'none',
+  },
+  // As wide as the value that the picker draws beneath it.
+  spacer: { color: 'transparent' },
+  arrow: { marginLeft: 'auto' },
+});

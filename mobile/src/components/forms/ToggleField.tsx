@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { space } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Toggle, type ToggleProps } from '../ui/Toggle';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../context/ThemeContext';
-import { radius, space, type Tints } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { radius, space, type Tints } from '@/theme';
 import { Spiral } from './Spiral';
 
 interface Props {

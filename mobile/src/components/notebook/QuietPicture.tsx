@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
-import { useTheme } from '../../context/ThemeContext';
-import { ILLUSTRATION, type Tints } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { ILLUSTRATION, type Tints } from '@/theme';
 
 /** A cup of tea beside a pot plant. */
 export function QuietPicture({ tints }: { tints: Tints }) {

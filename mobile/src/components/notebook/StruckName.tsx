@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { timing } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { timing } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { MotionView, play } from '../ui/motion';
 

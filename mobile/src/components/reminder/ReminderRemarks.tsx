@@ -1,5 +1,5 @@
-import { useAppState, useServices } from '../../context/ServicesContext';
-import { t } from '../../locales';
+import { useAppState, useServices } from '@/context/ServicesContext';
+import { t } from '@/locales';
 import { Button } from '../ui/Button';
 import { Remark } from '../ui/Remark';
 import { useReminderStatus } from './useReminderStatus';

@@ -1,8 +1,8 @@
 import { instantOfTime } from '@room-based-chore/core';
-import { useAppState } from '../../context/ServicesContext';
-import { t } from '../../locales';
-import { dayAndTime, timeOfDay } from '../../locales/phrases';
-import { uses24HourClock } from '../../services/device/hourCycle';
+import { useAppState } from '@/context/ServicesContext';
+import { t } from '@/locales';
+import { dayAndTime, timeOfDay } from '@/locales/phrases';
+import { uses24HourClock } from '@/services/device/hourCycle';
 
 /** How the reminder stands, in the words that Rooms and Settings share. */
 export function useReminderStatus() {

@@ -1,8 +1,8 @@
 import type { RoomColor } from '@room-based-chore/core';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { space, useTextScale } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { space, useTextScale } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconSquare } from '../ui/IconSquare';
@@ -29,7 +29,7 @@ export function Row({
   children,
 }: RowProps & { children?: ReactNode }) {
   const { accent, wash } = useTheme().tints[color];
-  const labelWidth = 125 * useTextScale();
+  const labelWidth = 100 * useTextScale();
   return (
     <View style={styles.row}>
       <IconSquare icon={icon} side={36} color={accent} background={wash} />

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { space } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { space } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 

@@ -1,6 +1,6 @@
-import { type Question, useSheets } from '../../context/SheetContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { t } from '../../locales';
+import { type Question, useSheets } from '@/context/SheetContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { t } from '@/locales';
 import { AppText } from '../ui/AppText';
 import { SheetFrame } from './SheetFrame';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { space } from '@/theme';
 import { FormScroll } from '../forms/FormScroll';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -13,6 +13,7 @@ export interface SheetAction {
   onPress: () => void;
   destructive?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
 interface Props {

@@ -3,10 +3,10 @@ import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View }
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { useSheets } from '../../context/SheetContext';
-import { useReducedMotion, useTheme } from '../../context/ThemeContext';
-import { t } from '../../locales';
-import { radius, size, space, timing } from '../../theme';
+import { useSheets } from '@/context/SheetContext';
+import { useReducedMotion, useTheme } from '@/context/ThemeContext';
+import { t } from '@/locales';
+import { radius, size, space, timing } from '@/theme';
 import { GuardedPressable } from '../taps/GuardedPressable';
 import { IsLiveContext } from '../taps/useTap';
 import { guardEscapeKey } from './escapeKey';

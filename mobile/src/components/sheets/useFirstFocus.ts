@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
-import { useSheets } from '../../context/SheetContext';
+import { useSheets } from '@/context/SheetContext';
 
 /** The props that focus a sheet's first field. Android raises no keyboard until the modal's window is up. */
 export function useFirstFocus(isWanted: boolean): TextInputProps {

@@ -1,4 +1,4 @@
-import { timing } from '../../theme/timing';
+import { timing } from '@/theme/timing';
 
 const SAME_SPOT_PX = 24;
 

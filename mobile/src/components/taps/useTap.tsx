@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use, useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import { useRequired } from '../../context/required';
-import { useIsScreenReaderOn } from '../../context/ScreenReaderContext';
+import { useRequired } from '@/context/required';
+import { useIsScreenReaderOn } from '@/context/ScreenReaderContext';
 import { createTapGuard, type TapGuard, type TapRules } from './tapGuard';
 import { admitsPress, touchProps } from './touches';
 

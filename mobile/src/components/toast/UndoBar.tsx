@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useServices, useTrailingState } from '../../context/ServicesContext';
-import { useTheme } from '../../context/ThemeContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { t } from '../../locales';
-import { sentences } from '../../locales/phrases';
-import { undoableAction } from '../../services/state';
-import { radius, shadow, size, space } from '../../theme';
+import { useServices, useTrailingState } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { t } from '@/locales';
+import { sentences } from '@/locales/phrases';
+import { undoableAction } from '@/services/state';
+import { radius, shadow, size, space } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';
 import { toastText } from './toastText';

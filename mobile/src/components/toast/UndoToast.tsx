@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { useIsScreenReaderOn } from '../../context/ScreenReaderContext';
-import { useServices, useTrailingState } from '../../context/ServicesContext';
-import { useReducedMotion } from '../../context/ThemeContext';
-import { undoableAction } from '../../services/state';
-import { size, space, timing } from '../../theme';
+import { useIsScreenReaderOn } from '@/context/ScreenReaderContext';
+import { useServices, useTrailingState } from '@/context/ServicesContext';
+import { useReducedMotion } from '@/context/ThemeContext';
+import { undoableAction } from '@/services/state';
+import { size, space, timing } from '@/theme';
 import { UndoBar } from './UndoBar';
 
 const CONFIG: ToastConfig = { undo: ({ isVisible }) => <UndoBar isVisible={isVisible} /> };

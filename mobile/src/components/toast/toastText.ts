@@ -1,7 +1,7 @@
 import { type Day, findRoom, type Home, isFinished } from '@room-based-chore/core';
-import { t } from '../../locales';
-import { dayName } from '../../locales/phrases';
-import type { Undoable } from '../../services/state';
+import { t } from '@/locales';
+import { dayName } from '@/locales/phrases';
+import type { Undoable } from '@/services/state';
 
 export function toastText({ kind, changes }: Undoable, home: Home, today: Day) {
   const chore = changes[0]?.after;

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { type TextVariant, type } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { type TextVariant, type } from '@/theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -27,5 +27,11 @@ export function AppText({ variant = 'body', tone = 'ink', color, centered, style
   );
 }
 
-// In a row on the web, one long word would otherwise push its neighbours off the screen.
-const styles = StyleSheet.create({ text: { minWidth: 0 } });
+const styles = StyleSheet.create({
+  text: {
+    // In a row on the web, one long word would otherwise push its neighbours off the screen.
+    minWidth: 0,
+    // Text in a right-to-left script would otherwise go to the far side from the lines around it.
+    textAlign: 'left',
+  },
+});

@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { radius, space, type Tints } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { radius, space, type Tints } from '@/theme';
 import { AppText } from './AppText';
 import { Tappable, type TappableProps } from './Tappable';
 
-interface Props extends Pick<TappableProps, 'style' | 'disabled' | 'isSteady'> {
+interface Props extends Pick<TappableProps, 'style' | 'disabled' | 'isSteady' | 'repeats'> {
   label: string;
   /** A second line, which is also part of the name. */
   detail?: string;
@@ -24,8 +24,8 @@ export function Button({
   busy,
   tints,
   disabled,
-  isSteady,
   style,
+  ...tapRules
 }: Props) {
   const { colors, brand } = useTheme();
   const { accent, wash } = tints ?? brand;
@@ -41,7 +41,7 @@ export function Button({
       aria-label={detail ? `${label}, ${detail}` : label}
       aria-busy={busy}
       disabled={disabled || busy}
-      isSteady={isSteady}
+      {...tapRules}
       onPress={onPress}
       style={[styles.button, kind !== 'plain' && styles.solid, { backgroundColor: background }, style]}
     >

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { radius, shadow, space } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { radius, shadow, space } from '@/theme';
 
 export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }) {
   const { colors } = useTheme();

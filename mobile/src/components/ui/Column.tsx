@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { size } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { size } from '@/theme';
 
 /** Keeps the app phone-wide and centred in a wide window. */
 export function Column({ children }: { children: ReactNode }) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { space, type Tints } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { space, type Tints } from '@/theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconSquare } from './IconSquare';

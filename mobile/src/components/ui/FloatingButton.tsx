@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { radius, shadow, size, space } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { radius, shadow, size, space } from '@/theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { space } from '../../theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { space } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';

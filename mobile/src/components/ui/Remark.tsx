@@ -1,4 +1,4 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 /** A line of small print, or nothing. An error is also spoken. */

@@ -1,5 +1,5 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { size } from '../../theme';
+import { size } from '@/theme';
 import { GuardedPressable, type GuardedPressableProps } from '../taps/GuardedPressable';
 import { spaceKeyProps } from './spaceKey';
 

@@ -1,6 +1,6 @@
 import { Switch } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { WHITE } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { WHITE } from '@/theme';
 import { useTap } from '../taps/useTap';
 
 export interface ToggleProps {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { radius, WHITE } from '../../theme';
+import { useTheme } from '@/context/ThemeContext';
+import { radius, WHITE } from '@/theme';
 import { Tappable } from './Tappable';
 import type { ToggleProps } from './Toggle';
 

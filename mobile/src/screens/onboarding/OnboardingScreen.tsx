@@ -1,12 +1,12 @@
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { Page } from '../../components/ui/Page';
-import { Remark } from '../../components/ui/Remark';
-import { useAppState, useServices } from '../../context/ServicesContext';
-import { useRestore } from '../../hooks/useRestore';
-import { t } from '../../locales';
-import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page } from '@/components/ui/Page';
+import { Remark } from '@/components/ui/Remark';
+import { useAppState, useServices } from '@/context/ServicesContext';
+import { useRestore } from '@/hooks/useRestore';
+import { t } from '@/locales';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const { actions } = useServices();

@@ -1,19 +1,19 @@
 import { type Chore, LIMITS, liveRooms, nameKey, namesInRoom, RECURRENCES } from '@room-based-chore/core';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DateTimeInput } from '../../components/forms/DateTimeInput';
-import { Field, useInputStyle } from '../../components/forms/Field';
-import { SelectField } from '../../components/forms/SelectField';
-import { TextField } from '../../components/forms/TextField';
-import { ToggleField } from '../../components/forms/ToggleField';
-import { SheetFrame } from '../../components/sheets/SheetFrame';
-import { useFirstFocus } from '../../components/sheets/useFirstFocus';
-import { Button } from '../../components/ui/Button';
-import { useAppState, useServices, useToday } from '../../context/ServicesContext';
-import { useSheets } from '../../context/SheetContext';
-import { t } from '../../locales';
-import { problemText, rhythmOf, weekdayName } from '../../locales/phrases';
-import { space, useTextScale } from '../../theme';
+import { DateTimeInput } from '@/components/forms/DateTimeInput';
+import { Field, useInputStyle } from '@/components/forms/Field';
+import { SelectField } from '@/components/forms/SelectField';
+import { TextField } from '@/components/forms/TextField';
+import { ToggleField } from '@/components/forms/ToggleField';
+import { SheetFrame } from '@/components/sheets/SheetFrame';
+import { useFirstFocus } from '@/components/sheets/useFirstFocus';
+import { Button } from '@/components/ui/Button';
+import { useAppState, useServices, useToday } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { t } from '@/locales';
+import { problemText, weekdayName } from '@/locales/phrases';
+import { space, useTextScale } from '@/theme';
 import { postponementChoices } from './postponementChoices';
 import { useChoreForm } from './useChoreForm';
 
@@ -111,7 +111,7 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
               options={INTERVALS}
               value={draft.interval}
               onChange={(interval) => change({ interval })}
-              hint={draft.interval > 1 && rhythmOf(draft)}
+              unit={t(`unit.${draft.recurrence}`, { count: draft.interval })}
             />
           </View>
         )}

@@ -1,17 +1,17 @@
 import { choreState, findChore } from '@room-based-chore/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BINDING, CHECKBOX_COLUMN, RULE_HEIGHT } from '../../components/notebook/metrics';
-import { StruckName } from '../../components/notebook/StruckName';
-import { AppText } from '../../components/ui/AppText';
-import { CheckMark } from '../../components/ui/CheckMark';
-import { Tappable } from '../../components/ui/Tappable';
-import { useHome, useToday } from '../../context/ServicesContext';
-import { useReducedMotion, useTheme } from '../../context/ThemeContext';
-import { useJustChanged } from '../../hooks/useJustChanged';
-import { t } from '../../locales';
-import { lateness, scheduleOf } from '../../locales/phrases';
-import { space, timing, type Tints } from '../../theme';
+import { BINDING, CHECKBOX_COLUMN, RULE_HEIGHT } from '@/components/notebook/metrics';
+import { StruckName } from '@/components/notebook/StruckName';
+import { AppText } from '@/components/ui/AppText';
+import { CheckMark } from '@/components/ui/CheckMark';
+import { Tappable } from '@/components/ui/Tappable';
+import { useHome, useToday } from '@/context/ServicesContext';
+import { useReducedMotion, useTheme } from '@/context/ThemeContext';
+import { useJustChanged } from '@/hooks/useJustChanged';
+import { t } from '@/locales';
+import { lateness, scheduleOf } from '@/locales/phrases';
+import { space, timing, type Tints } from '@/theme';
 import type { RowActions } from './useRowActions';
 
 interface Props {

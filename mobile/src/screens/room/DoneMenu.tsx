@@ -8,12 +8,12 @@ import {
   isFinished,
   nextDueDate,
 } from '@room-based-chore/core';
-import { MenuSheet } from '../../components/sheets/MenuSheet';
-import { useAppState, useServices, useToday } from '../../context/ServicesContext';
-import { useSheets } from '../../context/SheetContext';
-import { t } from '../../locales';
-import { dayName, dueText, timeOfDay } from '../../locales/phrases';
-import { uses24HourClock } from '../../services/device/hourCycle';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { useAppState, useServices, useToday } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { t } from '@/locales';
+import { dayName, dueText, timeOfDay } from '@/locales/phrases';
+import { uses24HourClock } from '@/services/device/hourCycle';
 import { useOpenChore } from './useOpenChore';
 
 function whenDone({ lastDoneAt, lastDoneBy }: Chore, deviceId: string, today: Day): string | false {

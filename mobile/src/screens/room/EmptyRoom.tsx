@@ -1,10 +1,10 @@
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
-import { BINDING } from '../../components/notebook/metrics';
-import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { useSheets } from '../../context/SheetContext';
-import { t } from '../../locales';
-import { space, type Tints } from '../../theme';
+import { BINDING } from '@/components/notebook/metrics';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useSheets } from '@/context/SheetContext';
+import { t } from '@/locales';
+import { space, type Tints } from '@/theme';
 import { SuggestionsSheet } from '../suggestions/SuggestionsSheet';
 import { ChoreEditor } from './ChoreEditor';
 

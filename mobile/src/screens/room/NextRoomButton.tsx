@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { nextDueRoom } from '@room-based-chore/core';
-import { Button } from '../../components/ui/Button';
-import { useTrailingState } from '../../context/ServicesContext';
-import { t } from '../../locales';
-import type { Tints } from '../../theme';
+import { Button } from '@/components/ui/Button';
+import { useTrailingState } from '@/context/ServicesContext';
+import { t } from '@/locales';
+import type { Tints } from '@/theme';
 
 interface Props {
   roomId: string;

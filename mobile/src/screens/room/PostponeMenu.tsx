@@ -1,7 +1,7 @@
 import type { Chore } from '@room-based-chore/core';
-import { MenuSheet } from '../../components/sheets/MenuSheet';
-import { useServices, useToday } from '../../context/ServicesContext';
-import { useSheets } from '../../context/SheetContext';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { useServices, useToday } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
 import { postponementChoices } from './postponementChoices';
 
 export function PostponeMenu({ chore }: { chore: Chore }) {

@@ -1,12 +1,11 @@
-import { countDue, type Room } from '@room-based-chore/core';
+import { countDue, knownIcon, type Room } from '@room-based-chore/core';
 import { StyleSheet, View } from 'react-native';
-import { BINDING, CHECKBOX_COLUMN } from '../../components/notebook/metrics';
-import { AppText } from '../../components/ui/AppText';
-import { Icon } from '../../components/ui/Icon';
-import { knownIcon } from '../../constants/rooms';
-import { useTrailingState } from '../../context/ServicesContext';
-import { t } from '../../locales';
-import { space, type Tints } from '../../theme';
+import { BINDING, CHECKBOX_COLUMN } from '@/components/notebook/metrics';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { useTrailingState } from '@/context/ServicesContext';
+import { t } from '@/locales';
+import { space, type Tints } from '@/theme';
 
 const LONG_NAME = 14;
 

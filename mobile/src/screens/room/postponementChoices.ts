@@ -1,6 +1,6 @@
 import { type Chore, type Day, type Postponement, postponements } from '@room-based-chore/core';
-import { t } from '../../locales';
-import { shortDate } from '../../locales/phrases';
+import { t } from '@/locales';
+import { shortDate } from '@/locales/phrases';
 
 export const postponementChoices = (chore: Chore, today: Day, choose: (kind: Postponement) => void) =>
   postponements(chore, today).map(({ kind, day }) => ({

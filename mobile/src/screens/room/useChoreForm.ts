@@ -11,8 +11,8 @@ import {
   withEdits,
 } from '@room-based-chore/core';
 import { useState } from 'react';
-import { useHome, useServices, useToday } from '../../context/ServicesContext';
-import { useForm } from '../../hooks/useForm';
+import { useHome, useServices, useToday } from '@/context/ServicesContext';
+import { useForm } from '@/hooks/useForm';
 import { useOpenChore } from './useOpenChore';
 
 /** The date is null until the user sets one, and until then follows the day and the rhythm. */

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useServices } from '../../context/ServicesContext';
+import { useServices } from '@/context/ServicesContext';
 
 /** Keeps a finished one-off from being deleted at midnight while a sheet shows it. */
 export function useOpenChore(id: string): void {

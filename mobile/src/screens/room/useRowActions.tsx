@@ -1,9 +1,9 @@
 import { type Chore, choreState } from '@room-based-chore/core';
 import { useMemo } from 'react';
-import { useServices } from '../../context/ServicesContext';
-import { useSheets } from '../../context/SheetContext';
-import { t } from '../../locales';
-import { confirmTick } from '../../services/device/feedback';
+import { useServices } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { t } from '@/locales';
+import { confirmTick } from '@/services/device/feedback';
 import { ChoreEditor } from './ChoreEditor';
 import { DoneMenu } from './DoneMenu';
 import { PostponeMenu } from './PostponeMenu';

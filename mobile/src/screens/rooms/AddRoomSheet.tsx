@@ -1,37 +1,17 @@
-import {
-  freshColor,
-  type Home,
-  liveRooms,
-  ROOM_TYPES,
-  type RoomDraft,
-  type RoomType,
-} from '@room-based-chore/core';
+import { type Home, newRoomDraft, ROOM_TYPES, type RoomDraft } from '@room-based-chore/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChoiceField } from '../../components/forms/ChoiceField';
-import { SheetFrame } from '../../components/sheets/SheetFrame';
-import { AppText } from '../../components/ui/AppText';
-import { ROOM_LOOKS } from '../../constants/rooms';
-import { useServices } from '../../context/ServicesContext';
-import { useSheets } from '../../context/SheetContext';
-import { useForm } from '../../hooks/useForm';
-import { t } from '../../locales';
-import { problemText } from '../../locales/phrases';
-import { space } from '../../theme';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { SheetFrame } from '@/components/sheets/SheetFrame';
+import { AppText } from '@/components/ui/AppText';
+import { useServices } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { useForm } from '@/hooks/useForm';
+import { t } from '@/locales';
+import { problemText } from '@/locales/phrases';
+import { space } from '@/theme';
 import { SuggestionsSheet } from '../suggestions/SuggestionsSheet';
 import { RoomFields } from './RoomFields';
-
-function firstUnusedType(home: Home): RoomType {
-  const used = new Set(liveRooms(home).map((room) => room.type));
-  return ROOM_TYPES.find((type) => !used.has(type)) ?? 'custom';
-}
-
-const defaultsFor = (home: Home, type: RoomType): RoomDraft => ({
-  type,
-  name: t(`roomType.${type}`),
-  icon: ROOM_LOOKS[type].icon,
-  color: freshColor(home, ROOM_LOOKS[type].color),
-});
 
 export function AddRoomSheet({ home }: { home: Home }) {
   const { actions, newId } = useServices();
@@ -40,7 +20,7 @@ export function AddRoomSheet({ home }: { home: Home }) {
 
   // The form holds only what the user chose, and the type fills in the rest.
   const { draft: chosen, problems, refusals, change, accept } = useForm<Partial<RoomDraft>>({});
-  const draft = { ...defaultsFor(home, chosen.type ?? firstUnusedType(home)), ...chosen };
+  const draft = newRoomDraft(home, chosen, (type) => t(`roomType.${type}`));
   const save = () => accept(actions.addRoom(id, draft)) && open(<SuggestionsSheet roomId={id} />);
 
   return (

@@ -1,7 +1,7 @@
-import { Offer } from '../../components/ui/Offer';
-import { Remark } from '../../components/ui/Remark';
-import { useServices } from '../../context/ServicesContext';
-import { t } from '../../locales';
+import { Offer } from '@/components/ui/Offer';
+import { Remark } from '@/components/ui/Remark';
+import { useServices } from '@/context/ServicesContext';
+import { t } from '@/locales';
 
 export function InstallHint() {
   const { actions } = useServices();

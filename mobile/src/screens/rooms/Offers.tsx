@@ -1,12 +1,12 @@
 import { daysBetween, type Home, spreadToOffer } from '@room-based-chore/core';
 import { useMemo } from 'react';
-import { Offer } from '../../components/ui/Offer';
-import { Remark } from '../../components/ui/Remark';
-import { useAppState, useServices } from '../../context/ServicesContext';
-import { useSheets } from '../../context/SheetContext';
-import { t } from '../../locales';
-import { homeSummary } from '../../locales/phrases';
-import { isStorageAtRisk } from '../../services/device/installation';
+import { Offer } from '@/components/ui/Offer';
+import { Remark } from '@/components/ui/Remark';
+import { useAppState, useServices } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { t } from '@/locales';
+import { homeSummary } from '@/locales/phrases';
+import { isStorageAtRisk } from '@/services/device/installation';
 import { InstallHint } from './InstallHint';
 import { ReminderOffer } from './ReminderOffer';
 

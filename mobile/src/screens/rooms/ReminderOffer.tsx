@@ -1,11 +1,11 @@
 import { liveChores } from '@room-based-chore/core';
 import { useState } from 'react';
-import { ReminderRemarks } from '../../components/reminder/ReminderRemarks';
-import { useReminderStatus } from '../../components/reminder/useReminderStatus';
-import { Offer } from '../../components/ui/Offer';
-import { Remark } from '../../components/ui/Remark';
-import { useAppState, useServices } from '../../context/ServicesContext';
-import { t } from '../../locales';
+import { ReminderRemarks } from '@/components/reminder/ReminderRemarks';
+import { useReminderStatus } from '@/components/reminder/useReminderStatus';
+import { Offer } from '@/components/ui/Offer';
+import { Remark } from '@/components/ui/Remark';
+import { useAppState, useServices } from '@/context/ServicesContext';
+import { t } from '@/locales';
 
 /** Shown once the first chores exist. If it is accepted, it stays to say what came of that. */
 export function ReminderOffer() {

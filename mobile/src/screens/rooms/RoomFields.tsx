@@ -1,13 +1,12 @@
-import { PALETTE, type Problems, type RoomDraft } from '@room-based-chore/core';
+import { PALETTE, type Problems, ROOM_ICONS, type RoomDraft } from '@room-based-chore/core';
 import { StyleSheet, View } from 'react-native';
-import { ChoiceField } from '../../components/forms/ChoiceField';
-import { TextField } from '../../components/forms/TextField';
-import { Icon } from '../../components/ui/Icon';
-import { ROOM_ICONS } from '../../constants/rooms';
-import { useTheme } from '../../context/ThemeContext';
-import { t } from '../../locales';
-import { problemText } from '../../locales/phrases';
-import { radius } from '../../theme';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { TextField } from '@/components/forms/TextField';
+import { Icon } from '@/components/ui/Icon';
+import { useTheme } from '@/context/ThemeContext';
+import { t } from '@/locales';
+import { problemText } from '@/locales/phrases';
+import { radius } from '@/theme';
 
 type Look = Pick<RoomDraft, 'name' | 'color' | 'icon'>;
 

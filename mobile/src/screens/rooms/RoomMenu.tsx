@@ -1,29 +1,38 @@
-import { choresInRoom, countDue, type Direction, neighbourOf, type Room } from '@room-based-chore/core';
+import { choresInRoom, type Direction, neighbourOf, type Room, summariseRooms } from '@room-based-chore/core';
 import { useState } from 'react';
-import { MenuSheet } from '../../components/sheets/MenuSheet';
-import { useServices } from '../../context/ServicesContext';
-import { useSheets } from '../../context/SheetContext';
-import { t } from '../../locales';
-import { RenameRoomSheet } from './RenameRoomSheet';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { useAppState, useServices, useToday } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { t } from '@/locales';
+import { EditRoomSheet } from './EditRoomSheet';
 
+/** It stays open while the room is moved, and says where the room now stands. */
 export function RoomMenu({ room }: { room: Room }) {
-  const { store, actions } = useServices();
-  const { open, ask, closeThen } = useSheets();
-  const [{ home, today }] = useState(store.getState);
+  const { actions } = useServices();
+  const { open, ask } = useSheets();
+  const home = useAppState((state) => state.home);
+  const today = useToday();
+  const [hasMoved, setMoved] = useState(false);
   if (!home) return null;
+
+  const tiles = summariseRooms(home, today);
+  const index = tiles.findIndex((tile) => tile.room.id === room.id);
+  const order = tiles[index]?.isQuiet ? 'rooms.orderAmongQuiet' : 'rooms.orderAmongDue';
 
   const move = (label: string, direction: Direction) => ({
     label,
+    repeats: true,
     disabled: !neighbourOf(home, room.id, direction, today),
-    onPress: closeThen(() => actions.moveRoom(room.id, direction)),
+    onPress() {
+      setMoved(true);
+      actions.moveRoom(room.id, direction);
+    },
   });
 
   const askToDelete = () =>
     ask({
       title: t('rooms.deleteTitle', { name: room.name }),
-      message: t('rooms.deleteMessage', {
-        count: choresInRoom(store.getState().home ?? home, room.id, today).length,
-      }),
+      message: t('rooms.deleteMessage', { count: choresInRoom(home, room.id, today).length }),
       confirmLabel: t('common.delete'),
       onConfirm: () => actions.deleteRoom(room.id),
     });
@@ -31,11 +40,12 @@ export function RoomMenu({ room }: { room: Room }) {
   return (
     <MenuSheet
       title={room.name}
-      note={t(countDue(home, today).has(room.id) ? 'rooms.orderAmongDue' : 'rooms.orderAmongQuiet')}
+      note={`${t('rooms.place', { place: index + 1, total: tiles.length })}\n${t(order)}`}
+      closeLabel={hasMoved ? t('common.done') : undefined}
       actions={[
         move(t('rooms.moveUp'), -1),
         move(t('rooms.moveDown'), 1),
-        { label: t('rooms.rename'), onPress: () => open(<RenameRoomSheet room={room} />) },
+        { label: t('rooms.edit'), onPress: () => open(<EditRoomSheet room={room} />) },
         { label: t('common.delete'), onPress: askToDelete, destructive: true },
       ]}
     />

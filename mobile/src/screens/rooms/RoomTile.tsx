@@ -1,28 +1,24 @@
-import type { Room } from '@room-based-chore/core';
+import { knownIcon, type Room, type RoomSummary } from '@room-based-chore/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { IconButton } from '../../components/ui/IconButton';
-import { IconSquare } from '../../components/ui/IconSquare';
-import { Tappable } from '../../components/ui/Tappable';
-import { knownIcon } from '../../constants/rooms';
-import { useTheme } from '../../context/ThemeContext';
-import { t } from '../../locales';
-import { radius, shadow, space, WHITE } from '../../theme';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconSquare } from '@/components/ui/IconSquare';
+import { Tappable } from '@/components/ui/Tappable';
+import { useTheme } from '@/context/ThemeContext';
+import { t } from '@/locales';
+import { radius, shadow, space, WHITE } from '@/theme';
 
-interface Props {
-  room: Room;
-  due: number;
+interface Props extends RoomSummary {
   onOpen: (room: Room) => void;
   onOptions: (room: Room) => void;
 }
 
-export const RoomTile = memo(function RoomTile({ room, due, onOpen, onOptions }: Props) {
+export const RoomTile = memo(function RoomTile({ room, due, isQuiet, onOpen, onOptions }: Props) {
   const { colors, tints } = useTheme();
   const { tile, accent, wash, faint } = tints[room.color];
   const icon = knownIcon(room.icon);
   const status = t('rooms.due', { count: due });
-  const isQuiet = due === 0;
   const textColor = isQuiet ? colors.grey : WHITE;
 
   return (

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LostSharingNotice } from '../../components/LostSharingNotice';
-import { RefreshButton } from '../../components/RefreshButton';
-import { AppText } from '../../components/ui/AppText';
-import { Notice } from '../../components/ui/Notice';
-import { useAppState, useHome, useServices } from '../../context/ServicesContext';
-import { useTheme } from '../../context/ThemeContext';
-import { t } from '../../locales';
-import { space } from '../../theme';
+import { LostSharingNotice } from '@/components/LostSharingNotice';
+import { RefreshButton } from '@/components/RefreshButton';
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import { useAppState, useHome, useServices } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeContext';
+import { t } from '@/locales';
+import { space } from '@/theme';
 
 /** `dueCount` is null in a home with no rooms. */
 export function RoomsHeader({ dueCount, children }: { dueCount: number | null; children: ReactNode }) {

@@ -1,13 +1,13 @@
 import { PALETTE } from '@room-based-chore/core';
 import { useState } from 'react';
-import { ActionRow } from '../../components/settings/Row';
-import { Section } from '../../components/settings/Section';
-import { Remark } from '../../components/ui/Remark';
-import { useHome, useServices } from '../../context/ServicesContext';
-import { useRestore } from '../../hooks/useRestore';
-import { t } from '../../locales';
-import { sentences } from '../../locales/phrases';
-import { handOverFile } from '../../services/device/files';
+import { ActionRow } from '@/components/settings/Row';
+import { Section } from '@/components/settings/Section';
+import { Remark } from '@/components/ui/Remark';
+import { useHome, useServices } from '@/context/ServicesContext';
+import { useRestore } from '@/hooks/useRestore';
+import { t } from '@/locales';
+import { sentences } from '@/locales/phrases';
+import { handOverFile } from '@/services/device/files';
 
 export function BackupSection() {
   const { backups } = useServices();

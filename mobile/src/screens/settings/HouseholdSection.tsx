@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { PALETTE } from '@room-based-chore/core';
-import { ActionRow } from '../../components/settings/Row';
-import { Section } from '../../components/settings/Section';
-import { useHome, useIsShared, useServices } from '../../context/ServicesContext';
-import { useSheets } from '../../context/SheetContext';
-import { useBusy } from '../../hooks/useBusy';
-import { t } from '../../locales';
-import { sentences, unsentWarning } from '../../locales/phrases';
+import { ActionRow } from '@/components/settings/Row';
+import { Section } from '@/components/settings/Section';
+import { useHome, useIsShared, useServices } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { useBusy } from '@/hooks/useBusy';
+import { t } from '@/locales';
+import { sentences, unsentWarning } from '@/locales/phrases';
 import { HouseholdNameRow } from './HouseholdNameRow';
 import { SyncStatus } from './SyncStatus';
 

@@ -1,14 +1,14 @@
 import { PALETTE, timeSchema } from '@room-based-chore/core';
 import { useState } from 'react';
-import { DateTimeInput } from '../../components/forms/DateTimeInput';
-import { ReminderRemarks } from '../../components/reminder/ReminderRemarks';
-import { useReminderStatus } from '../../components/reminder/useReminderStatus';
-import { Row } from '../../components/settings/Row';
-import { Section } from '../../components/settings/Section';
-import { Remark } from '../../components/ui/Remark';
-import { Toggle } from '../../components/ui/Toggle';
-import { useAppState, useServices } from '../../context/ServicesContext';
-import { t } from '../../locales';
+import { DateTimeInput } from '@/components/forms/DateTimeInput';
+import { ReminderRemarks } from '@/components/reminder/ReminderRemarks';
+import { useReminderStatus } from '@/components/reminder/useReminderStatus';
+import { Row } from '@/components/settings/Row';
+import { Section } from '@/components/settings/Section';
+import { Remark } from '@/components/ui/Remark';
+import { Toggle } from '@/components/ui/Toggle';
+import { useAppState, useServices } from '@/context/ServicesContext';
+import { t } from '@/locales';
 
 export function ReminderSection() {
   const { actions, reminders } = useServices();

@@ -1,8 +1,8 @@
-import { Remark } from '../../components/ui/Remark';
-import { useAppState } from '../../context/ServicesContext';
-import { useHomeWhileFocused } from '../../hooks/useHomeWhileFocused';
-import { t } from '../../locales';
-import { outgoing } from '../../services/sync/outgoing';
+import { Remark } from '@/components/ui/Remark';
+import { useAppState } from '@/context/ServicesContext';
+import { useHomeWhileFocused } from '@/hooks/useHomeWhileFocused';
+import { t } from '@/locales';
+import { outgoing } from '@/services/sync/outgoing';
 
 export function SyncStatus() {
   const { home } = useHomeWhileFocused();

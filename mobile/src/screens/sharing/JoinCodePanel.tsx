@@ -1,16 +1,16 @@
 import { joinLink } from '@room-based-chore/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { Remark } from '../../components/ui/Remark';
-import { useAppState, useHome, useServices } from '../../context/ServicesContext';
-import { useSheets } from '../../context/SheetContext';
-import { useBusy } from '../../hooks/useBusy';
-import { t } from '../../locales';
-import { sentences, unsentWarning } from '../../locales/phrases';
-import { handOverInvitation, INVITATION_ROUTE } from '../../services/device/invitation';
-import { space } from '../../theme';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Remark } from '@/components/ui/Remark';
+import { useAppState, useHome, useServices } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { useBusy } from '@/hooks/useBusy';
+import { t } from '@/locales';
+import { sentences, unsentWarning } from '@/locales/phrases';
+import { handOverInvitation, INVITATION_ROUTE } from '@/services/device/invitation';
+import { space } from '@/theme';
 import { shareFailureText } from './failureText';
 
 export function JoinCodePanel({ code }: { code: string }) {

@@ -1,15 +1,15 @@
 import { cleanJoinCode } from '@room-based-chore/core';
 import { useEffect, useState } from 'react';
-import { TextField } from '../../components/forms/TextField';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { useServices } from '../../context/ServicesContext';
-import { useSheets } from '../../context/SheetContext';
-import { useBusy } from '../../hooks/useBusy';
-import { t } from '../../locales';
-import { replacementText } from '../../locales/phrases';
-import { watchLinkedCode } from '../../navigation/addresses';
-import type { JoinFailure, Replacement } from '../../services/sync/joining';
+import { TextField } from '@/components/forms/TextField';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { useServices } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { useBusy } from '@/hooks/useBusy';
+import { t } from '@/locales';
+import { replacementText } from '@/locales/phrases';
+import { watchLinkedCode } from '@/navigation/addresses';
+import type { JoinFailure, Replacement } from '@/services/sync/joining';
 import { joinFailureText } from './failureText';
 import { SharingPage } from './SharingPage';
 

@@ -1,6 +1,6 @@
-import { t, type TextKey } from '../../locales';
-import type { JoinFailure } from '../../services/sync/joining';
-import type { ShareFailure } from '../../services/sync/sharing';
+import { t, type TextKey } from '@/locales';
+import type { JoinFailure } from '@/services/sync/joining';
+import type { ShareFailure } from '@/services/sync/sharing';
 
 const SHARING: Partial<Record<ShareFailure, TextKey>> = {
   rate_limited: 'share.tooManyTries',

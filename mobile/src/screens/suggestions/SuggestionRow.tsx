@@ -1,13 +1,13 @@
 import type { Suggestion } from '@room-based-chore/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { CheckMark } from '../../components/ui/CheckMark';
-import { Tappable } from '../../components/ui/Tappable';
-import { useTheme } from '../../context/ThemeContext';
-import { t } from '../../locales';
-import { rhythmOf } from '../../locales/phrases';
-import { space } from '../../theme';
+import { AppText } from '@/components/ui/AppText';
+import { CheckMark } from '@/components/ui/CheckMark';
+import { Tappable } from '@/components/ui/Tappable';
+import { useTheme } from '@/context/ThemeContext';
+import { t } from '@/locales';
+import { rhythmOf } from '@/locales/phrases';
+import { space } from '@/theme';
 
 interface Props {
   idea: Suggestion;

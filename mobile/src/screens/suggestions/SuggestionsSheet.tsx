@@ -9,16 +9,16 @@ import {
 import { FlashList } from '@shopify/flash-list';
 import { type Ref, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { SheetFrame } from '../../components/sheets/SheetFrame';
-import { Button } from '../../components/ui/Button';
-import { Remark } from '../../components/ui/Remark';
-import { useServices } from '../../context/ServicesContext';
-import { useSheets } from '../../context/SheetContext';
-import { useUnsavedInput } from '../../hooks/useForm';
-import { readingOrderProps, useReadingOrder } from '../../hooks/useReadingOrder';
-import { t } from '../../locales';
-import { problemText } from '../../locales/phrases';
-import { space } from '../../theme';
+import { SheetFrame } from '@/components/sheets/SheetFrame';
+import { Button } from '@/components/ui/Button';
+import { Remark } from '@/components/ui/Remark';
+import { useServices } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { useUnsavedInput } from '@/hooks/useForm';
+import { readingOrderProps, useReadingOrder } from '@/hooks/useReadingOrder';
+import { t } from '@/locales';
+import { problemText } from '@/locales/phrases';
+import { space } from '@/theme';
 import { SuggestionRow } from './SuggestionRow';
 
 function OrderedCell({ index, ...rest }: ViewProps & { index: number; ref: Ref<View> }) {

@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
-import { t } from '../../locales';
+import { t } from '@/locales';
+import { resetAddress } from '@/navigation/addresses';
 import { TroubleScreen } from './TroubleScreen';
 
 /** The home lives outside React, so drawing the screens afresh loses nothing. */
@@ -17,7 +18,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }> {
         title={t('trouble.crashTitle')}
         message={t('trouble.crashMessage')}
         actionLabel={t('trouble.crashAction')}
-        onAction={() => this.setState({ hasCrashed: false })}
+        onAction={() => {
+          resetAddress();
+          this.setState({ hasCrashed: false });
+        }}
       />
     );
   }

@@ -1,6 +1,12 @@
-import { type Home, instantSchema, type Kept, membershipSchema, timeSchema } from '@room-based-chore/core';
+import {
+  type Home,
+  instantSchema,
+  type LocalRecord,
+  membershipSchema,
+  timeSchema,
+} from '@room-based-chore/core';
 import * as z from 'zod/mini';
-import { keptChoreSchema, keptHouseholdSchema, keptRoomSchema } from '../storage/format';
+import { localChoreSchema, localHouseholdSchema, localRoomSchema } from '../storage/format';
 
 const APP = 'room-based-chore';
 const BACKUP_FORMAT = 1;
@@ -22,9 +28,9 @@ const backupSchema = z.object({
   savedAt: instantSchema,
   reminderTime: timeSchema,
   membership: membershipSchema,
-  household: keptHouseholdSchema,
-  rooms: z.array(keptRoomSchema),
-  chores: z.array(keptChoreSchema),
+  household: localHouseholdSchema,
+  rooms: z.array(localRoomSchema),
+  chores: z.array(localChoreSchema),
 });
 
 const escaped = (unit: string) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
@@ -37,8 +43,8 @@ export function writeBackup({ savedAt, reminderTime, home }: Backup): string {
   return JSON.stringify(file).replace(/[\u007f-\uffff]/g, escaped);
 }
 
-const tableOf = <T extends { id: string }>(entries: Kept<T>[]) =>
-  new Map(entries.map((kept) => [kept.record.id, kept]));
+const tableOf = <T extends { id: string }>(entries: LocalRecord<T>[]) =>
+  new Map(entries.map((local) => [local.record.id, local]));
 
 /** A file is known by what it holds, whatever it has come to be called. */
 export function readBackup(text: string): Backup | BackupProblem {

@@ -6,8 +6,8 @@ import {
   toRecordSet,
   withMembership,
 } from '@room-based-chore/core';
-import { type AppStore, inNewSlot, type World } from '../state';
-import { withCurrentShare } from '../sync/revocations';
+import type { ClockAndIds } from '../state';
+import type { AppStore } from '../store';
 import { type Backup, writeBackup } from './backupFile';
 
 /** The device that made the backup may have gone on to send what it held as unsent. */
@@ -16,12 +16,12 @@ function asPerhapsSent(home: Home): Home {
   return markOffered(home, toRecordSet(unsent.map(({ record }) => record)));
 }
 
-export function createBackups(store: AppStore, world: World) {
+export function createBackups(store: AppStore, device: ClockAndIds) {
   return {
     /** The file to save, or null with no home. */
     make(): { name: string; text: string } | null {
       const { home, settings } = store.getState();
-      const now = world.now();
+      const now = device.now();
       const { reminderTime } = settings;
       return (
         home && {
@@ -32,19 +32,14 @@ export function createBackups(store: AppStore, world: World) {
     },
 
     /** A backup of the share that this device is in neither stops that share nor takes its ownership away. */
-    restore: ({ home: saved, reminderTime }: Backup) =>
-      store.setState((state) => {
-        const { role, ownerKey = null, joinCode } = state.home?.membership ?? {};
-        const isSameShare = Boolean(joinCode) && joinCode === saved.membership.joinCode;
-        const home = isSameShare && role === 'owner' ? withMembership(saved, { role, ownerKey }) : saved;
-        return {
-          ...inNewSlot(asPerhapsSent(home), world),
-          isJustRestored: true,
-          settings: { ...state.settings, reminderTime },
-          revocations: withCurrentShare(state).filter(
-            (share) => state.revocations.includes(share) || share.ownerKey !== home.membership.ownerKey,
-          ),
-        };
-      }),
+    restore({ home: saved, reminderTime }: Backup) {
+      const { role, ownerKey = null, joinCode } = store.getState().home?.membership ?? {};
+      const isSameShare = Boolean(joinCode) && joinCode === saved.membership.joinCode;
+      store.replaceHome(
+        asPerhapsSent(isSameShare && role === 'owner' ? withMembership(saved, { role, ownerKey }) : saved),
+      );
+      store.changeSettings({ reminderTime });
+      store.setStatus({ isJustRestored: true });
+    },
   };
 }

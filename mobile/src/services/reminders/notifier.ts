@@ -1,7 +1,7 @@
 import { type ReminderTiming, repeatSchema } from '@room-based-chore/core';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
-import { t } from '../../locales';
+import { t } from '@/locales';
 import type { Notifier, ReminderPermission } from './scheduler';
 
 /** One id for every entry, so that each replaces the last, both as planned and as shown. */

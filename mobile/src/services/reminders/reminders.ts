@@ -1,7 +1,8 @@
 import { planReminder } from '@room-based-chore/core';
-import { reminderText } from '../../locales/phrases';
+import { reminderText } from '@/locales/phrases';
 import { oneAtATime } from '../oneAtATime';
-import type { AppStore, World } from '../state';
+import type { ClockAndIds } from '../state';
+import type { AppStore } from '../store';
 import type { Notifier } from './scheduler';
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
@@ -10,7 +11,7 @@ const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(
 export function createReminders(
   store: AppStore,
   notifier: Notifier,
-  world: World,
+  device: ClockAndIds,
   flush: () => Promise<unknown>,
 ) {
   const { scheduler } = notifier;
@@ -20,7 +21,7 @@ export function createReminders(
   async function applyPlan() {
     const permission = await notifier.getPermission();
     const [pending] = await scheduler.getScheduled();
-    const now = world.now();
+    const now = device.now();
     // A system delivers unseen, so an entry whose time has passed counts as shown. A page knows.
     const mayHaveCome =
       !notifier.deliver || (pending !== undefined && (await notifier.deliver(pending, now)));
@@ -36,7 +37,7 @@ export function createReminders(
 
     // Logged first: wherever the process dies, no entry comes and goes without the log knowing of it.
     if (!isSame(log, reminderLog)) {
-      store.setState({ reminderLog: log });
+      store.logReminder(log);
       await flush();
     }
     if (entry === null && pending) await scheduler.cancelAll();
@@ -47,12 +48,12 @@ export function createReminders(
         await scheduler.schedule(at, title, body, repeat);
     }
     mustRearm = false;
-    store.setState({ permission, scheduled: await scheduler.getScheduled(), reminderFailed: false });
+    store.setStatus({ permission, scheduled: await scheduler.getScheduled(), reminderFailed: false });
   }
 
   const applyInTurn = oneAtATime(async () => {
     if (store.getState().phase !== 'ready') return;
-    await applyPlan().catch(() => store.setState({ reminderFailed: true }));
+    await applyPlan().catch(() => store.setStatus({ reminderFailed: true }));
   });
 
   function replan({ inBackground = false } = {}) {
@@ -61,11 +62,11 @@ export function createReminders(
   }
 
   async function askPermission() {
-    store.setState({ isAskingPermission: true });
+    store.setStatus({ isAskingPermission: true });
     // A prompt that fails leaves permission as it was, which the screen then shows.
     await notifier.requestPermission().catch(() => undefined);
     await replan();
-    store.setState({ isAskingPermission: false });
+    store.setStatus({ isAskingPermission: false });
   }
 
   return {
@@ -80,9 +81,7 @@ export function createReminders(
     },
 
     async setEnabled(reminderEnabled: boolean) {
-      store.setState(({ settings }) => ({
-        settings: { ...settings, reminderEnabled, reminderOffered: true },
-      }));
+      store.changeSettings({ reminderEnabled, reminderOffered: true });
       await (reminderEnabled ? askPermission() : replan());
     },
 

@@ -1,7 +1,7 @@
 import {
   emptyHome,
   type Home,
-  type Kept,
+  type LocalRecord,
   LONG_AGO,
   membershipSchema,
   reminderLogSchema,
@@ -9,14 +9,14 @@ import {
   withMembership,
 } from '@room-based-chore/core';
 import * as z from 'zod/mini';
-import { t } from '../../locales';
-import { blankStoredState, revocationSchema, type StoredState, type World } from '../state';
+import { t } from '@/locales';
+import { blankStoredState, revocationSchema, type StoredState, type ClockAndIds } from '../state';
 import {
   headSchema,
   homeKeys,
-  keptChoreSchema,
-  keptHouseholdSchema,
-  keptRoomSchema,
+  localChoreSchema,
+  localHouseholdSchema,
+  localRoomSchema,
   KEYS,
   parseEntry,
 } from './format';
@@ -24,34 +24,37 @@ import { type Entries, fullestSlot } from './readEntries';
 
 type Read = <T>(key: string, schema: z.ZodMiniType<T>) => T | undefined;
 
-function decodeHome(slot: string, entries: Entries, read: Read, world: World): Home {
+function decodeHome(slot: string, entries: Entries, read: Read, device: ClockAndIds): Home {
   const keys = homeKeys(slot);
   // A stand-in is older than anything, so the real record wins if sync brings it back.
-  const household = read(keys.household, keptHouseholdSchema) ?? {
-    record: { id: world.newId(), name: t('onboarding.firstName'), updatedAt: LONG_AGO.toISOString() },
+  const household = read(keys.household, localHouseholdSchema) ?? {
+    record: { id: device.newId(), name: t('home.defaultName'), updatedAt: LONG_AGO.toISOString() },
     queued: false,
   };
 
-  function readTable<T extends { id: string }>(prefix: string, schema: z.ZodMiniType<Kept<T>>) {
-    const table = new Map<string, Kept<T>>();
+  function readTable<T extends { id: string }>(prefix: string, schema: z.ZodMiniType<LocalRecord<T>>) {
+    const table = new Map<string, LocalRecord<T>>();
     for (const key of entries.keys()) {
-      const kept = key.startsWith(prefix) ? read(key, schema) : undefined;
-      if (kept) table.set(kept.record.id, kept);
+      const local = key.startsWith(prefix) ? read(key, schema) : undefined;
+      if (local) table.set(local.record.id, local);
     }
     return table;
   }
 
   return {
     household,
-    rooms: readTable(keys.rooms, keptRoomSchema),
-    chores: readTable(keys.chores, keptChoreSchema),
+    rooms: readTable(keys.rooms, localRoomSchema),
+    chores: readTable(keys.chores, localChoreSchema),
     membership:
-      read(keys.membership, membershipSchema) ?? emptyHome(household.record, world.now()).membership,
+      read(keys.membership, membershipSchema) ?? emptyHome(household.record, device.now()).membership,
   };
 }
 
 /** Opens all that can be read, and names the keys that can't. */
-export function decodeStored(entries: Entries, world: World): { stored: StoredState; damaged: string[] } {
+export function decodeStored(
+  entries: Entries,
+  device: ClockAndIds,
+): { stored: StoredState; damaged: string[] } {
   const damaged: string[] = [];
   const read: Read = (key, schema) => {
     const json = entries.get(key);
@@ -60,13 +63,13 @@ export function decodeStored(entries: Entries, world: World): { stored: StoredSt
     return value;
   };
 
-  const blank = blankStoredState(world.newId());
+  const blank = blankStoredState(device.newId());
   const revocations = read(KEYS.revocations, z.array(revocationSchema)) ?? [];
   const reminderLog = read(KEYS.reminderLog, reminderLogSchema) ?? blank.reminderLog;
   const { slot } = read(KEYS.head, headSchema) ?? { slot: fullestSlot(entries) };
   if (slot === null) return { stored: { ...blank, revocations, reminderLog }, damaged };
 
-  const home = decodeHome(slot, entries, read, world);
+  const home = decodeHome(slot, entries, read, device);
   const settings = read(KEYS.settings, settingsSchema) ?? blank.settings;
   // A shared home fetches what it lost by reading the server from the start.
   const mended = damaged.length > 0 ? withMembership(home, { remoteVersion: 0 }) : home;

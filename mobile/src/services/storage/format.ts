@@ -44,7 +44,7 @@ export function parseEntry<T>(json: string | null | undefined, schema: z.ZodMini
   }
 }
 
-const kept = <T>(record: z.ZodMiniType<T>) =>
+const local = <T>(record: z.ZodMiniType<T>) =>
   z.object({
     record,
     queued: z.boolean(),
@@ -54,6 +54,6 @@ const kept = <T>(record: z.ZodMiniType<T>) =>
     confirmedAt: z.optional(instantSchema),
   });
 
-export const keptHouseholdSchema = kept(householdSchema);
-export const keptRoomSchema = kept(roomSchema);
-export const keptChoreSchema = kept(choreSchema);
+export const localHouseholdSchema = local(householdSchema);
+export const localRoomSchema = local(roomSchema);
+export const localChoreSchema = local(choreSchema);

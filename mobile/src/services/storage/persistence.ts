@@ -1,5 +1,6 @@
 import { oneAtATime } from '../oneAtATime';
-import type { AppState, AppStore, World } from '../state';
+import type { ClockAndIds } from '../state';
+import type { AppStore } from '../store';
 import { decodeStored } from './decode';
 import { KEYS, type KeyValueStorage } from './format';
 import { isLaterHead, LaterFormatError, migrate } from './migrations';
@@ -8,10 +9,8 @@ import { createWriteQueue } from './writeQueue';
 import { leftoverSteps, mendingSteps, migrationSteps, stepsBetween } from './writeSteps';
 
 /** Fills the store from storage, then follows it and writes each change. */
-export function createPersistence(store: AppStore, storage: KeyValueStorage, world: World) {
-  const queue = createWriteQueue(storage, (saveFailed) => {
-    if (saveFailed !== store.getState().saveFailed) store.setState({ saveFailed });
-  });
+export function createPersistence(store: AppStore, storage: KeyValueStorage, device: ClockAndIds) {
+  const queue = createWriteQueue(storage, (saveFailed) => store.setStatus({ saveFailed }));
   let isLoading = false;
   let localChanges = 0;
   let lastRead: Entries | null = null;
@@ -26,19 +25,19 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, wor
     queue.add(steps);
   });
 
-  function load(state: Partial<AppState>) {
+  const load: AppStore['load'] = (stored, status) => {
     isLoading = true;
     try {
-      store.setState(state);
+      store.load(stored, status);
     } finally {
       isLoading = false;
     }
-  }
+  };
 
   async function readAll() {
     const asStored = await readEntries(storage);
     const entries = migrate(asStored);
-    const decoded = decodeStored(entries, world);
+    const decoded = decodeStored(entries, device);
     // Damage is believed only if it reads the same twice; otherwise it is the read that failed.
     if (decoded.damaged.length > 0 && !sameEntries(asStored, await readEntries(storage))) {
       throw new Error('Storage gave two different answers.');
@@ -54,18 +53,18 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, wor
       const total = [...entries.keys()].filter((key) => key.startsWith(KEYS.aside)).length + unseen;
       queue.add(migration);
       queue.add(
-        unseen > 0 ? mendingSteps(entries, damaged, stored, world.now()) : leftoverSteps(entries, stored),
+        unseen > 0 ? mendingSteps(entries, damaged, stored, device.now()) : leftoverSteps(entries, stored),
       );
-      load({ ...stored, setAside: { total, unseen }, phase: 'ready' });
+      load(stored, { setAside: { total, unseen }, phase: 'ready' });
     } catch (error) {
-      store.setState({ phase: error instanceof LaterFormatError ? 'tooNew' : 'unreadable' });
+      store.setStatus({ phase: error instanceof LaterFormatError ? 'tooNew' : 'unreadable' });
     }
   });
 
   /** Another window runs a later release, and has taken the home to a format that this one would damage. */
   function stopWriting() {
     queue.clear();
-    store.setState({ phase: 'tooNew' });
+    store.setStatus({ phase: 'tooNew' });
   }
 
   const reread = oneAtATime(async () => {

@@ -1,4 +1,11 @@
-import { changedIds, type Home, inSafeOrder, isChore, type Kept, type Table } from '@room-based-chore/core';
+import {
+  changedIds,
+  type Home,
+  inSafeOrder,
+  isChore,
+  type LocalRecord,
+  type Table,
+} from '@room-based-chore/core';
 import type { StoredState } from '../state';
 import { FORMAT_VERSION, homeKeys, KEYS, type KeyValueStorage } from './format';
 import type { Entries } from './readEntries';
@@ -24,7 +31,7 @@ const headFor = (slot: string | null): Pair => [KEYS.head, { format: FORMAT_VERS
 const belongsToOtherSlot = (key: string, slot: string) =>
   key.startsWith(KEYS.homes) && !key.startsWith(homeKeys(slot).all);
 
-const changedRows = <T>(previous: Table<T> | undefined, next: Table<T>): Kept<T>[] =>
+const changedRows = <T>(previous: Table<T> | undefined, next: Table<T>): LocalRecord<T>[] =>
   (previous ? changedIds(previous, next) : [...next.keys()]).flatMap((id) => next.get(id) ?? []);
 
 const droppedRows = <T>(prefix: string, previous: Table<T>, next: Table<T>) =>
@@ -41,7 +48,10 @@ function changedRecords(slot: string, previous: Home | undefined, next: Home): P
   ]);
   return [
     ...household,
-    ...rows.map((kept): Pair => [(isChore(kept.record) ? keys.chores : keys.rooms) + kept.record.id, kept]),
+    ...rows.map((local): Pair => [
+      (isChore(local.record) ? keys.chores : keys.rooms) + local.record.id,
+      local,
+    ]),
   ];
 }
 

@@ -7,11 +7,11 @@ import {
   joinedHome,
   LONG_AGO,
 } from '@room-based-chore/core';
-import { type FailureKind, failureKind } from '../../api/client';
-import type { HouseholdsApi } from '../../api/households';
-import { t } from '../../locales';
-import { type AppStore, inNewSlot, type World } from '../state';
-import { withCurrentShare } from './revocations';
+import { type FailureKind, failureKind } from '@/api/client';
+import type { HouseholdsApi } from '@/api/households';
+import { t } from '@/locales';
+import type { ClockAndIds } from '../state';
+import type { AppStore } from '../store';
 import type { Sharing } from './sharing';
 
 export type JoinFailure = FailureKind | 'notSetUp' | 'malformed' | 'ownCode';
@@ -25,7 +25,12 @@ export interface Replacement {
 }
 
 /** Joining another household, in place of the home on this device. */
-export function createJoining(store: AppStore, api: HouseholdsApi | null, world: World, sharing: Sharing) {
+export function createJoining(
+  store: AppStore,
+  api: HouseholdsApi | null,
+  device: ClockAndIds,
+  sharing: Sharing,
+) {
   /** Checks a code, and leaves the home in place. */
   async function lookUp(typed: string): Promise<Home | JoinFailure> {
     const code = cleanJoinCode(typed);
@@ -33,8 +38,8 @@ export function createJoining(store: AppStore, api: HouseholdsApi | null, world:
     if (!joinCodeSchema.safeParse(code).success) return 'malformed';
     const snapshot = await api.join(code).catch(failureKind);
     if (typeof snapshot === 'string') return snapshot;
-    const standIn = { id: world.newId(), name: t('onboarding.firstName'), updatedAt: LONG_AGO.toISOString() };
-    return joinedHome(code, snapshot, snapshot.household ?? standIn, world.now());
+    const standIn = { id: device.newId(), name: t('home.defaultName'), updatedAt: LONG_AGO.toISOString() };
+    return joinedHome(code, snapshot, snapshot.household ?? standIn, device.now());
   }
 
   /** Resolves to null once joined. A home with anything to lose is replaced only if that `isAgreed`. */
@@ -53,7 +58,7 @@ export function createJoining(store: AppStore, api: HouseholdsApi | null, world:
     const current = store.getState().home;
     if (current && !isAgreed && hasAnythingToLose(current))
       return { current, joined, unsent: await sharing.sendWhatIsLeft() };
-    store.setState((state) => ({ ...inNewSlot(joined, world), revocations: withCurrentShare(state) }));
+    store.replaceHome(joined);
     return null;
   }
 

@@ -2,15 +2,14 @@ import {
   type Home,
   isShared,
   markSent,
-  NOT_SHARED,
   queuedEntries,
   wholeHome,
   withMembership,
 } from '@room-based-chore/core';
-import { type FailureKind, failureKind } from '../../api/client';
-import type { HouseholdsApi } from '../../api/households';
-import { type AppStore, updateHome, type World } from '../state';
-import { withCurrentShare } from './revocations';
+import { type FailureKind, failureKind } from '@/api/client';
+import type { HouseholdsApi } from '@/api/households';
+import type { ClockAndIds } from '../state';
+import type { AppStore } from '../store';
 import type { Sync } from './sync';
 
 /** How long someone who is leaving waits for their last changes to go. */
@@ -22,29 +21,22 @@ export type ShareFailure = FailureKind | 'notSetUp' | 'notSaved';
 export function createSharing(
   store: AppStore,
   api: HouseholdsApi | null,
-  world: World,
+  device: ClockAndIds,
   sync: Sync,
   flush: () => Promise<boolean>,
 ) {
-  /** Leaves, or for the owner stops sharing. The local copy stays whole. */
-  const disconnect = () =>
-    store.setState((state) => ({
-      home: state.home && withMembership(state.home, NOT_SHARED),
-      revocations: withCurrentShare(state),
-    }));
-
   async function upload(server: HouseholdsApi): Promise<ShareFailure | null> {
     const { home, slot } = store.getState();
     if (!home) return 'notSetUp';
 
     // The key is stored before it is used, so a retry after a lost reply finds the same share.
     const earlierKey = home.membership.ownerKey;
-    const ownerKey = earlierKey ?? `${world.newId()}${world.newId()}`;
+    const ownerKey = earlierKey ?? `${device.newId()}${device.newId()}`;
     const whileCurrent = (change: (current: Home) => Home) => {
       const now = store.getState();
-      if (now.slot === slot && now.home?.membership.ownerKey === ownerKey) updateHome(store, change);
+      if (now.slot === slot && now.home?.membership.ownerKey === ownerKey) store.updateHome(change);
     };
-    updateHome(store, (current) => withMembership(current, { ownerKey }));
+    store.updateHome((current) => withMembership(current, { ownerKey }));
 
     const sent = wholeHome(home);
     const result = (await flush()) ? await server.share(ownerKey, sent).catch(failureKind) : 'notSaved';
@@ -60,7 +52,7 @@ export function createSharing(
 
   return {
     isSetUp: api !== null,
-    disconnect,
+    disconnect: store.endSharing,
 
     /** Resolves to null once the home is shared. A lost share is given up only if it is still not there. */
     async share(): Promise<ShareFailure | null> {
@@ -70,7 +62,7 @@ export function createSharing(
         const { home, syncFailure } = store.getState();
         if (home && isShared(home)) return null;
         if (syncFailure) return syncFailure;
-        disconnect();
+        store.endSharing();
       }
       return upload(api);
     },

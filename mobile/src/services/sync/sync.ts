@@ -1,15 +1,16 @@
 import { withMembership } from '@room-based-chore/core';
-import { failureKind } from '../../api/client';
-import type { HouseholdsApi } from '../../api/households';
+import { failureKind } from '@/api/client';
+import type { HouseholdsApi } from '@/api/households';
 import { oneAtATime } from '../oneAtATime';
-import { type AppStore, updateHome, type World } from '../state';
+import type { ClockAndIds } from '../state';
+import type { AppStore } from '../store';
 import { sendRevocations } from './revocations';
 import { isSameShare, syncHome } from './syncHome';
 
 export function createSync(
   store: AppStore,
   api: HouseholdsApi | null,
-  world: World,
+  device: ClockAndIds,
   flush: () => Promise<unknown>,
 ) {
   let asksAfterLostShare = true;
@@ -21,7 +22,7 @@ export function createSync(
     if (!joinCode || (sharingLost && !asksAfterLostShare)) return;
     // This may be the release that can read them.
     if (isFirstRound && unreadable.length > 0)
-      updateHome(store, (home) => withMembership(home, { remoteVersion: 0 }));
+      store.updateHome((home) => withMembership(home, { remoteVersion: 0 }));
     isFirstRound = false;
 
     await syncHome(store, server, joinCode, flush).catch((error: unknown) => {
@@ -29,17 +30,17 @@ export function createSync(
       if (failureKind(error) !== 'not_found') throw error;
       // The code and the owner's key stay, since the server may only be on the wrong database.
       asksAfterLostShare = false;
-      if (!sharingLost) updateHome(store, (home) => withMembership(home, { sharingLost: true }));
+      if (!sharingLost) store.updateHome((home) => withMembership(home, { sharingLost: true }));
     });
   }
 
   /** Resolves to whether all went through. A home that is not shared makes no request. */
   const run = oneAtATime(async () => {
     if (!api) return true;
-    const results = await Promise.allSettled([syncIfShared(api), sendRevocations(store, api, world)]);
+    const results = await Promise.allSettled([syncIfShared(api), sendRevocations(store, api, device)]);
     const rejected = results.find((result) => result.status === 'rejected');
     const syncFailure = rejected ? failureKind(rejected.reason) : null;
-    if (syncFailure !== store.getState().syncFailure) store.setState({ syncFailure });
+    store.setStatus({ syncFailure });
     return !rejected;
   });
 
@@ -53,7 +54,7 @@ export function createSync(
     askAgain,
     refresh() {
       askAgain();
-      store.setState({ refused: new Map() });
+      store.setStatus({ refused: new Map() });
       return run();
     },
   };

@@ -3,7 +3,7 @@ import {
   type Cursor,
   type Home,
   type HomeRecord,
-  type Kept,
+  type LocalRecord,
   markOffered,
   markSent,
   nextToSend,
@@ -12,9 +12,10 @@ import {
   withdrawOffers,
   withMembership,
 } from '@room-based-chore/core';
-import { ApiFailure, failureKind } from '../../api/client';
-import type { HouseholdsApi } from '../../api/households';
-import { type AppState, type AppStore, updateHome } from '../state';
+import { ApiFailure, failureKind } from '@/api/client';
+import type { HouseholdsApi } from '@/api/households';
+import type { AppState } from '../state';
+import type { AppStore } from '../store';
 import { outgoing } from './outgoing';
 
 const RECORDS_PER_PUSH = 500;
@@ -25,7 +26,7 @@ const MOST_TRIES = 4;
 export const isSameShare = (before: AppState, now: AppState): boolean =>
   before.slot === now.slot && before.home?.membership.joinCode === now.home?.membership.joinCode;
 
-const idsOf = (entries: Kept<HomeRecord>[]) => entries.map(({ record }) => record.id);
+const idsOf = (entries: LocalRecord<HomeRecord>[]) => entries.map(({ record }) => record.id);
 
 /** One round with the server. */
 export async function syncHome(
@@ -36,7 +37,7 @@ export async function syncHome(
 ) {
   const atStart = store.getState();
   const isCurrent = () => isSameShare(atStart, store.getState());
-  const apply = (change: (home: Home) => Home) => isCurrent() && updateHome(store, change);
+  const apply = (change: (home: Home) => Home) => isCurrent() && store.updateHome(change);
   const sendable = () => (isCurrent() ? outgoing(store.getState()).sendable : []);
 
   function cursor(): Cursor {
@@ -54,10 +55,13 @@ export async function syncHome(
     apply((home) => applySnapshot(home, snapshot));
   }
 
-  const refuse = (entries: Kept<HomeRecord>[], reason: 'invalid' | 'full') =>
-    store.setState(({ refused }) => ({
-      refused: new Map([...refused, ...entries.map(({ record }) => [record, reason] as const)]),
-    }));
+  const refuse = (entries: LocalRecord<HomeRecord>[], reason: 'invalid' | 'full') =>
+    store.setStatus({
+      refused: new Map([
+        ...store.getState().refused,
+        ...entries.map(({ record }) => [record, reason] as const),
+      ]),
+    });
 
   /** Sends these records as they are now. What the server refuses is set aside, so it blocks nothing else. */
   async function push(ids: string[]): Promise<void> {

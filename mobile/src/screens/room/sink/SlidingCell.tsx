@@ -1,12 +1,12 @@
 import { createContext, type Ref, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { StyleSheet, type View, type ViewProps, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
-import { glide, MotionView } from '../../../components/ui/motion';
-import { useRequired } from '../../../context/required';
-import { useIsScreenReaderOn } from '../../../context/ScreenReaderContext';
-import { useReducedMotion } from '../../../context/ThemeContext';
-import { readingOrderProps } from '../../../hooks/useReadingOrder';
-import { timing } from '../../../theme';
+import { glide, MotionView } from '@/components/ui/motion';
+import { useRequired } from '@/context/required';
+import { useIsScreenReaderOn } from '@/context/ScreenReaderContext';
+import { useReducedMotion } from '@/context/ThemeContext';
+import { readingOrderProps } from '@/hooks/useReadingOrder';
+import { timing } from '@/theme';
 import { QUIET_ROW } from './order';
 import type { Sink } from './sink';
 

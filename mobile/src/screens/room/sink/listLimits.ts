@@ -1,4 +1,4 @@
-import { RULE_HEIGHT } from '../../../components/notebook/metrics';
+import { RULE_HEIGHT } from '@/components/notebook/metrics';
 
 // What the sink assumes of FlashList beyond its documentation. `flashList.test.js` holds it to each.
 

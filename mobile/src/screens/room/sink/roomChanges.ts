@@ -2,21 +2,20 @@ import {
   changedIds,
   type Chore,
   choresInRoom,
-  choreState,
   compareVersions,
   type Home,
   orderChores,
+  summariseRoom,
 } from '@room-based-chore/core';
-import type { AppState } from '../../../services/state';
+import type { AppState } from '@/services/state';
 import type { RoomPage } from './order';
 import type { RoomChange } from './sink';
 
 export function pageOf({ home, today }: AppState, roomId: string): RoomPage {
   const chores = home ? orderChores(choresInRoom(home, roomId, today), today) : [];
-  const [first] = chores;
   return {
     choreIds: chores.map(({ id }) => id),
-    isQuiet: first !== undefined && choreState(first, today) !== 'due',
+    isQuiet: chores.length > 0 && Boolean(home && summariseRoom(home, roomId, today)?.isQuiet),
   };
 }
 

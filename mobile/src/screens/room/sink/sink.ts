@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { timing } from '../../../theme/timing';
+import { timing } from '@/theme/timing';
 import { SPARE_ROWS } from './listLimits';
 import { firstPlaceTaken, placeAt, QUIET_ROW, type RoomPage, rowsOf } from './order';
 import { createSteadiness } from './steadiness';

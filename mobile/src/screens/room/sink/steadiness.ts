@@ -1,4 +1,4 @@
-import { timing } from '../../../theme/timing';
+import { timing } from '@/theme/timing';
 
 /** Remembers what has moved or changed too lately for a tap to have been aimed at it. */
 export function createSteadiness() {

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useState } from 'react';
-import { useServices } from '../../../context/ServicesContext';
+import { useServices } from '@/context/ServicesContext';
 import { changeIn, pageOf } from './roomChanges';
 import { createSink } from './sink';
 

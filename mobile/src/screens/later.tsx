@@ -1,0 +1,36 @@
+import { type ComponentProps, type ComponentType, useEffect } from 'react';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import { useServices } from '@/context/ServicesContext';
+
+type Parts = typeof import('./laterParts');
+
+const RETRY_MS = 2000;
+
+const loaded = createStore<Parts | null>(() => null);
+
+/** Loads the rest of the app as soon as the first screen has been painted. */
+export function useLaterParts(): void {
+  const { prepareNetwork } = useServices();
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const load = () =>
+      import('./laterParts')
+        .then((parts) => loaded.setState(parts, true))
+        .then(prepareNetwork)
+        .catch(() => (timer = setTimeout(load, RETRY_MS)));
+    const frame = requestAnimationFrame(() => (timer = setTimeout(load)));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [prepareNetwork]);
+}
+
+/** Draws nothing until its part has come. `React.lazy` would hold back even a loaded one for 300 ms. */
+export function later<Name extends keyof Parts>(name: Name) {
+  return function Later(props: ComponentProps<Parts[Name]>) {
+    const Part = useStore(loaded)?.[name] as ComponentType<object> | undefined;
+    return Part ? <Part {...(props as object)} /> : null;
+  };
+}

@@ -1,0 +1,9 @@
+// What the first screen doesn't need. On the web this is a script of its own, with the libraries that only it uses.
+export { SheetHost } from '@/components/sheets/SheetHost';
+export { UndoToast } from '@/components/toast/UndoToast';
+export { RoomScreen } from './room/RoomScreen';
+export { AddRoomSheet } from './rooms/AddRoomSheet';
+export { RoomMenu } from './rooms/RoomMenu';
+export { SettingsScreen } from './settings/SettingsScreen';
+export { JoinScreen } from './sharing/JoinScreen';
+export { ShareScreen } from './sharing/ShareScreen';

@@ -1,0 +1,134 @@
+import {
+  changedFields,
+  commit,
+  dayOf,
+  findChore,
+  type Home,
+  initialSettings,
+  isEmpty,
+  NOT_SHARED,
+  type RecordSet,
+  type ReminderLog,
+  type Settings,
+  withMembership,
+} from '@room-based-chore/core';
+import { createStore } from 'zustand/vanilla';
+import {
+  type AppState,
+  blankStoredState,
+  type Revocation,
+  type StoredState,
+  type Undoable,
+  type ClockAndIds,
+} from './state';
+
+/** The part of the state that is never stored. */
+export type Status = Omit<AppState, keyof StoredState>;
+
+/** The queued revocations, with one for the current home if this device ever offered it to the server. */
+function withCurrentShare({ home, revocations }: AppState): Revocation[] {
+  if (!home?.membership.ownerKey) return revocations;
+  return [...revocations, { ownerKey: home.membership.ownerKey, joinCode: home.membership.joinCode }];
+}
+
+const undoableOf = (kind: Undoable['kind'], home: Home, { chores = [] }: Partial<RecordSet>): Undoable => ({
+  kind,
+  changes: chores.flatMap((after) => {
+    const before = findChore(home, after.id);
+    return before ? { before, after } : [];
+  }),
+});
+
+/** The app's state, and every kind of write to it. */
+export function createAppStore(device: ClockAndIds) {
+  const { getState, getInitialState, subscribe, setState } = createStore<AppState>(() => ({
+    ...blankStoredState(device.newId()),
+    phase: 'opening',
+    today: dayOf(device.now()),
+    lastAction: null,
+    openChoreId: null,
+    isJustRestored: false,
+    saveFailed: false,
+    setAside: { total: 0, unseen: 0 },
+    permission: 'undetermined',
+    isAskingPermission: false,
+    scheduled: [],
+    reminderFailed: false,
+    syncFailure: null,
+    refused: new Map(),
+  }));
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+
+    /** Takes what storage holds. */
+    load: (stored: StoredState, status?: Partial<Status>) => setState({ ...stored, ...status }),
+
+    /** Takes a user's change. With a `kind`, Undo is offered. */
+    commit(changes: Partial<RecordSet>, kind?: Undoable['kind']) {
+      const { home, lastAction } = getState();
+      if (!home) return;
+      const action = kind && undoableOf(kind, home, changes);
+      setState({
+        home: commit(home, changes),
+        today: dayOf(device.now()),
+        lastAction: action?.changes.length ? action : lastAction,
+      });
+    },
+
+    /** Takes what sync or the clock did to the home. */
+    updateHome(change: (home: Home) => Home) {
+      const { home } = getState();
+      const next = home && change(home);
+      if (next !== home) setState({ home: next });
+    },
+
+    /** Starts, joins or restores a home. The share of the one that it replaces ends, unless it is the same. */
+    replaceHome: (home: Home) =>
+      setState((state) => ({
+        home,
+        slot: device.newId().slice(-8),
+        lastAction: null,
+        isJustRestored: false,
+        revocations:
+          home.membership.ownerKey === state.home?.membership.ownerKey
+            ? state.revocations
+            : withCurrentShare(state),
+      })),
+
+    eraseHome: () =>
+      setState((state) => ({
+        home: null,
+        slot: null,
+        lastAction: null,
+        settings: initialSettings(device.newId()),
+        setAside: { total: 0, unseen: 0 },
+        revocations: withCurrentShare(state),
+      })),
+
+    /** Leaves, or for the owner stops sharing. The local copy stays whole. */
+    endSharing: () =>
+      setState((state) => ({
+        home: state.home && withMembership(state.home, NOT_SHARED),
+        revocations: withCurrentShare(state),
+      })),
+
+    dropRevocation: (ownerKey: string) =>
+      setState(({ revocations }) => ({
+        revocations: revocations.filter((other) => other.ownerKey !== ownerKey),
+      })),
+
+    changeSettings: (fields: Partial<Settings>) =>
+      setState(({ settings }) => ({ settings: { ...settings, ...fields } })),
+
+    logReminder: (reminderLog: ReminderLog) => setState({ reminderLog }),
+
+    /** Tells nobody if nothing differs. */
+    setStatus: (status: Partial<Status>) =>
+      setState((state) => (isEmpty(changedFields(state, { ...state, ...status })) ? state : status)),
+  };
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
