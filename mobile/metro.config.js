@@ -9,7 +9,7 @@ const UNUSED_PARTS = [
   // Formatting numbers and durations, and every language's plurals.
   {
     from: /[\\/]i18n-js[\\/]/,
-    name: /^(bignumber\.js|make-plural|lodash\/(camelCase|range|repeat|sortBy|zipObject))$/,
+    name: /^(bignumber\.js|make-plural|lodash\/(camelCase|range|repeat|sortBy))$/,
   },
 ];
 
