@@ -62,7 +62,18 @@ function createLoad(today: Day) {
   return {
     daysOf,
     add: (days: number[]) => days.forEach((day) => (counts[day] = (counts[day] ?? 0) + 1)),
-    meanOver: (days: number[]) => days.reduce((sum, day) => sum + (counts[day] ?? 0), 0) / days.length,
+    /** Which of these sets of days is the emptiest on average; the first, on a tie. */
+    emptiest(choices: number[][]): number {
+      let [best, least] = [0, Infinity];
+      choices.forEach((days, index) => {
+        let sum = 0;
+        for (let at = 0; at < days.length; at++) sum += counts[days[at] ?? 0] ?? 0;
+        if (sum / days.length >= least) return;
+        best = index;
+        least = sum / days.length;
+      });
+      return best;
+    },
   };
 }
 
@@ -100,8 +111,7 @@ export function planSpread(home: Home, today: Day): SpreadPlan {
     );
   for (const chore of movable) {
     const choices = choicesOf(chore);
-    const means = choices.map(load.meanOver);
-    const delay = means.indexOf(Math.min(...means));
+    const delay = load.emptiest(choices);
     load.add(choices[delay] ?? []);
     delays.set(chore, delay);
   }

@@ -1,6 +1,8 @@
-const collator = new Intl.Collator(undefined, { sensitivity: 'accent', numeric: true });
+// Made on first use, since that loads the system's language data, and the first screen sorts no names.
+let collator: Intl.Collator | undefined;
 
-export const compareNames = collator.compare;
+export const compareNames = (a: string, b: string): number =>
+  (collator ??= new Intl.Collator(undefined, { sensitivity: 'accent', numeric: true })).compare(a, b);
 
 /** For ids, days and instants, whose order is their code units' order on every device. */
 export const compareCodeUnits = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);

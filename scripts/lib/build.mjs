@@ -17,11 +17,14 @@ const WEB_INPUTS = [
   'metro.config.js',
 ].map((path) => `mobile/${path}`);
 
+/** Defining a getter for every export is a fifth of a cold open. */
+const PLAIN_EXPORTS = { EXPO_UNSTABLE_LIVE_BINDINGS: 'false' };
+
 export function exportApp(platform, folder, ...flags) {
   rmSync(folder, { recursive: true, force: true });
   node([EXPO, 'export', '--platform', platform, '--output-dir', folder, ...flags], {
     cwd: inRoot('mobile'),
-    env: { ...EXPO_ENV, NODE_ENV: 'production' },
+    env: { ...EXPO_ENV, NODE_ENV: 'production', ...(platform === 'web' && PLAIN_EXPORTS) },
     // `npm pack --json` runs this too, and must keep its own output clean.
     stdio: ['ignore', process.stderr, process.stderr],
   });

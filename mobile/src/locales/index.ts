@@ -7,7 +7,7 @@ type Paths<T> = {
 
 export type TextKey = Paths<typeof en>;
 
-export const i18n = new I18n({ en }, { enableFallback: true });
+const i18n = new I18n({ en });
 
 // The library's own rule comes with those of two hundred other languages, which the bundle leaves out.
 i18n.pluralization.register('default', (_i18n, count) => [['zero', 'one'][count] ?? 'other', 'other']);

@@ -2,6 +2,7 @@ import { type ComponentProps, type ComponentType, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { useServices } from '@/context/ServicesContext';
+import { afterPaint } from '@/services/afterPaint';
 
 type Parts = typeof import('./laterParts');
 
@@ -19,9 +20,9 @@ export function useLaterParts(): void {
         .then((parts) => loaded.setState(parts, true))
         .then(prepareNetwork)
         .catch(() => (timer = setTimeout(load, RETRY_MS)));
-    const frame = requestAnimationFrame(() => (timer = setTimeout(load)));
+    const cancel = afterPaint(() => void load());
     return () => {
-      cancelAnimationFrame(frame);
+      cancel();
       clearTimeout(timer);
     };
   }, [prepareNetwork]);

@@ -20,7 +20,6 @@ jest.mock('expo-background-task', () => ({
 }));
 jest.mock('expo-localization', () => ({
   getCalendars: () => [require('./system').system],
-  getLocales: () => [{ languageTag: 'en-GB' }],
 }));
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { space } from '@/theme';
 import { AppText } from './AppText';
@@ -25,7 +25,7 @@ export function Offer({ title, isOutcome, accept, dismiss, children }: Props) {
   useAnnouncement(isOutcome && title);
   return (
     <Card style={styles.card}>
-      <View aria-live={Platform.OS === 'web' ? 'polite' : 'off'} style={styles.text}>
+      <View role={isOutcome ? 'alert' : undefined} style={styles.text}>
         <AppText variant="action">{title}</AppText>
         {children}
       </View>
