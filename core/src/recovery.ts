@@ -14,7 +14,11 @@ function mapEntries(
 }
 
 /** `versions` are those that the server has held since its history and this device's parted, oldest first. */
-function requeueIfLost<T extends HomeRecord>(local: LocalRecord<T>, [first, ...since]: T[]): LocalRecord<T> {
+function requeueIfLost<T extends HomeRecord>(
+  local: LocalRecord<T>,
+  [first, ...since]: T[],
+  arrivedDeleted: boolean,
+): LocalRecord<T> {
   const confirmed = local.queued ? local.base : local.record;
   if (!confirmed) return local;
   if (!first)
@@ -22,6 +26,8 @@ function requeueIfLost<T extends HomeRecord>(local: LocalRecord<T>, [first, ...s
   const wasLost =
     compareVersions(confirmed, first) > 0 && !since.some((held) => compareVersions(held, confirmed) === 0);
   if (!wasLost) return local;
+  // Another device's deletion got there first. It is a rival of this version, and not its base.
+  if (arrivedDeleted) return rebase({ record: local.record, queued: true }, first);
   // One version at a time, so that each change is judged by its own stamp.
   const requeued: LocalRecord<T> = {
     record: local.record,
@@ -57,10 +63,13 @@ export function learnFromPast(home: Home, snapshot: Snapshot): Home {
   for (const record of [...snapshot.earlier, ...recordsIn(snapshot)])
     versions.set(record.id, [...(versions.get(record.id) ?? []), record]);
   const notLost = new Set([...snapshot.purged, ...snapshot.unreadable]);
+  const arrivedDeleted = new Set(snapshot.arrivedDeleted);
   return mapEntries(home, <T extends HomeRecord>(local: LocalRecord<T>) => {
     const held = (versions.get(local.record.id) ?? []) as T[];
     const entry = withLandedOffer(local, held);
-    return snapshot.restored && !notLost.has(local.record.id) ? requeueIfLost(entry, held) : entry;
+    return snapshot.restored && !notLost.has(local.record.id)
+      ? requeueIfLost(entry, held, arrivedDeleted.has(local.record.id))
+      : entry;
   });
 }
 

@@ -51,6 +51,7 @@ const snapshotEnvelopeSchema = z.object({
   purged: z._default(z.array(z.string()), []),
   earlier: z._default(z.array(anyRecordSchema), []),
   restored: z._default(z.boolean(), false),
+  arrivedDeleted: z._default(z.array(z.string()), []),
 });
 
 /** A record that this release can't read, as a later one may write, is named and stops no other. */

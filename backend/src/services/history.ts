@@ -1,4 +1,10 @@
-import { HISTORY_KEPT, type HistoryEntry, type Share, type ShareStore } from '../models/shareStore';
+import {
+  HISTORY_KEPT,
+  type HistoryEntry,
+  type Share,
+  type ShareStore,
+  type StoredRecord,
+} from '../models/shareStore';
 
 // A restored backup hands out the same versions again, but not at the same moments.
 
@@ -20,4 +26,16 @@ export async function isInHistory(store: ShareStore, share: Share, name: string)
 export function unseenEntries(history: HistoryEntry[], since: number, name?: string): HistoryEntry[] {
   const heardAt = name === undefined ? Infinity : parse(name)[1];
   return history.filter(({ version, writtenAt }) => version > since || writtenAt > heardAt);
+}
+
+/** The ids of the tombstones that these writes stored in place of nothing. */
+export function addedAsTombstones(records: StoredRecord[], writes: HistoryEntry[]): string[] {
+  const versions = new Set(writes.map(({ version }) => version));
+  const replaced = new Set(writes.map(({ key }) => key));
+  return records
+    .filter(
+      ({ key, version, tombstonedAt }) =>
+        tombstonedAt !== null && versions.has(version) && !replaced.has(key),
+    )
+    .flatMap(({ key }) => key.split('/').slice(1));
 }

@@ -1,7 +1,7 @@
 import type { Cursor } from '@room-based-chore/core';
 import { HISTORY_KEPT, type Share, type ShareSlice, type ShareStore } from '../models/shareStore';
 import { ApiError, found } from './apiError';
-import { historyName, isInHistory, unseenEntries } from './history';
+import { addedAsTombstones, historyName, isInHistory, unseenEntries } from './history';
 import { HOUSEHOLD_KEY } from './mergePush';
 
 /** Below this many records, a share is small enough not to be worth counting its changes. */
@@ -19,6 +19,7 @@ interface Past {
   purged: string[];
   earlier: string[];
   restored: boolean;
+  arrivedDeleted?: string[];
 }
 
 function* listJson(name: string, items: string[]): Generator<string> {
@@ -38,6 +39,7 @@ function* snapshotJson({ share, records }: ShareSlice, full: boolean, past?: Pas
     full,
     purged: past?.purged,
     restored: past?.restored,
+    arrivedDeleted: past?.arrivedDeleted,
   };
   yield `${JSON.stringify(head).slice(0, -1)},"household":${under(HOUSEHOLD_KEY)[0] ?? 'null'}`;
   yield* listJson('rooms', under('rooms/'));
@@ -71,7 +73,8 @@ export function createSnapshots(store: ShareStore) {
         unseen.flatMap(({ key }) => (key === null || held.has(key) ? [] : key.split('/').slice(1))),
       );
       const replaced = earlier || restored ? unseen.flatMap(({ json }) => json ?? []) : [];
-      return snapshotJson(slice, true, { purged: [...purged], earlier: replaced, restored });
+      const arrivedDeleted = restored ? addedAsTombstones(slice.records, unseen) : undefined;
+      return snapshotJson(slice, true, { purged: [...purged], earlier: replaced, restored, arrivedDeleted });
     },
   });
 
