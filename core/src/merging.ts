@@ -68,8 +68,8 @@ function dropPurged(home: Home, snapshot: Snapshot): Home {
 
 /** Brings the home up to a snapshot, and moves the cursor. An empty one leaves the home the same object. */
 export function applySnapshot(home: Home, snapshot: Snapshot): Home {
-  const { remoteVersion, history, earlier, restored, full } = snapshot;
-  let next = takeRecords(restored || earlier.length > 0 ? learnFromPast(home, snapshot) : home, snapshot);
+  const { remoteVersion, history, full } = snapshot;
+  let next = takeRecords(full ? learnFromPast(home, snapshot) : home, snapshot);
   if (full) next = dropPurged(next, snapshot);
   if (next !== home) next = reviveOccupiedRooms(next);
 

@@ -2,7 +2,7 @@ import { allEntries, type Home, type LocalRecord, resolveRecords, withMembership
 import { toRecordSet } from './outbox';
 import { rebase } from './rebase';
 import type { HomeRecord } from './records';
-import { compareVersions } from './versions';
+import { compareVersions, isDeleted } from './versions';
 import { recordsIn, type Snapshot } from './wire';
 
 function mapEntries(
@@ -19,7 +19,7 @@ function requeueIfLost<T extends HomeRecord>(
   [first, ...since]: T[],
   arrivedDeleted: boolean,
 ): LocalRecord<T> {
-  const confirmed = local.queued ? local.base : local.record;
+  const confirmed = local.lost ?? (local.queued ? local.base : local.record);
   if (!confirmed) return local;
   if (!first)
     return { record: local.record, queued: true, base: null, offered: [confirmed], lost: confirmed };
@@ -67,6 +67,8 @@ export function learnFromPast(home: Home, snapshot: Snapshot): Home {
   return mapEntries(home, <T extends HomeRecord>(local: LocalRecord<T>) => {
     const held = (versions.get(local.record.id) ?? []) as T[];
     const entry = withLandedOffer(local, held);
+    // Another device may have sent its own copy of what was lost before this one could.
+    if (entry.lost && held[0]) return requeueIfLost(entry, held, isDeleted(held[0]));
     return snapshot.restored && !notLost.has(local.record.id)
       ? requeueIfLost(entry, held, arrivedDeleted.has(local.record.id))
       : entry;
