@@ -149,7 +149,8 @@ export async function simulateSharing(seed) {
     await settle();
   }
 
-  await syncAll(4);
+  // The longest chain: a restore is noticed, the lost version and its change go, then a clean-up, then the news.
+  await syncAll(5);
   const homes = phones.map(({ app }) => app.state().home);
   if (homes.some(({ membership }) => membership.sharingLost || !membership.joinCode))
     return 'sharing did not resume';
