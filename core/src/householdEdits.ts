@@ -11,12 +11,20 @@ import {
   resolveRecords,
 } from './home';
 import { LIMITS, TOMBSTONE_LIFE_MS } from './limits';
-import { toRecordSet } from './outbox';
+import { recordSetOf } from './outbox';
 import { nameProblem, type Outcome, unlessProblems } from './outcome';
+import type { Household } from './records';
 import { reviveOccupiedRooms } from './roomless';
 import { tidyName } from './text';
 import { hasExpired } from './ticking';
 import { isDeleted, LONG_AGO, revise } from './versions';
+
+/** For a household that is missing or unreadable. It is older than anything, so the real one wins if sync brings it. */
+export const standInHousehold = (id: string, name: string): Household => ({
+  id,
+  name,
+  updatedAt: LONG_AGO.toISOString(),
+});
 
 export const startHome = (name: string, { now, newId }: EditContext): Home =>
   emptyHome({ id: newId(), name, updatedAt: now.toISOString() }, now);
@@ -40,7 +48,7 @@ function forgetOldTombstones(home: Home, now: Date): Home {
   );
   const noted = resolveRecords(
     home,
-    toRecordSet(unnoted.map(({ record }) => record)),
+    recordSetOf(unnoted),
     (local) => local && { ...local, confirmedAt: now.toISOString() },
   );
   return dropRecords(noted, ({ confirmedAt }) => confirmedAt !== undefined && confirmedAt < oldest);

@@ -22,6 +22,9 @@ export const toRecordSet = (records: HomeRecord[]): RecordSet => ({
   chores: records.filter(isChore),
 });
 
+export const recordSetOf = (entries: LocalRecord<HomeRecord>[]): RecordSet =>
+  toRecordSet(entries.map(({ record }) => record));
+
 export const nextToSend = ({ lost, record }: LocalRecord<HomeRecord>): HomeRecord =>
   lost && !isDeleted(record) ? lost : record;
 
@@ -36,8 +39,7 @@ export const markOffered = (home: Home, sent: RecordSet): Home =>
 /** After a refusal, the offers are again what they were `before` it was sent. */
 export function withdrawOffers(home: Home, before: LocalRecord<HomeRecord>[]): Home {
   const offers = new Map(before.map(({ record, offered }) => [record.id, offered]));
-  const records = toRecordSet(before.map(({ record }) => record));
-  return resolveRecords(home, records, (local, { id }) =>
+  return resolveRecords(home, recordSetOf(before), (local, { id }) =>
     local?.offered ? { ...local, offered: offers.get(id) as typeof local.offered } : local,
   );
 }

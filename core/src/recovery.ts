@@ -1,5 +1,5 @@
 import { allEntries, type Home, type LocalRecord, resolveRecords, withMembership } from './home';
-import { toRecordSet } from './outbox';
+import { recordSetOf } from './outbox';
 import { rebase } from './rebase';
 import type { HomeRecord } from './records';
 import { compareVersions, isDeleted } from './versions';
@@ -9,8 +9,7 @@ function mapEntries(
   home: Home,
   change: <T extends HomeRecord>(local: LocalRecord<T>) => LocalRecord<T>,
 ): Home {
-  const records = toRecordSet(allEntries(home).map(({ record }) => record));
-  return resolveRecords(home, records, (local) => local && change(local));
+  return resolveRecords(home, recordSetOf(allEntries(home)), (local) => local && change(local));
 }
 
 /** `versions` are those that the server has held since its history and this device's parted, oldest first. */

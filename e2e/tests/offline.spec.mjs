@@ -43,6 +43,16 @@ async function deploy(file = inRoot('dist/server.cjs')) {
   return server;
 }
 
+async function sharedWithServerDown(newApp, context) {
+  const server = await deploy();
+  const app = await newApp({ context, url: proxy.url });
+  await app.launch(HOME);
+  await controlled(app);
+  const code = await app.share();
+  await server.stop();
+  return { app, code };
+}
+
 test('after one visit over HTTPS, every screen and sheet works with no connection', async ({
   newApp,
   context,
@@ -96,12 +106,7 @@ test('with the server down behind its proxy the app still opens, and no reply of
   newApp,
   context,
 }) => {
-  const server = await deploy();
-  const app = await newApp({ context, url: proxy.url });
-  await app.launch(HOME);
-  await controlled(app);
-  await app.share();
-  await server.stop();
+  const { app } = await sharedWithServerDown(newApp, context);
   await app.reopen();
   await expect(app.tile('Kitchen')).toBeVisible();
   const kept = await app.page.evaluate(async () => {
@@ -134,12 +139,7 @@ test('a new build interrupts no draft and loses no unsent tick, and the next ope
   newApp,
   context,
 }) => {
-  const server = await deploy();
-  const app = await newApp({ context, url: proxy.url });
-  await app.launch(HOME);
-  await controlled(app);
-  const code = await app.share();
-  await server.stop();
+  const { app, code } = await sharedWithServerDown(newApp, context);
   await app.openRoom('Kitchen');
   await app.tick('Mop');
   await app.press('Add chore');

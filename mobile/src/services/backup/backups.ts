@@ -3,7 +3,7 @@ import {
   dayOf,
   type Home,
   markOffered,
-  toRecordSet,
+  recordSetOf,
   withMembership,
 } from '@room-based-chore/core';
 import type { ClockAndIds } from '../state';
@@ -13,7 +13,7 @@ import { type Backup, writeBackup } from './backupFile';
 /** The device that made the backup may have gone on to send what it held as unsent. */
 function asPerhapsSent(home: Home): Home {
   const unsent = home.membership.joinCode === null ? [] : allEntries(home).filter(({ queued }) => queued);
-  return markOffered(home, toRecordSet(unsent.map(({ record }) => record)));
+  return markOffered(home, recordSetOf(unsent));
 }
 
 export function createBackups(store: AppStore, device: ClockAndIds) {

@@ -2,11 +2,11 @@ import {
   emptyHome,
   type Home,
   type LocalRecord,
-  LONG_AGO,
   membershipSchema,
   reminderLogSchema,
   settingsSchema,
   withMembership,
+  standInHousehold,
 } from '@room-based-chore/core';
 import * as z from 'zod/mini';
 import { t } from '@/locales';
@@ -26,9 +26,8 @@ type Read = <T>(key: string, schema: z.ZodMiniType<T>) => T | undefined;
 
 function decodeHome(slot: string, entries: Entries, read: Read, device: ClockAndIds): Home {
   const keys = homeKeys(slot);
-  // A stand-in is older than anything, so the real record wins if sync brings it back.
   const household = read(keys.household, localHouseholdSchema) ?? {
-    record: { id: device.newId(), name: t('home.defaultName'), updatedAt: LONG_AGO.toISOString() },
+    record: standInHousehold(device.newId(), t('home.defaultName')),
     queued: false,
   };
 

@@ -5,7 +5,7 @@ import {
   isShared,
   joinCodeSchema,
   joinedHome,
-  LONG_AGO,
+  standInHousehold,
 } from '@room-based-chore/core';
 import { type FailureKind, failureKind } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
@@ -38,7 +38,7 @@ export function createJoining(
     if (!joinCodeSchema.safeParse(code).success) return 'malformed';
     const snapshot = await api.join(code).catch(failureKind);
     if (typeof snapshot === 'string') return snapshot;
-    const standIn = { id: device.newId(), name: t('home.defaultName'), updatedAt: LONG_AGO.toISOString() };
+    const standIn = standInHousehold(device.newId(), t('home.defaultName'));
     return joinedHome(code, snapshot, snapshot.household ?? standIn, device.now());
   }
 
