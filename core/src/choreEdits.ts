@@ -3,6 +3,7 @@ import { tombstoneOf } from './deletion';
 import { anchorFor, keptWeekday, nextDueDate } from './dueDates';
 import type { Home, EditContext } from './home';
 import { LIMITS } from './limits';
+import { postpone, type Postponement } from './moves';
 import {
   changedFields,
   hasProblems,
@@ -118,6 +119,19 @@ export function editChore(home: Home, id: string, edited: Partial<ChoreDraft>, n
   return unlessProblems(draftProblems(home, fields), () => ({
     chores: [revise(chore, withEdits(chore, given, dayOf(now)), now)],
   }));
+}
+
+/** To another room, to a later day, or both. */
+export function moveChore(
+  home: Home,
+  id: string,
+  { roomId, putOff }: { roomId?: string; putOff?: Postponement },
+  now: Date,
+): Outcome {
+  const outcome = editChore(home, id, roomId ? { roomId } : {}, now);
+  const chore = outcome.changes?.chores?.[0] ?? findChore(home, id);
+  const postponed = outcome.changes && chore && putOff && postpone(chore, putOff, now);
+  return postponed ? { changes: { chores: [postponed] } } : outcome;
 }
 
 export function deleteChore(home: Home, id: string, now: Date): Outcome {

@@ -8,8 +8,8 @@ export const TODAY = '2027-01-06';
 export const at = (day, time = '10:00') => new Date(`${day}T${time}-05:00`);
 
 const PAST_A_DOUBLE_TAP_MS = 510;
-/** The wait, the slide, the entry of "All done here", and the time that aiming takes. */
-const UNTIL_ROWS_ARE_STILL_MS = 1000 + 34 + 300 + 300 + 250 + 50;
+/** The hold, the slide, and the time that aiming takes. Twice this is too slow a pace for the longer hold. */
+const UNTIL_ROWS_ARE_STILL_MS = 1000 + 300 + 400 + 100;
 
 /** The app in one page, worked by role and name, at a pace at which every tap is taken as meant. */
 export class App {
@@ -68,6 +68,7 @@ export class App {
 
   openRoom = (name) => this.tap(this.tile(name));
   openTab = (name) => this.tap(this.role('tab', name));
+  refusedRows = () => this.page.getByTestId('refused');
   sheetClosed = () => expect(this.page.getByRole('dialog')).toHaveCount(0);
   rowsStill = () => this.pause(UNTIL_ROWS_ARE_STILL_MS);
 

@@ -46,11 +46,12 @@ test('bins kept to Tuesdays come back on Tuesday, even after being put off', asy
   await app.edit('Bins');
   await app.tap(app.role('switch', 'Keep to Tuesdays'));
   await app.choose('Tomorrow');
+  await app.expectRow('Bins', 'Tuesdays · next: tomorrow');
   await app.edit('Bins');
   await expect(app.role('switch', 'Keep to Tuesdays')).toBeChecked();
   await app.press('Cancel');
   await app.tick('Bins');
-  await app.expectRow('Bins', 'Weekly · next: Tue 12 Jan');
+  await app.expectRow('Bins', 'done today · next: Tue 12 Jan');
 });
 
 test('last night’s dishes, ticked at 00:20, don’t use up today’s', async ({ app }) => {
@@ -60,7 +61,7 @@ test('last night’s dishes, ticked at 00:20, don’t use up today’s', async (
   await app.press('Done yesterday, due today');
   await app.expectRow('Dishes', 'Daily');
   await app.press('Undo');
-  await app.expectRow('Dishes', 'Daily · next: tomorrow');
+  await app.expectRow('Dishes', 'done today · next: tomorrow');
 });
 
 test('seven chores in four rooms take eleven taps, and Back leads to Rooms', async ({ app }) => {

@@ -62,6 +62,25 @@ test.describe('in a small home', () => {
     await app.expectTiles(['Kitchen, 2 due', 'Hall, all quiet']);
   });
 
+  test('undoing a move keeps the name and note that were saved with it', async ({ app }) => {
+    await app.edit('Mop');
+    await app.field('Name').fill('Mop well');
+    await app.field('Note').fill('Hot water');
+    await app.field('Room').selectOption({ label: 'Hall' });
+    await app.press('Save', 'Undo');
+    await app.expectRow('Mop well', 'Weekly · Hot water');
+  });
+
+  test('a new room saved with Tomorrow is named by the toast, and undone with it', async ({ app }) => {
+    await app.edit('Mop');
+    await app.field('Note').fill('Hot water');
+    await app.field('Room').selectOption({ label: 'Hall' });
+    await app.choose('Tomorrow');
+    await expect(app.page.getByRole('status')).toContainText('Moved: MopNow in Hall · Back tomorrow');
+    await app.press('Undo');
+    await app.expectRow('Mop', 'Weekly · Hot water');
+  });
+
   test('a done chore’s new rhythm shows its date before Save, and a date that is set wins', async ({
     app,
   }) => {
@@ -70,14 +89,14 @@ test.describe('in a small home', () => {
     await app.field('Repeat').selectOption({ label: 'Yearly' });
     await expect(app.field('Next due')).toHaveValue('2028-01-06');
     await app.press('Save');
-    await app.expectRow('Mop', 'Yearly · next: 6 Jan 2028');
+    await app.expectRow('Mop', 'done today · next: 6 Jan 2028');
 
     await app.edit('Mop');
     await app.field('Repeat').selectOption({ label: 'Weekly' });
     await expect(app.field('Next due')).toHaveValue('2027-01-13');
     await app.field('Next due').fill('2028-01-06');
     await app.press('Save');
-    await app.expectRow('Mop', 'Weekly · next: 6 Jan 2028');
+    await app.expectRow('Mop', 'done today · next: 6 Jan 2028');
   });
 
   test('check 12, on one device: Delete asks first', async ({ app }) => {

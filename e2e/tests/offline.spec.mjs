@@ -188,7 +188,7 @@ test('a 1.0.0 tab left open does the migrated home no harm', async ({ newApp, co
 
   await app.page.reload();
   await app.expectRow('Mop', 'Weekly · Hot water');
-  await app.expectRow('Sweep', 'Weekly · next: Wed 13 Jan');
+  await app.expectRow('Sweep', 'done today · next: Wed 13 Jan');
   await expect(app.page.getByRole('alert')).toHaveCount(0);
 });
 

@@ -39,30 +39,132 @@ for (const gap of [150, 330, 500, 900]) {
     const film = await filmRows(app, 10);
     for (const spot of spots) await finger.tap(spot).then(() => film.run(gap));
     expect(await app.tickedNames()).toEqual(['A', 'B', 'C']);
-    await film.run(1500);
+    await film.run(3400);
     await app.expectChores([...'DEFGABC']);
   });
 }
 
 test('a row whose small print grows when it is ticked pushes no other until the wait is over', async () => {
-  await app.page.setViewportSize({ width: 290, height: 640 });
-  await openKitchen(A_TO_G.map((name) => ({ name, recurrence: 'daily', interval: 12 })));
+  await app.page.setViewportSize({ width: 290, height: 844 });
+  await openKitchen(A_TO_G.map((name) => ({ name, interval: 2 })));
   const heightOfA = async () => (await app.box('A').boundingBox()).height;
   const [spots, before] = [await boxesOf(['A', 'B', 'C']), await heightOfA()];
   const film = await filmRows(app, 50);
   for (const spot of spots) await finger.tap(spot).then(() => film.run(200));
   expect([await boxesOf(['A', 'B', 'C']), await app.tickedNames()]).toEqual([spots, ['A', 'B', 'C']]);
-  await film.run(2000);
+  await film.run(3400);
   expect(await heightOfA()).toBeGreaterThan(before);
 });
 
-test('a tap just after another phone has ticked the top chore does nothing', async () => {
+test('six chores ticked 1.4 s apart, each where it then stands, are all ticked', async () => {
+  const names = [...'ABCDEF'];
+  await openKitchen(names);
+  const film = await filmRows(app, 20);
+  for (const name of names) await finger.tap(film.seen().rows[name].centre).then(() => film.run(1400));
+  expect(await app.tickedNames()).toEqual(names);
+});
+
+for (const gap of [1080, 1250, 1400, 1500]) {
+  for (const aim of [0, 250]) {
+    test(`${gap} ms after a tick, a tap where the next box stood ${aim} ms earlier ticks it`, async () => {
+      await openKitchen(A_TO_G);
+      const film = await filmRows(app, 10);
+      await finger.tap(film.seen().rows.A.centre);
+      await film.run(gap);
+      await finger.tap(film.seen(aim).rows.B.centre);
+      expect(await app.tickedNames()).toEqual(['A', 'B']);
+      await app.sheetClosed();
+    });
+  }
+}
+
+for (const [what, target, result] of [
+  ['its text opens the editor', () => app.row('Mop'), () => app.role('heading', 'Edit chore')],
+  ['its box opens the menu', () => app.box('Mop'), () => app.choice('Not done')],
+  ['Next opens the next room', () => app.button('Next: Hall, 1 due'), () => app.role('heading', 'Hall')],
+]) {
+  for (const gap of [1560, 1700]) {
+    test(`${gap} ms after a room’s last tick, ${what}`, async () => {
+      await app.launch({ Kitchen: ['Mop'], Hall: ['Mat'] });
+      await touch(app.tile('Kitchen'));
+      const film = await filmRows(app, 20);
+      await finger.tap(...(await boxesOf(['Mop'])));
+      await film.run(gap);
+      await finger.tap(await app.centreOf(target()));
+      await film.run(600);
+      await expect(result()).toBeVisible();
+    });
+  }
+}
+
+test('a chore that is held while it moves opens its own menu', async () => {
+  await openKitchen(A_TO_G);
+  const spot = await app.centreOf(app.row('B'));
+  const film = await filmRows(app, 20);
+  await finger.tap(...(await boxesOf(['A'])));
+  await film.run(1160);
+  await finger.tap(spot, { whileDown: () => film.run(800) });
+  await film.run(400);
+  await expect(app.role('heading', 'B')).toBeVisible();
+});
+
+for (const reducedMotion of ['no-preference', 'reduce']) {
+  test(`a tap between two moving rows is refused in sight, and the next lands (${reducedMotion})`, async () => {
+    await app.page.emulateMedia({ reducedMotion });
+    await openKitchen(A_TO_G);
+    const [a, , c] = await boxesOf(['A', 'B', 'C']);
+    const film = await filmRows(app, 10);
+    await finger.tap(a);
+    await film.run(1350);
+    await finger.tap(c);
+    await expect(app.refusedRows()).toHaveCount(2);
+    await film.run(120);
+    // The second half of a double tap.
+    await finger.tap(c);
+    await film.run(180);
+    expect(await app.tickedNames()).toEqual(['A']);
+    const sideways = new Set(film.frames.map(({ rows }) => rows.C.centre[0]));
+    expect(sideways.size > 1).toBe(reducedMotion !== 'reduce');
+    await finger.tap(c);
+    expect(await app.tickedNames()).toEqual(['A', 'D']);
+  });
+}
+
+test('ticking down a full page at 0.5 s a tap reaches every box in sight', async () => {
+  await openKitchen(numbered(30));
+  const film = await filmRows(app, 50);
+  const inSight = Object.entries(film.seen().rows).filter(([, { centre }]) => centre[1] < 760);
+  for (const [, { centre }] of inSight) await finger.tap(centre).then(() => film.run(500));
+  expect(inSight.length).toBeGreaterThanOrEqual(9);
+  expect(await app.tickedNames()).toEqual(inSight.map(([name]) => name).sort());
+});
+
+for (const width of [320, 390]) {
+  test(`at ${width} px the toast is clear of the spiral and the list, with the name on one line`, async () => {
+    await app.page.setViewportSize({ width, height: 568 });
+    const name = 'A long job: pull out the fridge, vacuum the coils, push back';
+    await openKitchen([name, ...numbered(20)]);
+    await touch(app.box(name));
+    const toast = await app.page.getByRole('status').boundingBox();
+    const plus = await app.button('Add chore').boundingBox();
+    expect(toast).toMatchObject({ y: plus.y, height: plus.height });
+    expect(toast.x).toBeGreaterThan(40);
+    const rowsBeside = await app.page.evaluate(
+      ([x, y]) => document.elementsFromPoint(x, y).filter((element) => element.closest('[data-row]')).length,
+      [plus.x - 4, plus.y],
+    );
+    expect(rowsBeside).toBe(0);
+  });
+}
+
+test('a tap just after another phone has ticked that chore is refused in sight', async () => {
   const other = await openSharedKitchen(A_TO_G);
   const [top] = await boxesOf(['A']);
   const film = await filmRows(app, 50);
   await other.tick('A');
   await film.run(100);
   await finger.tap(top);
+  await expect(app.refusedRows()).toHaveCount(1);
   await film.run(500);
   expect(await app.tickedNames()).toEqual(['A']);
   await app.sheetClosed();
@@ -75,33 +177,25 @@ for (const [what, fields] of [
     { name: 'A very long name that needs three lines on this page to fit', note: 'Gloves' },
   ],
 ]) {
-  test(`a tap just after another phone has ${what} does nothing, and one aimed afresh lands`, async () => {
+  test(`a tap just after another phone has ${what} goes to the chore that it was aimed at`, async () => {
     const other = await openSharedKitchen(A_TO_G);
     const [spot] = await boxesOf(['C']);
-    const film = await filmRows(app, 50);
+    const film = await filmRows(app, 10);
     await other.edit('A', fields);
-    await film.run(250);
-    await finger.tap([spot[0], spot[1] - 25]);
-    await film.run(600);
-    expect(await app.tickedNames()).toEqual([]);
-    await finger.tap(...(await boxesOf(['C'])));
+    await film.run(220);
+    await finger.tap([spot[0], spot[1] + (fields.deleted ? 15 : -15)]);
     expect(await app.tickedNames()).toEqual(['C']);
   });
 }
 
-test('a tap just after midnight has moved the rows does nothing', async () => {
-  await openKitchen(
-    [
-      { name: 'Again', ...DONE, dueDate: '2027-01-07' },
-      { name: 'Later', dueDate: '2027-02-02' },
-    ],
-    { time: at(TODAY, '23:58') },
-  );
+test('a tap just after midnight has brought a chore back does not tick it', async () => {
+  await openKitchen(['Mop', { name: 'Again', ...DONE, dueDate: '2027-01-07' }], { time: at(TODAY, '23:58') });
   const [spot] = await boxesOf(['Again']);
   const film = await filmRows(app, 50);
   await app.page.clock.setSystemTime(at('2027-01-07', '00:00'));
   while (await app.box('Again').isChecked()) await film.run(50);
   await finger.tap(spot);
+  await expect(app.refusedRows()).toHaveCount(1);
   await film.run(1000);
   await expect(app.page.getByRole('checkbox', { checked: true })).toHaveCount(0);
   await app.sheetClosed();
@@ -113,7 +207,7 @@ for (const gap of [120, 450]) {
     await doubleTap(app.box('A'), gap);
     await app.expectChores(['B', 'C', 'A']);
     await app.sheetClosed();
-    await app.expectRow('A', 'Weekly · next: Wed 13 Jan');
+    await app.expectRow('A', 'done today · next: Wed 13 Jan');
     expect(await app.tickedNames()).toEqual(['A']);
   });
 }
@@ -195,18 +289,18 @@ test('a double tap on Undo undoes once, and one on + opens an empty editor', asy
   await expect(app.page.getByRole('alert')).toHaveCount(0);
 });
 
-test('a tap just too late for Undo does not reach the row beneath', async () => {
-  await openKitchen(numbered(20));
-  await touch(app.box('Chore 1'));
+test('a tap just too late for Undo does not reach the tile beneath', async () => {
+  await app.launch(Object.fromEntries(numbered(12, 'Room').map((name) => [name, ['Mop']])));
+  for (const control of [app.tile('Room 1'), app.box('Mop'), app.button('Back')]) await touch(control);
   const spot = await app.centreOf(app.button('Undo'));
-  const film = await filmRows(app, 50);
-  while (await app.button('Undo').count()) await film.run(50);
-  await film.run(100);
+  await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 500);
+  while (await app.button('Undo').count()) await app.pause(50);
+  await app.pause(100);
   await finger.tap(spot);
-  await film.run(500);
-  await app.sheetClosed();
-  await finger.tap([spot[0] - 60, spot[1]]);
-  await expect(app.role('heading', 'Edit chore')).toHaveCount(1);
+  await app.pause(900);
+  await expect(app.button('Back')).toHaveCount(0);
+  await finger.tap(spot);
+  await expect(app.button('Back')).toHaveCount(1);
 });
 
 test('a tile held for 1.5 s keeps its menu when it is let go', async () => {

@@ -28,7 +28,7 @@ test('checks 3 and 4: a weekly chore strikes through and sinks, and Undo brings 
   await app.tick('Dust');
   await app.expectChores(['Mop', 'Oven', 'Dust']);
   await expectStrike(app, 'Dust', 'line-through');
-  await app.expectRow('Dust', 'Weekly · next: Wed 13 Jan');
+  await app.expectRow('Dust', 'done today · next: Wed 13 Jan');
   await app.expectRow('Oven', 'Weekly · next: 2 Feb 2028');
   await expect(app.page.getByRole('status')).toContainText('Done: DustBack Wed 13 Jan');
 
@@ -42,7 +42,7 @@ test('checks 3 and 4: a weekly chore strikes through and sinks, and Undo brings 
 test('check 5: a daily chore is back the next day, and its return writes nothing', async ({ app }) => {
   await openKitchen(app, [{ name: 'Wipe', recurrence: 'daily' }]);
   await app.tick('Wipe');
-  await app.expectRow('Wipe', 'Daily · next: tomorrow');
+  await app.expectRow('Wipe', 'done today · next: tomorrow');
   const stored = await app.storedChores();
   await app.reopenAt(at('2027-01-07'));
   await app.press('Kitchen, 1 due');
@@ -59,12 +59,12 @@ for (const [year, lastOfFebruary] of [
     await openKitchen(app, [], { time: at(`${year}-01-31`) });
     await app.addChore('Oven', { repeat: 'Monthly' });
     await app.tick('Oven');
-    await app.expectRow('Oven', `Monthly · next: ${lastOfFebruary} Feb`);
+    await app.expectRow('Oven', `done today · next: ${lastOfFebruary} Feb`);
     await app.openDoneMenu('Oven');
     await app.choose('Done again');
-    await app.expectRow('Oven', 'Monthly · next: 31 Mar');
+    await app.expectRow('Oven', 'done today · next: 31 Mar');
     await app.press('Undo');
-    await app.expectRow('Oven', `Monthly · next: ${lastOfFebruary} Feb`);
+    await app.expectRow('Oven', `done today · next: ${lastOfFebruary} Feb`);
     await app.openDoneMenu('Oven');
     await app.choose('Not done');
     await expect(app.box('Oven')).not.toBeChecked();

@@ -12,7 +12,7 @@ const comesBefore = (a: Element, b: Element) =>
 
 /** Moves only the cells that are out of order, and never the focused one, which would lose its focus. */
 function sortCells(list: Element) {
-  const cells = [...list.children].sort((a, b) => placeOf(a) - placeOf(b));
+  const cells = [...list.querySelectorAll(CELL)].sort((a, b) => placeOf(a) - placeOf(b));
   const focused = cells.findIndex((cell) => cell.matches(':focus-within'));
   const fixed = focused < 0 ? Math.floor(cells.length / 2) : focused;
   cells.slice(fixed).reduce((previous, cell) => {
@@ -26,14 +26,13 @@ function sortCells(list: Element) {
 }
 
 function sortLists() {
-  for (const first of document.querySelectorAll(`${CELL}:first-child`)) {
-    if (first.parentElement) sortCells(first.parentElement);
-  }
+  const lists = new Set([...document.querySelectorAll(CELL)].map((cell) => cell.parentElement));
+  for (const list of lists) if (list) sortCells(list);
 }
 
 /**
  * A recycled list keeps its nodes in any order and only positions them, but Tab and screen readers follow
- * the nodes. They are sorted once the list is at rest, since moving one cancels its transition.
+ * the nodes. They are sorted once the list is at rest, since moving one starts its animation again.
  */
 export function useReadingOrder() {
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);

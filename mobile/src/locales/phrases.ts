@@ -3,9 +3,11 @@ import {
   choreState,
   type Day,
   daysBetween,
+  doneOn,
   type Home,
   isFinished,
   isShared,
+  keptWeekday,
   LIMITS,
   liveChores,
   liveRooms,
@@ -33,9 +35,11 @@ const DAYS_BY_NAME = new Map<number, TextKey>([
   [1, 'day.tomorrow'],
 ]);
 
+/** With spaces at which a line never breaks. */
 export function shortDate(day: Day, today: Day): string {
-  if (Math.abs(daysBetween(today, day)) <= DAYS_WITH_WEEKDAY) return format(noonOf(day), 'EEE d MMM');
-  return format(noonOf(day), day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
+  const isNear = Math.abs(daysBetween(today, day)) <= DAYS_WITH_WEEKDAY;
+  const pattern = isNear ? 'EEE d MMM' : day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy';
+  return format(noonOf(day), pattern).replaceAll(' ', '\u00A0');
 }
 
 export function dayName(day: Day, today: Day): string {
@@ -61,10 +65,18 @@ export const lateness = (chore: Chore, today: Day): string | null =>
     ? t('room.late', { count: daysBetween(chore.dueDate, today) })
     : null;
 
+function seriesOf(chore: Chore): string {
+  const weekday = keptWeekday(chore);
+  if (weekday === null) return rhythmOf(chore);
+  const weekdays = t('weekdays', { weekday: weekdayName(weekday) });
+  return chore.interval === 1 ? weekdays : t('rhythmOnWeekdays', { rhythm: rhythmOf(chore), weekdays });
+}
+
+/** A row's small print: its rhythm, or for a struck row when it was done; and when it comes next. */
 export function scheduleOf(chore: Chore, today: Day): string {
-  if (choreState(chore, today) === 'due') return rhythmOf(chore);
-  const when = isFinished(chore) ? t('room.doneToday') : dueText(chore.dueDate, today);
-  return `${rhythmOf(chore)} · ${when}`;
+  const done = doneOn(chore, today);
+  const first = done ? t('room.wasDone', { day: dayName(done, today) }) : seriesOf(chore);
+  return chore.dueDate <= today || isFinished(chore) ? first : `${first} · ${dueText(chore.dueDate, today)}`;
 }
 
 export function reminderText({ dueCount, roomNames }: PlannedReminder): { title: string; body: string } {

@@ -51,11 +51,17 @@ export function createActions(store: AppStore, device: ClockAndIds) {
       apply((home) => core.addChores(home, [{ ...draft, dueDate }], context())),
     addSuggestions: (roomId: string, picked: core.Suggestion[]) =>
       apply((home) => core.addSuggestions(home, roomId, picked, context())),
-    editChore: (id: string, edited: Partial<core.ChoreDraft>) =>
-      apply(
-        (home) => core.editChore(home, id, edited, device.now()),
-        edited.roomId ? 'changeOfRoom' : undefined,
-      ),
+    /** Undo takes back what its toast names, the new room and the putting off, so those are saved apart. */
+    editChore(id: string, { roomId, ...fields }: Partial<core.ChoreDraft>, putOff?: core.Postponement) {
+      const now = device.now();
+      const move = (home: core.Home) => core.moveChore(home, id, { roomId, putOff }, now);
+      const { home } = store.getState();
+      return (
+        (home && move(home).problems) ??
+        apply((old) => core.editChore(old, id, fields, now)) ??
+        apply(move, 'move')
+      );
+    },
     deleteChore: (id: string) => apply((home) => core.deleteChore(home, id, device.now())),
 
     tick: (id: string) =>
@@ -63,7 +69,7 @@ export function createActions(store: AppStore, device: ClockAndIds) {
     untick: (id: string) => changeChore(id, core.untick),
     doneYesterday: (id: string) => changeChore(id, core.backdateTick, 'doneYesterday'),
     postpone: (id: string, kind: core.Postponement) =>
-      changeChore(id, (chore, now) => core.postpone(chore, kind, now), 'postponement'),
+      void apply((home) => core.moveChore(home, id, { putOff: kind }, device.now()), 'move'),
     spreadOut: () => void apply((home) => core.spreadOut(home, device.now()), 'spread'),
     undo() {
       const changes = undoableAction(store.getState())?.changes ?? [];

@@ -32,7 +32,7 @@ export interface StoredState {
 
 /** An action that the toast offers to take back. */
 export interface Undoable {
-  kind: 'tick' | 'doneYesterday' | 'postponement' | 'spread' | 'changeOfRoom';
+  kind: 'tick' | 'doneYesterday' | 'move' | 'spread';
   changes: { before: Chore; after: Chore }[];
 }
 

@@ -1,5 +1,5 @@
 import { PALETTE, type RoomColor } from '@room-based-chore/core';
-import { mix } from 'color2k';
+import { mix, transparentize } from 'color2k';
 
 export const WHITE = '#FFFFFF';
 
@@ -61,6 +61,9 @@ export function tintsOf(color: RoomColor, colors: Colors, isDark: boolean) {
     wash: mix(colors.card, accent, 0.13),
     faint: mix(colors.card, accent, 0.05),
     rule: mix(colors.paper, accent, 0.2),
+    /** Looks like `rule` on paper, and lets the ink that passes under it show. */
+    sheerRule: transparentize(accent, 0.8),
+    doneBox: mix(colors.paper, accent, 0.27),
     heavyRule: mix(colors.paper, accent, 0.5),
   };
 }

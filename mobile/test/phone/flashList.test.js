@@ -4,7 +4,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef, useState } from 'react';
 import { ScrollView, Text, View } from 'react-native';
 import { numbered } from '../../../test-support/records';
-import { drawDistanceFor, FIRST_DRAW, SPARE_ROWS } from '../../src/screens/room/sink/listLimits';
+import { drawDistanceFor, FIRST_DRAW, SPARE_ROWS } from '../../src/screens/chores/sink/listLimits';
 import { wait } from './phone';
 
 // What the sink assumes of FlashList beyond its documentation.

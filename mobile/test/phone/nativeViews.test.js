@@ -32,30 +32,30 @@ test('the switch is named by the prop that its native view reads', async () => {
   expect(screen.getByLabelText('Daily reminder').props.accessibilityLabel).toBe('Daily reminder');
 });
 
-test('with a screen reader on, rows are laid out where they stand', async () => {
-  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
+test('at rest, rows are laid out where they stand, with no transform', async () => {
   await openKitchen();
-  expect(motionStyles().map(({ top, transform }) => [top, transform])).toEqual([
+  const cells = motionStyles().filter(({ left, zIndex }) => left === 0 && zIndex === 1);
+  expect(cells.map(({ top, transform }) => [top, transform])).toEqual([
     [0, undefined],
     [64, undefined],
   ]);
 });
 
-test('Reanimated is given the strike and the sink', async () => {
+test('Reanimated is given a stroke for each line of the name, and the sink from the real place', async () => {
   await openKitchen();
-  await tap(box('Dust'), 50);
+  await tap(box('Dust'), 10);
+  const lines = [0, 22].map((y) => ({ x: 0, y, width: 100, height: 22 }));
+  fireEvent(screen.getByText('Dust'), 'textLayout', { nativeEvent: { lines } });
+  expect(motionStyles().filter(({ left }) => left === -4)).toMatchObject([
+    { top: 0, animationName: { to: { transform: 'scaleX(1)' } }, animationDelay: 0 },
+    { top: 22, animationDelay: 120 },
+  ]);
+  await wait(1100);
   expect(motionStyles()).toContainEqual(
     expect.objectContaining({
-      animationName: { from: { transform: 'translateX(-100%)' }, to: { transform: 'translateX(0%)' } },
-      animationDuration: 200,
-    }),
-  );
-  await wait(1050);
-  expect(motionStyles()).toContainEqual(
-    expect.objectContaining({
-      transitionProperty: 'transform',
-      transitionDuration: 300,
-      transform: [{ translateY: 64 }],
+      top: 128,
+      transform: [{ translateY: -128 }],
+      animationName: { to: { transform: 'translateY(0px)' } },
     }),
   );
 });

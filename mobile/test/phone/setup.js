@@ -33,6 +33,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
   performAndroidHapticsAsync: jest.fn(async () => {}),
 }));
 
@@ -65,6 +66,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(64),
   };
 });
+
+// React Native's views have this, and its mock of them does not.
+require('react-native').View.prototype.getBoundingClientRect = () => ({ left: 0, top: 0 });
 
 beforeEach(async () => {
   resetSystem();

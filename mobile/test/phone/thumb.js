@@ -31,7 +31,7 @@ function touchEvent([startX, startY], [pageX, pageY], timestamp) {
  * One touch, negotiated among the views' real handlers as React Native's responder system does it. Resolves
  * to whether another view asked to take it.
  */
-export async function touch(element, { at = [100, 100], slide = 0, thenWait = 100 } = {}) {
+export async function touch(element, { at = [100, 100], slide = 0, isScroll = false, thenWait = 100 } = {}) {
   const hosts = hostsAround(element).map(({ props }) => props);
   const tellAll = (handler, event) => hosts.forEach((props) => props[handler]?.(event));
   const down = touchEvent(at, at, performance.now());
@@ -45,6 +45,12 @@ export async function touch(element, { at = [100, 100], slide = 0, thenWait = 10
     responder.onResponderGrant?.(down);
     tellAll('onTouchStart', down);
 
+    if (slide > 0) tellAll('onTouchMove', moved);
+    if (isScroll) {
+      // On iOS, the scroll view takes over the response, and the touch goes on to end as usual.
+      responder.onResponderTerminate(moved);
+      return tellAll('onTouchEnd', moved);
+    }
     const above = slide > 0 ? hosts.slice(0, hosts.indexOf(responder)) : [];
     rival = above.find((props) => props.onMoveShouldSetResponderCapture?.(moved));
     if (rival && responder.onResponderTerminationRequest(moved)) {

@@ -5,10 +5,7 @@ import { numbered } from '../../../test-support/records';
 import * as phrases from '../../src/locales/phrases';
 import { box, button, leaveAndReturn, openApp, press, tap, wait } from './phone';
 
-function topOf(element) {
-  const { transform } = StyleSheet.flatten(element.props.style) ?? {};
-  return transform?.[0]?.translateY ?? topOf(element.parent);
-}
+const topOf = (element) => StyleSheet.flatten(element.props.style)?.top ?? topOf(element.parent);
 
 const order = () =>
   screen
@@ -34,7 +31,7 @@ test('a tick is felt, spoken and struck through, then sinks, and Undo brings it 
   await wait(1600);
   expect(order()).toEqual(['Mop', 'Sweep', 'Dust']);
   expect(screen.getByText('Dust')).toHaveStyle({ textDecorationLine: 'line-through' });
-  expect(button('Edit Dust, Weekly · next: Wed 13 Jan')).toBeOnTheScreen();
+  expect(button('Edit Dust, done today · next: Wed 13 Jan')).toBeOnTheScreen();
 
   await press('Undo');
   expect(box('Dust')).not.toBeChecked();

@@ -1,123 +1,177 @@
 import { commit, markSent, tick } from '@room-based-chore/core';
 import { homeOf, named } from '../../../core/test/support';
 import { numbered } from '../../../test-support/records';
-import { changeIn } from '../../src/screens/room/sink/roomChanges';
-import { createSink } from '../../src/screens/room/sink/sink';
+import { changesBetween } from '../../src/screens/chores/sink/changes';
+import { createSink } from '../../src/screens/chores/sink/sink';
 
+const ROW = 64;
 const wait = (ms) => jest.advanceTimersByTime(ms);
+const centreOf = (place) => (place + 0.5) * ROW;
 
-/** A sink on a list that shows five rows. `change` gives the room its new true order. */
-function aSink(choreIds) {
-  let page = { choreIds, isQuiet: false };
+/** A sink on a list that shows five rows. `change` gives the page its new true order. */
+function aSink(ids, { startIndex = 0 } = {}) {
+  let order = ids;
   const list = {
-    visibleRange: () => ({ startIndex: 0, endIndex: 4 }),
-    heightAt: () => 64,
+    visibleRange: () => ({ startIndex, endIndex: startIndex + 4 }),
+    placeAt: (index) => ({ y: index * ROW, height: ROW }),
     bringIntoView: jest.fn(() => true),
+    slideMs: () => 300,
   };
-  const sink = createSink(() => page, list);
-  function change(ids, order, { isTick = false, isQuiet = false, surprises = [] } = {}) {
-    page = { choreIds: order, isQuiet };
-    sink.follow({ ids, isTick, surprises });
+  const sink = createSink(() => order.map((id) => ({ id, kind: id === 'quiet' ? id : 'chore' })), list);
+  sink.store.subscribe((state, previous) => state.lines !== previous.lines && sink.noteLayout());
+  function change(changed, next, ticked = []) {
+    order = next;
+    sink.follow({ changed, ticked, flipped: ticked });
   }
-  const toBottom = (id, options) =>
-    change([id], [...page.choreIds.filter((other) => other !== id), id], { isTick: true, ...options });
-  const rows = () => sink.store.getState().rows;
-  const steady = () => rows().filter(sink.isSteady).join('');
-  return { ...sink, list, change, toBottom, rows, steady };
+  return {
+    ...sink,
+    list,
+    change,
+    tick: (id, ...above) => change([id], [...above, ...order.filter((other) => other !== id), id], [id]),
+    rows: () => sink.store.getState().lines.flatMap(({ id, kind }) => (kind === 'end' ? [] : id)),
+    /** How long from now until the rows move. */
+    holdLeft() {
+      const start = performance.now();
+      while (!sink.store.getState().slide) wait(1);
+      return performance.now() - start;
+    },
+    tapAt: (y) => sink.judge(y, performance.now()),
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());
 
-test('a tick holds for a second, slides, settles and rests', () => {
+test('a tick holds for a second, and stays fresh until it has sunk', () => {
   const sink = aSink([...'ABC']);
-  sink.toBottom('A');
-  const seen = [999, 1, 300, 300].map((ms) => {
+  sink.tick('A');
+  const seen = [999, 1, 300, 40].map((ms) => {
     wait(ms);
-    return `${sink.phase()} ${sink.rows().join('')}`;
+    return `${sink.rows().join('')} ${[...sink.store.getState().fresh]}`;
   });
-  expect(seen).toEqual(['holding ABC', 'sliding BCA', 'settling BCA', 'resting BCA']);
+  expect(seen).toEqual(['ABC A', 'BCA A', 'BCA A', 'BCA ']);
 });
 
-test('each further change starts the wait again, and the changed rows keep their heights through it', () => {
+test.each([
+  [400, 3000],
+  [2500, 3000],
+  [2501, 1000],
+])('a tick %d ms after the last holds for %d', (gap, hold) => {
   const sink = aSink([...'ABCD']);
-  sink.toBottom('A');
+  sink.tick('A');
+  wait(gap);
+  sink.tick('B');
+  expect(sink.holdLeft()).toBe(hold);
+});
+
+test('with nothing left due, a second is enough', () => {
+  const sink = aSink([...'AB']);
+  sink.tick('A');
+  wait(400);
+  sink.tick('B', 'quiet');
+  expect([sink.holdLeft(), sink.rows()]).toEqual([1000, ['quiet', 'A', 'B']]);
+});
+
+test.each([
+  [1400, 3000],
+  [3300, 1000],
+])('after a refusal %d ms from the last tick, a tick 2 s later holds for %d', (gap, hold) => {
+  const sink = aSink([...'ABCD']);
+  sink.tick('A');
+  wait(gap);
+  sink.refuse(['B']);
+  wait(2000);
+  sink.tick('B');
+  expect(sink.holdLeft()).toBe(hold);
+});
+
+test('another change joins the hold without lengthening it, and keeps its row’s height until then', () => {
+  const sink = aSink([...'ABCD']);
+  sink.tick('A');
   wait(900);
   sink.change(['B'], [...'CDA']);
-  wait(999);
   expect([sink.rows().join(''), [...sink.store.getState().heldHeights.keys()]]).toEqual(['ABCD', ['A', 'B']]);
-  wait(1);
-  expect([sink.rows().join(''), sink.store.getState().heldHeights.size]).toEqual(['CDA', 0]);
+  expect([sink.holdLeft(), sink.rows().join(''), sink.store.getState().heldHeights.size]).toEqual([
+    100,
+    'CDA',
+    0,
+  ]);
 });
 
-test('the rows that move take no taps until 250 ms after they stop, and those above them always do', () => {
+test('a change in mid-slide waits for the slide to end', () => {
   const sink = aSink([...'ABCD']);
-  sink.toBottom('B');
-  expect([999, 1, 549, 1].map((ms) => (wait(ms), sink.steady()))).toEqual(['ABCD', 'A', 'A', 'ACDB']);
-});
-
-test('a chore that someone else has changed takes no tap for 250 ms', () => {
-  const sink = aSink([...'ABC']);
-  sink.toBottom('B', { surprises: ['B'] });
-  expect([249, 1].map((ms) => (wait(ms), sink.steady()))).toEqual(['AC', 'ABC']);
-});
-
-test('a tick in mid-slide lets the slide end, and then waits its own second', () => {
-  const sink = aSink([...'ABCD']);
-  sink.toBottom('C');
+  sink.tick('A');
   wait(1100);
-  sink.toBottom('A');
-  wait(999);
-  expect([sink.phase(), sink.rows().join('')]).toEqual(['holding', 'ABDC']);
-  wait(1);
-  expect(sink.rows().join('')).toBe('BDCA');
+  sink.change(['A'], [...'ABCD']);
+  expect([200, 100].map((ms) => (wait(ms), sink.rows().join('')))).toEqual(['BCDA', 'ABCD']);
 });
 
-test('a row bound for far below parks just out of sight, and is staged there on its way back', () => {
+test.each([
+  [900, 1, null],
+  [1100, 1, { meant: 'B' }],
+  [1050, 0, { meant: 'A' }],
+  [1250, 0, { meant: 'B' }],
+  [1400, 0, { meant: 'B' }],
+  [1400, 1, { refused: ['C', 'B'] }],
+  [1620, 1, { meant: 'C' }],
+  [1700, 1, null],
+])('%d ms after the top row’s tick, a tap on place %d is %j', (ms, place, verdict) => {
+  const sink = aSink([...'ABCDEFGH']);
+  sink.tick('A');
+  wait(ms);
+  expect(sink.tapAt(centreOf(place))).toEqual(verdict);
+});
+
+test('the tap after a refusal lands, however soon', () => {
+  const sink = aSink([...'ABCDEFGH']);
+  sink.tick('A');
+  wait(1350);
+  sink.refuse(sink.tapAt(centreOf(1)).refused);
+  wait(10);
+  expect(sink.tapAt(centreOf(1))).toBeNull();
+});
+
+test('a chore whose box has only just changed refuses a tap, and the others take theirs', () => {
+  const sink = aSink([...'ABC']);
+  sink.tick('B');
+  wait(399);
+  expect([sink.tapAt(centreOf(0)), sink.tapAt(centreOf(1))]).toEqual([null, { refused: ['B'] }]);
+  wait(1);
+  expect(sink.tapAt(centreOf(1))).toBeNull();
+});
+
+test('a row bound for far below parks just out of sight, and sets off from there on its way back', () => {
   const all = numbered(50);
   const sink = aSink(all);
-  const place = () => [sink.phase(), sink.rows().indexOf('Chore 1')];
-  sink.toBottom('Chore 1');
-  expect([1000, 300, 300].map((ms) => (wait(ms), place()))).toEqual([
-    ['sliding', 6],
-    ['settling', 49],
-    ['resting', 49],
-  ]);
+  const place = () => sink.rows().indexOf('Chore 1');
+  sink.tick('Chore 1');
+  expect([1000, 400].map((ms) => (wait(ms), place()))).toEqual([6, 49]);
   sink.change(['Chore 1'], all);
-  expect([0, 34].map((ms) => (wait(ms), place()))).toEqual([
-    ['staging', 6],
-    ['sliding', 0],
-  ]);
+  expect([place(), sink.store.getState().slide.origins.get('Chore 1')]).toEqual([0, 6 * ROW]);
 });
 
-test('"All done here" comes in after the slide, and unsteadies the rows that it pushes', () => {
-  const sink = aSink(['A']);
-  sink.toBottom('A', { isQuiet: true });
-  wait(1299);
-  expect([sink.rows(), sink.steady()]).toEqual([['A'], 'A']);
-  wait(1);
-  expect([sink.rows(), sink.steady()]).toEqual([['quiet', 'A'], '']);
+test('a row bound for far above parks just out of sight too', () => {
+  const all = numbered(50);
+  const sink = aSink(all, { startIndex: 40 });
+  sink.change(['Chore 43'], ['Chore 43', ...all.filter((id) => id !== 'Chore 43')]);
+  expect([0, 400].map((ms) => (wait(ms), sink.rows().indexOf('Chore 43')))).toEqual([39, 0]);
 });
 
-test('a saved chore is scrolled to once it has come to rest', () => {
+test('a saved chore is scrolled to once it has come to rest, and taps during that are refused', () => {
   const sink = aSink([...'AB']);
   sink.change(['C'], [...'ABC']);
   sink.reveal('C');
-  expect([sink.list.bringIntoView.mock.calls, sink.steady()]).toEqual([[], 'ABC']);
-  wait(600);
-  expect([sink.list.bringIntoView.mock.calls, sink.steady()]).toEqual([[[2]], '']);
+  expect(sink.list.bringIntoView.mock.calls).toEqual([]);
+  wait(800);
+  expect([sink.list.bringIntoView.mock.calls, sink.tapAt(centreOf(0))]).toEqual([[[2]], { refused: ['A'] }]);
 });
 
 test('it is told of the one chore that changed without the others being read, and not of sending it', () => {
-  const home = homeOf({ Kitchen: numbered(2000), Hall: [] });
-  const chore = tick(named(home.chores, 'Chore 7'), 'device', new Date());
+  const home = homeOf({ Kitchen: numbered(2000) });
+  const chore = tick(named(home.chores, 'Chore 7'), 'device', new Date(2027, 0, 6, 10));
   const ticked = commit(home, { chores: [chore] });
+  const between = (...homes) => changesBetween(...homes.map((each) => ({ home: each, today: '2027-01-06' })));
   const reads = jest.spyOn(ticked.chores, 'get');
-  expect(changeIn(chore.roomId, home.chores, ticked.chores)).toEqual({
-    ids: [chore.id],
-    surprises: [],
-    isTick: true,
-  });
+  expect(between(home, ticked)).toEqual({ changed: [chore.id], ticked: [chore.id], flipped: [chore.id] });
   expect(new Set(reads.mock.calls.flat())).toEqual(new Set([chore.id]));
-  expect(changeIn(named(home.rooms, 'Hall').id, home.chores, ticked.chores).ids).toEqual([]);
-  expect(changeIn(chore.roomId, ticked.chores, markSent(ticked, { chores: [chore] }).chores).ids).toEqual([]);
+  expect(between(ticked, markSent(ticked, { chores: [chore] })).changed).toEqual([]);
 });

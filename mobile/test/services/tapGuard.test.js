@@ -47,18 +47,33 @@ test('the click that ends a long press is the second half of it', () => {
   expect(second.admits({}, { x: 100, y: 100, at: 1500 })).toBe(false);
 });
 
-test('a touch is judged as it lands, and is dropped if its row is recycled before it lifts', () => {
-  first.land({ x: 0, y: 0, at: 0 }, { subject: 'A', isSteady: () => true });
-  expect([first.admits({ subject: 'A', isSteady: () => false }), first.admits({ subject: 'B' })]).toEqual([
-    true,
-    false,
-  ]);
-  second.land({ x: 0, y: 99, at: 0 }, { isSteady: () => false });
-  expect(second.admits({ isSteady: () => true })).toBe(false);
+test.each([
+  [14, false],
+  [16, true],
+])('after a touch that slid %d px and was not cancelled, a tap there acts: %s', (slide, acts) => {
+  first.land({ x: 100, y: 100, at: 0 }, {});
+  first.move({ x: 100, y: 100 + slide });
+  first.move({ x: 100, y: 100 });
+  first.lift(50);
+  expect(tap(second, { at: 100 })).toBe(acts);
 });
 
-test('a press with no touch acts, however unsteady, and an old stray touch does not count against it', () => {
-  const rules = { isSteady: () => false };
+test.each([
+  [250, false],
+  [251, true],
+])('a tap %d ms after a refused one acts: %s', (at, acts) => {
+  tap(first, { at: 0 });
+  first.noteRefused();
+  expect(tap(first, { at })).toBe(acts);
+});
+
+test('a touch is dropped if its row is recycled before it lifts', () => {
+  first.land({ x: 0, y: 0, at: 0 }, { subject: 'A' });
+  expect([first.admits({ subject: 'A' }), first.admits({ subject: 'B' })]).toEqual([true, false]);
+});
+
+test('a control leaves a touch to the list that has taken it, but never a press with no touch', () => {
+  const rules = { isTaken: () => true };
   expect([first.admits(rules), tap(first, { at: 0, rules })]).toEqual([true, false]);
   jest.advanceTimersByTime(501);
   expect(first.admits(rules)).toBe(true);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/context/ThemeContext';
 import { radius, space, type Tints } from '@/theme';
+import { PAGE_LEFT, PAGE_RIGHT } from './metrics';
 import { Spiral } from './Spiral';
 
 interface Props {
@@ -42,8 +43,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 4,
-    left: 14,
-    right: 11,
+    left: PAGE_LEFT,
+    right: PAGE_RIGHT,
     borderRadius: 4,
     borderTopRightRadius: radius.card,
     borderBottomRightRadius: radius.card,

@@ -4,7 +4,8 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/context/ThemeContext';
 
 const PITCH = 32;
-const WIDTH = 38;
+const WIDTH = 40;
+const HOLE_X = 33;
 
 /** All rings share three paths, which is far cheaper to draw than a shape for each. */
 export const Spiral = memo(function Spiral({ holeColor }: { holeColor: string }) {
@@ -14,12 +15,12 @@ export const Spiral = memo(function Spiral({ holeColor }: { holeColor: string })
     Array.from({ length: Math.ceil(height / PITCH) }, (_, ring) => `M${x} ${30 + ring * PITCH}${shape}`).join(
       '',
     );
-  const wire = repeat(29, 'c-3 -9 -25 -11 -26 -3 c0 4 5 6 10 6');
+  const wire = repeat(HOLE_X, 'c-3 -9 -23 -11 -24 -3 c0 4 4 6 9 6');
 
   return (
     <View style={styles.edge} aria-hidden>
       <Svg width={WIDTH} height={height}>
-        <Path d={repeat(29, 'v1')} stroke={holeColor} strokeWidth={9} strokeLinecap="round" />
+        <Path d={repeat(HOLE_X, 'v1')} stroke={holeColor} strokeWidth={9} strokeLinecap="round" />
         <Path d={wire} stroke={colors.wire} strokeWidth={3.6} strokeLinecap="round" fill="none" />
         <Path d={wire} stroke={colors.wireShine} strokeWidth={1.1} strokeLinecap="round" fill="none" />
       </Svg>

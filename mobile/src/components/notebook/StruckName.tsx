@@ -1,50 +1,45 @@
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '@/context/ThemeContext';
-import { timing } from '@/theme';
-import { AppText } from '../ui/AppText';
-import { MotionView, play } from '../ui/motion';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useReducedMotion, useTheme } from '@/context/ThemeContext';
+import { timing, type Tints, type } from '@/theme';
+import { easeColors, MotionText, MotionView, play } from '../ui/motion';
+import { PenStroke } from './PenStroke';
+import type { TickLook } from './tickLook';
+import { useTextLines } from './useTextLines';
 
-interface Props {
-  name: string;
-  struck: boolean;
-  /** True while the line is being drawn or rubbed out. */
-  changing: boolean;
-  inkColor: string;
-  lineColor: string;
-}
+const FADE = easeColors(timing.fade);
+const FADE_OUT = play({ from: { opacity: 1 }, to: { opacity: 0 } }, timing.fade);
 
-const at = (percent: number) => ({ transform: `translateX(${percent}%)` });
-
-// The clip slides one way and its content the other, so the text stands still as more of it shows.
-const DRAW = { clip: play(at(-100), at(0), timing.strike), content: play(at(100), at(0), timing.strike) };
-const RUB_OUT = { clip: play(at(0), at(-100), timing.strike), content: play(at(0), at(100), timing.strike) };
-
-/** The line is a struck copy of the text, revealed from the left, so it crosses every line of a long name. */
-export function StruckName({ name, struck, changing, inkColor, lineColor }: Props) {
+/** A fresh tick is struck with a pen through each line of the name, which then fades to a plain line. */
+export function StruckName({ name, look, tints }: { name: string; look: TickLook; tints: Tints }) {
   const { colors } = useTheme();
-  const text = (isStruck: boolean) => (
-    <AppText
-      variant="item"
-      color={isStruck ? colors.faded : inkColor}
-      style={isStruck && [styles.struck, { textDecorationColor: lineColor }]}
-    >
-      {name}
-    </AppText>
-  );
-  const motion = struck ? DRAW : RUB_OUT;
+  const isFresh = look === 'fresh';
+  const isFading = !useReducedMotion() && look === 'fading';
+  const [lines, measuring] = useTextLines(name, isFresh);
 
+  const color = look === 'due' || isFresh ? colors.ink : look === 'upcoming' ? colors.grey : colors.faded;
+  // Android can't colour the line, and so can't hide it beneath the pen's.
+  const isStruck = look === 'done' || look === 'fading' || (isFresh && Platform.OS !== 'android');
   return (
-    <View style={styles.name}>
-      {text(struck && !changing)}
-      {changing && (
-        <MotionView
-          key={String(struck)}
-          aria-hidden
-          style={[StyleSheet.absoluteFill, styles.clip, motion.clip]}
-        >
-          <MotionView style={[StyleSheet.absoluteFill, { backgroundColor: colors.paper }, motion.content]}>
-            {text(true)}
-          </MotionView>
+    <View>
+      <MotionText
+        {...measuring}
+        maxFontSizeMultiplier={type.item.mostScale}
+        style={[
+          type.item.style,
+          styles.name,
+          look === 'upcoming' && styles.light,
+          isStruck && [styles.struck, { textDecorationColor: isFresh ? 'transparent' : tints.accent }],
+          { color },
+          isFading && FADE,
+        ]}
+      >
+        {name}
+      </MotionText>
+      {(isFresh || isFading) && (
+        <MotionView aria-hidden style={[styles.strokes, isFading && FADE_OUT]}>
+          {lines.map((line, index) => (
+            <PenStroke key={index} line={line} index={index} color={tints.accent} />
+          ))}
         </MotionView>
       )}
     </View>
@@ -52,7 +47,8 @@ export function StruckName({ name, struck, changing, inkColor, lineColor }: Prop
 }
 
 const styles = StyleSheet.create({
-  name: { alignSelf: 'flex-start', maxWidth: '100%' },
-  clip: { overflow: 'hidden' },
+  name: { textAlign: 'left' },
+  light: { fontWeight: '400' },
   struck: { textDecorationLine: 'line-through' },
+  strokes: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

@@ -1,13 +1,19 @@
+import { PALETTE } from '@room-based-chore/core';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
-import { Button } from '../ui/Button';
+import { Row } from '../settings/Row';
+import { RowGroup } from '../settings/RowGroup';
+import type { IconName } from '../ui/Icon';
 import { Remark } from '../ui/Remark';
+import { Tappable } from '../ui/Tappable';
 import { type SheetAction, SheetFrame } from './SheetFrame';
+
+export type MenuAction = SheetAction & { icon: IconName };
 
 interface Props {
   title: string;
   note?: string | false;
-  actions: SheetAction[];
+  actions: MenuAction[];
   closeLabel?: string;
 }
 
@@ -16,9 +22,19 @@ export function MenuSheet({ title, note, actions, closeLabel = t('common.cancel'
   return (
     <SheetFrame title={title} cancel={{ label: closeLabel, onPress: close }}>
       <Remark text={note} />
-      {actions.map((action) => (
-        <Button key={action.label} {...action} kind="soft" />
-      ))}
+      <RowGroup>
+        {actions.map(({ icon, label, detail, destructive, ...control }) => (
+          <Tappable key={label} aria-label={detail ? `${label}, ${detail}` : label} {...control}>
+            <Row
+              icon={icon}
+              color={destructive ? PALETTE.red : PALETTE.green}
+              label={label}
+              hint={detail}
+              destructive={destructive}
+            />
+          </Tappable>
+        ))}
+      </RowGroup>
     </SheetFrame>
   );
 }

@@ -12,6 +12,8 @@ import { IsLiveContext } from '../taps/useTap';
 import { guardEscapeKey } from './escapeKey';
 import { QuestionSheet } from './QuestionSheet';
 
+const neverLive = () => false;
+
 export function SheetHost() {
   const sheets = useSheets();
   const { store, dismiss } = sheets;
@@ -60,16 +62,18 @@ export function SheetHost() {
           onAccessibilityEscape={dismiss}
           style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }]}
         >
-          <IsLiveContext value={sheets.isOpen}>
+          <IsLiveContext value={question ? neverLive : sheets.isOpen}>
             <View key={serial} collapsable={false} style={question ? styles.covered : styles.shown}>
               {content}
             </View>
-            {question && (
+          </IsLiveContext>
+          {question && (
+            <IsLiveContext value={sheets.isOpen}>
               <View role="alertdialog" aria-label={question.title} style={styles.shown}>
                 <QuestionSheet {...question} />
               </View>
-            )}
-          </IsLiveContext>
+            </IsLiveContext>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>

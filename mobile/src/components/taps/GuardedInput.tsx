@@ -1,9 +1,22 @@
+import { use, useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { useTap } from './useTap';
+import { IsLiveContext, useTapGuard } from './useTap';
 
-/** Around one of the platform's own inputs, so that a stray tap neither focuses nor opens it. */
+/**
+ * Around one of the platform's own inputs, which hear a touch before JavaScript can refuse it. So one that a
+ * tap has just brought up, or uncovered, takes no touches until that tap's second half can no longer come.
+ */
 export function GuardedInput(props: ViewProps) {
-  // A double tap on text selects a word.
-  const { touchProps } = useTap({ repeats: true });
-  return <View collapsable={false} {...props} {...touchProps} />;
+  const { secondHalfLeft } = useTapGuard();
+  const isLive = use(IsLiveContext);
+  const [shield, setShield] = useState(() => ({ isLive, ms: secondHalfLeft() }));
+  if (shield.isLive !== isLive) setShield({ isLive, ms: secondHalfLeft() });
+
+  useEffect(() => {
+    if (shield.ms <= 0) return;
+    const lowering = setTimeout(() => setShield({ ...shield, ms: 0 }), shield.ms);
+    return () => clearTimeout(lowering);
+  }, [shield]);
+
+  return <View collapsable={false} {...props} pointerEvents={shield.ms > 0 ? 'box-only' : 'auto'} />;
 }

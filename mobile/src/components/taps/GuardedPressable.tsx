@@ -2,20 +2,14 @@ import { Pressable, type PressableProps } from 'react-native';
 import type { TapRules } from './tapGuard';
 import { useTap } from './useTap';
 
-export interface GuardedPressableProps extends Omit<PressableProps, 'onPress' | 'onLongPress'>, TapRules {
+export interface GuardedPressableProps
+  extends Omit<PressableProps, 'onPress' | 'onLongPress'>, Omit<TapRules, 'isTaken'> {
   onPress: () => void;
   onLongPress?: () => void;
 }
 
-export function GuardedPressable({
-  subject,
-  repeats,
-  isSteady,
-  onPress,
-  onLongPress,
-  ...rest
-}: GuardedPressableProps) {
-  const { touchProps, isMeant } = useTap({ subject, repeats, isSteady });
+export function GuardedPressable({ subject, repeats, onPress, onLongPress, ...rest }: GuardedPressableProps) {
+  const { touchProps, isMeant } = useTap({ subject, repeats });
   return (
     <Pressable
       {...rest}

@@ -5,6 +5,7 @@ import type { TapRules, WatchedControl } from './tapGuard';
 export const touchProps = (control: WatchedControl, rules: TapRules): ViewProps => ({
   onTouchStart: ({ nativeEvent: { pageX, pageY, timestamp } }) =>
     control.land({ x: pageX, y: pageY, at: timestamp }, rules),
+  onTouchMove: ({ nativeEvent: { pageX, pageY } }) => control.move({ x: pageX, y: pageY }),
   onTouchEnd: ({ nativeEvent }) => control.lift(nativeEvent.timestamp),
   onTouchCancel: () => control.lift(),
 });

@@ -14,7 +14,8 @@ export function touchProps(control: WatchedControl, rules: TapRules): ViewProps 
     if (event.cancelable && !control.admits(rules)) event.preventDefault();
   };
   const handlers = {
-    onPointerDown: (event: PointerEvent) => control.land(spotOf(event), rules),
+    onPointerDown: (event: PointerEvent) => event.button === 0 && control.land(spotOf(event), rules),
+    onPointerMove: (event: PointerEvent) => control.move(spotOf(event)),
     onPointerUp: ({ timeStamp }: PointerEvent) => control.lift(timeStamp),
     onPointerCancel: () => control.lift(),
     onPointerLeave: () => control.lift(),

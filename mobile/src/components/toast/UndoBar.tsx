@@ -6,12 +6,13 @@ import { t } from '@/locales';
 import { sentences } from '@/locales/phrases';
 import { undoableAction } from '@/services/state';
 import { radius, shadow, size, space } from '@/theme';
+import { BINDING, PAGE_LEFT, PAGE_RIGHT } from '../notebook/metrics';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';
 import { toastText } from './toastText';
 
 /** Draws nothing once there is nothing to undo, so a toast that has left can't be reached or read out. */
-export function UndoBar({ isVisible }: { isVisible: boolean }) {
+export function UndoBar({ isVisible, isOnNotebook }: { isVisible: boolean; isOnNotebook: boolean }) {
   const { actions } = useServices();
   const { colors } = useTheme();
   const state = useTrailingState();
@@ -20,16 +21,16 @@ export function UndoBar({ isVisible }: { isVisible: boolean }) {
   // A phone doesn't speak a `status`. A tick has been spoken already, with its haptic.
   useAnnouncement(action?.kind !== 'tick' && sentences(text?.title, text?.detail));
   return (
-    <View style={styles.lane}>
+    <View style={[styles.lane, isOnNotebook ? styles.onNotebook : styles.onRooms]}>
       <View role="status" collapsable={false} style={[styles.place, !isVisible && styles.vacated]}>
         {text && (
           <View style={[styles.bar, { backgroundColor: colors.toast }]}>
             <View style={styles.message}>
-              <AppText variant="toast" color={colors.onToast} numberOfLines={2}>
+              <AppText variant="toast" color={colors.onToast} numberOfLines={1}>
                 {text.title}
               </AppText>
               {text.detail && (
-                <AppText variant="toastDetail" color={colors.onToast}>
+                <AppText variant="toastDetail" color={colors.onToast} numberOfLines={2}>
                   {text.detail}
                 </AppText>
               )}
@@ -48,12 +49,12 @@ export function UndoBar({ isVisible }: { isVisible: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  // It ends short of the floating button, on the notebook's page too.
-  lane: {
-    alignSelf: 'stretch',
-    paddingLeft: space.sm,
-    paddingRight: space.xl + size.floatingButton + space.lg,
-    pointerEvents: 'box-none',
+  lane: { alignSelf: 'stretch', pointerEvents: 'box-none' },
+  // Each ends short of the floating button.
+  onRooms: { paddingLeft: space.lg, paddingRight: space.xl + size.floatingButton + space.xs },
+  onNotebook: {
+    paddingLeft: PAGE_LEFT + BINDING,
+    paddingRight: PAGE_RIGHT + space.xs + size.floatingButton + space.xs,
   },
   place: { minHeight: size.floatingButton },
   vacated: { pointerEvents: 'none' },
@@ -64,6 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     ...shadow.floating,
   },
-  message: { flex: 1, paddingLeft: space.sm + 2, paddingVertical: space.xxs + 2 },
-  undo: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.sm + 2 },
+  message: { flex: 1, paddingLeft: space.sm, paddingVertical: space.xxs },
+  undo: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: space.xs, paddingRight: space.sm },
 });

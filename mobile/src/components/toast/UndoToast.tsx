@@ -9,7 +9,7 @@ import { undoableAction } from '@/services/state';
 import { size, space, timing } from '@/theme';
 import { UndoBar } from './UndoBar';
 
-const CONFIG: ToastConfig = { undo: ({ isVisible }) => <UndoBar isVisible={isVisible} /> };
+const CONFIG: ToastConfig = { undo: ({ isVisible, props }) => <UndoBar isVisible={isVisible} {...props} /> };
 
 export function UndoToast({ aboveTabBar }: { aboveTabBar: boolean }) {
   const { actions } = useServices();
@@ -18,15 +18,16 @@ export function UndoToast({ aboveTabBar }: { aboveTabBar: boolean }) {
   const duration = useReducedMotion() ? 0 : timing.sheet;
   const lifetime = useIsScreenReaderOn() ? timing.undoWithScreenReader : timing.undo;
   // Level with the floating button.
-  const bottomOffset = aboveTabBar ? bottom + size.tabBar + space.md : Math.max(bottom, space.sm) + space.xl;
+  const bottomOffset = aboveTabBar ? bottom + size.tabBar + space.md : Math.max(bottom, space.sm) + space.sm;
   const isShown = action !== null;
 
   useEffect(() => {
-    if (isShown) return Toast.show({ bottomOffset, animationConfig: { type: 'timing', duration } });
+    const props = { isOnNotebook: !aboveTabBar };
+    if (isShown) return Toast.show({ bottomOffset, props, animationConfig: { type: 'timing', duration } });
     // Its empty place stays a moment, so that a tap just too late for Undo doesn't reach the row beneath.
-    const leaving = setTimeout(Toast.hide, timing.aim);
+    const leaving = setTimeout(Toast.hide, timing.aimFrom);
     return () => clearTimeout(leaving);
-  }, [isShown, bottomOffset, duration]);
+  }, [isShown, aboveTabBar, bottomOffset, duration]);
 
   useEffect(() => {
     if (!action) return;

@@ -4,8 +4,8 @@ import { dayName } from '@/locales/phrases';
 import type { Undoable } from '@/services/state';
 
 export function toastText({ kind, changes }: Undoable, home: Home, today: Day) {
-  const chore = changes[0]?.after;
-  if (!chore) return null;
+  if (!changes[0]) return null;
+  const { before, after: chore } = changes[0];
   const { name } = chore;
   const back = t('toast.back', { day: dayName(chore.dueDate, today) });
   switch (kind) {
@@ -16,17 +16,18 @@ export function toastText({ kind, changes }: Undoable, home: Home, today: Day) {
       };
     case 'doneYesterday':
       return { title: t('toast.doneYesterday', { name }), detail: back };
-    case 'postponement':
-      return { title: t('toast.moved', { name }), detail: back };
     case 'spread':
       return {
         title: t('spread.action'),
         detail: t('toast.spread', { count: changes.filter(({ after }) => after.dueDate > today).length }),
       };
-    case 'changeOfRoom':
-      return {
-        title: t('toast.moved', { name }),
-        detail: t('toast.nowIn', { room: findRoom(home, chore.roomId)?.name ?? '' }),
-      };
+    case 'move': {
+      const room = findRoom(home, chore.roomId)?.name ?? '';
+      const moves = [
+        chore.roomId !== before.roomId && t('toast.nowIn', { room }),
+        chore.dueDate !== before.dueDate && back,
+      ];
+      return { title: t('toast.moved', { name }), detail: moves.filter(Boolean).join(' · ') };
+    }
   }
 }

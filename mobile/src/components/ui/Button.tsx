@@ -4,7 +4,7 @@ import { radius, space, type Tints } from '@/theme';
 import { AppText } from './AppText';
 import { Tappable, type TappableProps } from './Tappable';
 
-interface Props extends Pick<TappableProps, 'style' | 'disabled' | 'isSteady' | 'repeats'> {
+interface Props extends Pick<TappableProps, 'style' | 'disabled' | 'repeats'> {
   label: string;
   /** A second line, which is also part of the name. */
   detail?: string;

@@ -5,19 +5,14 @@ import { Icon } from './Icon';
 interface Props {
   checked: boolean;
   color: string;
-  /** Fills a checked box instead of `color`, where checked should be the quieter state. */
-  softFill?: string;
 }
 
 /** Only the drawing; the control around it has the role. */
-export function CheckMark({ checked, color, softFill }: Props) {
+export function CheckMark({ checked, color }: Props) {
   const { colors } = useTheme();
-  const fill = softFill ?? color;
   return (
-    <View
-      style={[styles.box, checked ? { borderColor: fill, backgroundColor: fill } : { borderColor: color }]}
-    >
-      {checked && <Icon name="checkmark" size={19} color={softFill ? color : colors.onAccent} />}
+    <View style={[styles.box, { borderColor: color }, checked && { backgroundColor: color }]}>
+      {checked && <Icon name="checkmark" size={19} color={colors.onAccent} />}
     </View>
   );
 }

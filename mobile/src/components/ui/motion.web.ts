@@ -1,22 +1,23 @@
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import type { Keyframe } from './motion';
+import { StyleSheet, Text, View } from 'react-native';
+import type { Keyframes, Motion, Timing } from './motion';
 
 // These are CSS already, so the browser runs them and Reanimated stays out of the web bundle.
 export const MotionView = View;
+export const MotionText = Text;
 
-export const glide = (ms: number) =>
+export const easeColors = (ms: number) =>
   ({
-    transitionProperty: 'transform',
+    transitionProperty: 'color, background-color, text-decoration-color',
     transitionDuration: `${ms}ms`,
-    transitionTimingFunction: 'ease-in-out',
-  }) as ViewStyle;
+  }) as Motion;
 
-export const play = (from: Keyframe, to: Keyframe, ms: number): ViewStyle =>
+export const play = (keyframes: Keyframes, ms: number, { delay = 0, easing = 'ease-out' }: Timing = {}) =>
   StyleSheet.create({
     style: {
-      animationKeyframes: [{ from, to }],
+      animationKeyframes: [keyframes],
       animationDuration: `${ms}ms`,
-      animationTimingFunction: 'ease-out',
+      animationDelay: `${delay}ms`,
+      animationTimingFunction: easing,
       animationFillMode: 'both',
-    } as ViewStyle,
+    } as Motion,
   }).style;

@@ -6,7 +6,7 @@ import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
 import { space, type Tints } from '@/theme';
 import { SuggestionsSheet } from '../suggestions/SuggestionsSheet';
-import { ChoreEditor } from './ChoreEditor';
+import { ChoreEditor } from '../chores/ChoreEditor';
 
 interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
   roomId: string;

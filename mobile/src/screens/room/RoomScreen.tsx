@@ -1,6 +1,6 @@
 import { findRoom } from '@room-based-chore/core';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { Notebook } from '@/components/notebook/Notebook';
 import { RefreshButton } from '@/components/RefreshButton';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,8 +11,10 @@ import { useTheme } from '@/context/ThemeContext';
 import { t } from '@/locales';
 import type { ScreenProps } from '@/navigation/routes';
 import { WHITE } from '@/theme';
+import { ChoreList } from '../chores/ChoreList';
 import { SuggestionsSheet } from '../suggestions/SuggestionsSheet';
-import { ChoreList } from './ChoreList';
+import { EmptyRoom } from './EmptyRoom';
+import { roomPage } from './roomPage';
 import { RoomTitle } from './RoomTitle';
 
 export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
@@ -20,6 +22,9 @@ export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
   const { open } = useSheets();
   const theme = useTheme();
   const room = useHome((home) => findRoom(home, roomId));
+  const source = useMemo(() => roomPage(roomId), [roomId]);
+  // The next room takes this one's place, so that Back still leads to Rooms.
+  const openRoom = useCallback((id: string) => navigation.replace('Room', { roomId: id }), [navigation]);
 
   // Someone else in the household deleted it.
   useEffect(() => {
@@ -44,7 +49,16 @@ export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
     <Notebook tints={tints} topBar={topBar}>
       <StatusBar style="light" />
       <RoomTitle room={room} tints={tints} />
-      <ChoreList key={roomId} roomId={roomId} tints={tints} />
+      <ChoreList
+        key={roomId}
+        source={source}
+        tints={tints}
+        roomId={roomId}
+        onOpenRoom={openRoom}
+        renderEmpty={(refreshControl) => (
+          <EmptyRoom roomId={roomId} tints={tints} refreshControl={refreshControl} />
+        )}
+      />
     </Notebook>
   );
 }

@@ -1,6 +1,7 @@
 import { countDue, knownIcon, type Room } from '@room-based-chore/core';
 import { StyleSheet, View } from 'react-native';
-import { BINDING, CHECKBOX_COLUMN } from '@/components/notebook/metrics';
+import { useBoxColumn } from '@/components/notebook/boxSize';
+import { BINDING } from '@/components/notebook/metrics';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useTrailingState } from '@/context/ServicesContext';
@@ -21,8 +22,9 @@ function DueCount({ roomId }: { roomId: string }) {
 
 export function RoomTitle({ room, tints }: { room: Room; tints: Tints }) {
   return (
-    <View style={[styles.head, { borderColor: tints.heavyRule }]}>
-      <View style={styles.icon}>
+    <View style={styles.head}>
+      <View style={[styles.rule, { backgroundColor: tints.heavyRule }]} />
+      <View style={[styles.icon, { width: useBoxColumn() }]}>
         <Icon name={knownIcon(room.icon)} size={29} color={tints.accent} />
       </View>
       <View style={styles.text}>
@@ -41,9 +43,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: BINDING,
     paddingTop: space.lg,
-    paddingBottom: space.sm + 2,
-    borderBottomWidth: 2,
+    paddingBottom: space.md,
   },
-  icon: { width: CHECKBOX_COLUMN, alignItems: 'center' },
+  rule: { position: 'absolute', left: BINDING + 4, right: 0, bottom: 0, height: 2 },
+  icon: { alignItems: 'center' },
   text: { flex: 1, paddingRight: space.sm },
 });

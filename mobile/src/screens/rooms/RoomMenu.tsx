@@ -1,6 +1,6 @@
 import { choresInRoom, type Direction, neighbourOf, type Room, summariseRooms } from '@room-based-chore/core';
 import { useState } from 'react';
-import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { type MenuAction, MenuSheet } from '@/components/sheets/MenuSheet';
 import { useAppState, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
@@ -19,7 +19,8 @@ export function RoomMenu({ room }: { room: Room }) {
   const index = tiles.findIndex((tile) => tile.room.id === room.id);
   const order = tiles[index]?.isQuiet ? 'rooms.orderAmongQuiet' : 'rooms.orderAmongDue';
 
-  const move = (label: string, direction: Direction) => ({
+  const move = (label: string, direction: Direction): MenuAction => ({
+    icon: direction < 0 ? 'arrow-up-outline' : 'arrow-down-outline',
     label,
     repeats: true,
     disabled: !neighbourOf(home, room.id, direction, today),
@@ -45,8 +46,12 @@ export function RoomMenu({ room }: { room: Room }) {
       actions={[
         move(t('rooms.moveUp'), -1),
         move(t('rooms.moveDown'), 1),
-        { label: t('rooms.edit'), onPress: () => open(<EditRoomSheet room={room} />) },
-        { label: t('common.delete'), onPress: askToDelete, destructive: true },
+        {
+          icon: 'pencil-outline',
+          label: t('rooms.edit'),
+          onPress: () => open(<EditRoomSheet room={room} />),
+        },
+        { icon: 'trash-outline', label: t('common.delete'), onPress: askToDelete, destructive: true },
       ]}
     />
   );

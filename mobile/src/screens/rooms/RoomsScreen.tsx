@@ -76,7 +76,13 @@ export function RoomsScreen() {
         }
       />
       {tiles.length > 0 && (
-        <FloatingButton label={t('rooms.add')} color={brand.accent} bottom={aboveTabBar} onPress={addRoom} />
+        <FloatingButton
+          label={t('rooms.add')}
+          color={brand.accent}
+          right={space.xl}
+          bottom={aboveTabBar}
+          onPress={addRoom}
+        />
       )}
     </Backdrop>
   );

@@ -7,6 +7,7 @@ import {
   findChore,
   isPossibleDate,
   keptWeekday,
+  type Postponement,
   weekdayOf,
   withEdits,
 } from '@room-based-chore/core';
@@ -43,10 +44,10 @@ export function useChoreForm(roomId: string, chore?: Chore) {
     weekday: (preview && keptWeekday(preview)) ?? weekdayOf(isWhole ? dueDate : today),
     changeDate: (day: Day) => form.change({ dueDate: day === ownDate ? null : day }),
     /** Returns whether it went through. */
-    save: () =>
+    save: (putOff?: Postponement) =>
       form.accept(
         chore
-          ? actions.editChore(id, { ...edited, ...date })
+          ? actions.editChore(id, { ...edited, ...date }, putOff)
           : actions.addChore({ ...form.draft, id, dueDate: givenDate ?? undefined }),
       ),
   };

@@ -58,11 +58,7 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
   }
   // What else was typed is saved with it. A chore that is put off is not followed down the page.
   const postponing = form.preview
-    ? postponementChoices(form.preview, today, (kind) => {
-        if (!form.save()) return;
-        close();
-        actions.postpone(form.id, kind);
-      })
+    ? postponementChoices(form.preview, today, (kind) => form.save(kind) && close())
     : [];
   const askToDelete = ({ id, name }: Chore) =>
     ask({
@@ -127,8 +123,15 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
       </Field>
       {postponing.length > 0 && (
         <View style={styles.choices}>
-          {postponing.map((choice) => (
-            <Button key={choice.label} {...choice} kind="soft" style={styles.choice} />
+          {postponing.map(({ label, detail, onPress }) => (
+            <Button
+              key={label}
+              label={label}
+              detail={detail}
+              onPress={onPress}
+              kind="soft"
+              style={styles.choice}
+            />
           ))}
         </View>
       )}

@@ -6,8 +6,8 @@ import { RULE_HEIGHT } from '@/components/notebook/metrics';
 export const SPARE_ROWS = 2;
 
 /** Sinking rows park just out of sight and must still be drawn there. As little as 0.6 of this lies below. */
-export const drawDistanceFor = (travellers: number): number =>
-  (5 + 2 * Math.max(0, travellers - 1)) * RULE_HEIGHT;
+export const drawDistanceFor = (linesBeyond: number): number =>
+  (5 + 2 * Math.max(0, linesBeyond - 1)) * RULE_HEIGHT;
 
 /** Each batch costs a layout, so a screenful is drawn in one. */
 export const FIRST_DRAW = { initialDrawBatchSize: 12 };

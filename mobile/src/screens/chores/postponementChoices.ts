@@ -2,8 +2,15 @@ import { type Chore, type Day, type Postponement, postponements } from '@room-ba
 import { t } from '@/locales';
 import { shortDate } from '@/locales/phrases';
 
+const ICONS = {
+  tomorrow: 'sunny-outline',
+  nextWeek: 'calendar-outline',
+  skip: 'play-skip-forward-outline',
+} as const;
+
 export const postponementChoices = (chore: Chore, today: Day, choose: (kind: Postponement) => void) =>
   postponements(chore, today).map(({ kind, day }) => ({
+    icon: ICONS[kind],
     label: t(`postpone.${kind}`),
     detail: shortDate(day, today),
     onPress: () => choose(kind),

@@ -1,72 +1,66 @@
 import { choreState, findChore } from '@room-based-chore/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BINDING, CHECKBOX_COLUMN, RULE_HEIGHT } from '@/components/notebook/metrics';
+import { useStore } from 'zustand';
+import { useBoxColumn } from '@/components/notebook/boxSize';
+import { BINDING, RULE_HEIGHT } from '@/components/notebook/metrics';
 import { StruckName } from '@/components/notebook/StruckName';
+import { TickBox } from '@/components/notebook/TickBox';
+import type { TickLook } from '@/components/notebook/tickLook';
 import { AppText } from '@/components/ui/AppText';
-import { CheckMark } from '@/components/ui/CheckMark';
 import { Tappable } from '@/components/ui/Tappable';
 import { useHome, useToday } from '@/context/ServicesContext';
-import { useReducedMotion, useTheme } from '@/context/ThemeContext';
 import { useJustChanged } from '@/hooks/useJustChanged';
 import { t } from '@/locales';
 import { lateness, scheduleOf } from '@/locales/phrases';
 import { space, timing, type Tints } from '@/theme';
+import type { Sink } from './sink/sink';
 import type { RowActions } from './useRowActions';
 
 interface Props {
   id: string;
   tints: Tints;
+  sink: Sink;
   actions: RowActions;
 }
 
 /** Follows its own chore, so a tick re-renders this row and not the list. */
-export const ChoreRow = memo(function ChoreRow({ id, tints, actions }: Props) {
-  const { colors } = useTheme();
-  const reducedMotion = useReducedMotion();
+export const ChoreRow = memo(function ChoreRow({ id, tints, sink, actions }: Props) {
   const today = useToday();
   const chore = useHome((home) => findChore(home, id));
-  const state = chore && choreState(chore, today);
-  const isDone = state === 'done';
-  const justChanged = useJustChanged(id, isDone, timing.strike);
+  const isFresh = useStore(sink.store, ({ fresh }) => fresh.has(id));
+  const hasJustSunk = useJustChanged(id, isFresh, timing.fade);
+  const boxColumn = useBoxColumn();
   if (!chore) return null;
 
+  const state = choreState(chore, today);
+  const isDone = state === 'done';
+  const look: TickLook = isDone && isFresh ? 'fresh' : isDone && hasJustSunk ? 'fading' : state;
   const late = lateness(chore, today);
   const schedule = scheduleOf(chore, today);
   const details = [late, schedule, chore.note].filter(Boolean).join(' · ');
   const smallPrint = isDone ? 'faded' : 'grey';
-  const aim = { subject: id, isSteady: () => actions.isSteady(id) };
 
   return (
-    <View style={[styles.row, { backgroundColor: colors.paper, borderColor: tints.rule }]}>
+    <View style={styles.row}>
       <Tappable
         role="checkbox"
         aria-label={chore.name}
         aria-checked={isDone}
-        {...aim}
-        onPress={() => actions.pressBox(chore)}
-        style={styles.box}
+        subject={id}
+        onPress={() => actions.pressBox(id)}
+        style={[styles.box, { width: boxColumn }]}
       >
-        <CheckMark
-          checked={isDone}
-          color={state === 'upcoming' ? colors.grey : tints.accent}
-          softFill={tints.rule}
-        />
+        <TickBox look={look} tints={tints} />
       </Tappable>
       <Tappable
         aria-label={t('room.edit', { name: chore.name, details })}
-        {...aim}
-        onPress={() => actions.pressRow(chore)}
-        onLongPress={() => actions.holdRow(chore)}
+        subject={id}
+        onPress={() => actions.pressRow(id)}
+        onLongPress={() => actions.holdRow(id)}
         style={styles.text}
       >
-        <StruckName
-          name={chore.name}
-          struck={isDone}
-          changing={justChanged && !reducedMotion}
-          inkColor={state === 'upcoming' ? colors.grey : colors.ink}
-          lineColor={tints.accent}
-        />
+        <StruckName name={chore.name} look={look} tints={tints} />
         <AppText variant="caption" tone={smallPrint}>
           {late && (
             <>
@@ -89,16 +83,15 @@ export const ChoreRow = memo(function ChoreRow({ id, tints, actions }: Props) {
 });
 
 const styles = StyleSheet.create({
-  // It keeps to its cell's height while the sink holds that.
-  row: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    minHeight: RULE_HEIGHT,
-    paddingLeft: BINDING,
-    borderBottomWidth: 1,
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', minHeight: RULE_HEIGHT, paddingLeft: BINDING },
+  box: { alignItems: 'center', justifyContent: 'center' },
+  text: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: 1,
+    paddingVertical: space.xs + 2,
+    paddingRight: space.xs,
+    userSelect: 'none',
   },
-  box: { width: CHECKBOX_COLUMN, alignItems: 'center', justifyContent: 'center' },
-  text: { flex: 1, justifyContent: 'center', gap: 1, paddingVertical: space.xs + 2, paddingRight: space.sm },
   note: { fontStyle: 'italic' },
 });

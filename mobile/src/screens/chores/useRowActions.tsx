@@ -1,4 +1,4 @@
-import { type Chore, choreState } from '@room-based-chore/core';
+import { type Chore, choreState, findChore } from '@room-based-chore/core';
 import { useMemo } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
@@ -9,24 +9,31 @@ import { DoneMenu } from './DoneMenu';
 import { PostponeMenu } from './PostponeMenu';
 import type { Sink } from './sink/sink';
 
-export function useRowActions({ isSteady, reveal }: Sink) {
+export function useRowActions({ reveal }: Sink) {
   const { store, actions } = useServices();
   const { open } = useSheets();
 
   return useMemo(() => {
+    const onChore = (act: (chore: Chore, isDone: boolean) => void) => (id: string) => {
+      const { home, today } = store.getState();
+      const chore = home && findChore(home, id);
+      if (chore) act(chore, choreState(chore, today) === 'done');
+    };
     function tick(chore: Chore) {
       actions.tick(chore.id);
       confirmTick(t('room.tickedAloud', { name: chore.name }));
     }
-    const isDone = (chore: Chore) => choreState(chore, store.getState().today) === 'done';
     const openDoneMenu = (chore: Chore) => open(<DoneMenu chore={chore} onDoneAgain={() => tick(chore)} />);
     return {
-      isSteady,
-      pressBox: (chore: Chore) => (isDone(chore) ? openDoneMenu(chore) : tick(chore)),
-      holdRow: (chore: Chore) => (isDone(chore) ? openDoneMenu(chore) : open(<PostponeMenu chore={chore} />)),
-      pressRow: (chore: Chore) => open(<ChoreEditor roomId={chore.roomId} chore={chore} onSaved={reveal} />),
+      pressBox: onChore((chore, isDone) => (isDone ? openDoneMenu(chore) : tick(chore))),
+      holdRow: onChore((chore, isDone) =>
+        isDone ? openDoneMenu(chore) : open(<PostponeMenu chore={chore} />),
+      ),
+      pressRow: onChore((chore) =>
+        open(<ChoreEditor roomId={chore.roomId} chore={chore} onSaved={reveal} />),
+      ),
     };
-  }, [store, actions, open, isSteady, reveal]);
+  }, [store, actions, open, reveal]);
 }
 
 export type RowActions = ReturnType<typeof useRowActions>;

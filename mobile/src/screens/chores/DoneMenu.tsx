@@ -9,6 +9,7 @@ import {
   nextDueDate,
 } from '@room-based-chore/core';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
+import type { IconName } from '@/components/ui/Icon';
 import { useAppState, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
@@ -34,16 +35,24 @@ export function DoneMenu({ chore, onDoneAgain }: { chore: Chore; onDoneAgain: ()
   const deviceId = useAppState(({ settings }) => settings.deviceId);
   useOpenChore(chore.id);
 
-  const choice = (label: string, day: Day, act: () => void) => ({
+  const choice = (icon: IconName, label: string, day: Day, act: () => void) => ({
+    icon,
     label,
     detail: dueText(day, today),
     onPress: closeThen(act),
   });
-  const notDone = choice(t('room.notDone'), dateBeforeTick(chore), () => actions.untick(chore.id));
-  const doneAgain = choice(t('room.doneAgain'), nextDueDate(chore, today), onDoneAgain);
+  const notDone = choice('arrow-undo-outline', t('room.notDone'), dateBeforeTick(chore), () =>
+    actions.untick(chore.id),
+  );
+  const doneAgain = choice(
+    'checkmark-done-outline',
+    t('room.doneAgain'),
+    nextDueDate(chore, today),
+    onDoneAgain,
+  );
   const earlierDate = dateIfDoneYesterday(chore, today);
   const yesterday = earlierDate
-    ? [choice(t('room.doneYesterday'), earlierDate, () => actions.doneYesterday(chore.id))]
+    ? [choice('moon-outline', t('room.doneYesterday'), earlierDate, () => actions.doneYesterday(chore.id))]
     : [];
 
   return (

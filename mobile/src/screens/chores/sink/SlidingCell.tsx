@@ -1,0 +1,83 @@
+import { createContext, type Ref } from 'react';
+import { StyleSheet, type View, type ViewProps, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+import { Rule } from '@/components/notebook/Rule';
+import { MotionView, play } from '@/components/ui/motion';
+import { useRequired } from '@/context/required';
+import { useReducedMotion, useTheme } from '@/context/ThemeContext';
+import { readingOrderProps } from '@/hooks/useReadingOrder';
+import { timing, type Tints } from '@/theme';
+import type { Sink } from './sink';
+
+export const PageContext = createContext<{ sink: Sink; tints: Tints } | null>(null);
+
+const by = (x: number) => ({ transform: `translateX(${x}px)` });
+
+const SLIDE = play({ to: { transform: 'translateY(0px)' } }, timing.sink, { easing: 'ease-in-out' });
+const FADE_IN = play({ from: { opacity: 0 }, '40%': { opacity: 0 }, to: { opacity: 1 } }, timing.sink);
+const FLASH = play({ from: { opacity: 0.22 }, to: { opacity: 0 } }, timing.shake, { easing: 'ease-in' });
+const SHAKE = play({ '20%': by(-6), '45%': by(6), '70%': by(-3), to: by(0) }, timing.shake);
+
+/** The offset is a plain style, so that it is in place in the very frame that moves the layout. */
+const slideFrom = (origin: number | undefined, top: number) =>
+  origin !== undefined && origin !== top && [{ transform: [{ translateY: origin - top }] }, SLIDE];
+
+interface Props extends Omit<ViewProps, 'style'> {
+  ref: Ref<View>;
+  index: number;
+  style: ViewStyle & { top: number };
+}
+
+/** One line, laid out at its real place, and the rule above that place. */
+export function SlidingCell({ index, style, children, ...rest }: Props) {
+  const { sink, tints } = useRequired(PageContext);
+  const { paper } = useTheme().colors;
+  const reducedMotion = useReducedMotion();
+  const id = useStore(sink.store, ({ lines }) => lines[index]?.id ?? '');
+  const isEnd = useStore(sink.store, ({ lines }) => lines[index]?.kind === 'end');
+  const slide = useStore(sink.store, (state) => (reducedMotion ? null : state.slide));
+  const height = useStore(sink.store, ({ heldHeights }) => heldHeights.get(id));
+  const isRefused = useStore(sink.store, ({ refused }) => refused.has(id));
+  const { top } = style;
+
+  const origin = slide?.origins.get(id);
+  const ruleOrigin = slide?.ruleOrigins.get(index);
+  const isNew = origin === undefined && ruleOrigin !== undefined;
+  // Its edges are feathered, so that the text that it passes fades under it and is not cut.
+  const travelling = slide?.travellers.has(id) && [styles.above, { boxShadow: `0 0 8px 6px ${paper}` }];
+  const layer = isNew || isEnd ? styles.beneath : travelling || styles.level;
+
+  return (
+    <>
+      <MotionView
+        {...rest}
+        {...readingOrderProps(index, id)}
+        style={[style, layer, { height }, isNew ? FADE_IN : slideFrom(origin, top)]}
+      >
+        <MotionView
+          style={[styles.paper, !isEnd && { backgroundColor: paper }, isRefused && !reducedMotion && SHAKE]}
+        >
+          {children}
+          {isRefused && (
+            <MotionView testID="refused" style={[styles.flash, { backgroundColor: tints.accent }, FLASH]} />
+          )}
+        </MotionView>
+      </MotionView>
+      {index > 0 && (
+        <MotionView aria-hidden style={[styles.rule, { top: top - 1 }, slideFrom(ruleOrigin, top)]}>
+          <Rule color={tints.sheerRule} goesOn={isEnd} />
+        </MotionView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  beneath: { zIndex: 0 },
+  level: { zIndex: 1 },
+  above: { zIndex: 2 },
+  // It keeps to its cell's height while the sink holds that.
+  paper: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
+  flash: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  rule: { position: 'absolute', left: 0, right: 0, zIndex: 3, pointerEvents: 'none' },
+});
