@@ -40,7 +40,7 @@ module.exports = [
     },
   },
   banImports(['core/src/**'], {
-    regex: '^(?!\\./|date-fns/|zod/mini$)',
+    regex: '^(?!\\.\\.?/|date-fns/|zod/mini$)',
     message: 'The rules stay pure: no React, no I/O.',
   }),
   banImports(

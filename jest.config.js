@@ -23,8 +23,6 @@ const onPhone = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
-  globalSetup: '<rootDir>/test-support/jestSetup.js',
-
   projects: [
     inNode('core', 'core/test'),
     inNode('backend', 'backend/test'),

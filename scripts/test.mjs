@@ -1,13 +1,11 @@
 import { ensureBrowser } from './lib/browser.mjs';
 import { ensureBuilt } from './lib/build.mjs';
-import { ensureFirstRelease } from './lib/firstRelease.mjs';
 import { ensureInstalled } from './lib/install.mjs';
 import { inRoot, JEST, MONGOD, node, PLAYWRIGHT } from './lib/shell.mjs';
 
 ensureInstalled();
 await ensureBuilt();
 await ensureBrowser();
-await ensureFirstRelease();
 
 node([JEST], { env: { MONGOD } });
 node([PLAYWRIGHT, 'test', '--project', 'app'], { cwd: inRoot('e2e') });

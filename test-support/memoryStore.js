@@ -18,13 +18,22 @@ function createMemoryStore() {
       );
     },
     countSince: (code, since) => calls.readSince(code, since)?.records.length ?? 0,
-    readHistory: (code) => find(code)?.history ?? [],
-    findWrittenAt: (code, serial) => find(code)?.history.find((entry) => entry.serial === serial)?.writtenAt,
-    create({ share, records, history }) {
+    findUnseenSince: (instant) =>
+      [...shares].flatMap(([code, { share }]) => (share.seenAt < instant ? code : [])),
+    findTombstones: (before) =>
+      [...shares].flatMap(([code, { records }]) =>
+        [...records.values()]
+          .filter(({ tombstonedAt }) => (tombstonedAt ?? before) < before)
+          .map(({ key }) => ({ code, key })),
+      ),
+    noteSeen(code, seenAt) {
+      const held = find(code);
+      if (held) held.share = { ...held.share, seenAt };
+    },
+    create({ share, records }) {
       if (shares.has(share.code) || byOwner(share.ownerKeyHash)) return false;
       shares.set(share.code, {
         share,
-        history,
         records: new Map(records.map((record) => [record.key, record])),
       });
       return true;
@@ -32,32 +41,21 @@ function createMemoryStore() {
     update(code, keys, decide) {
       const held = find(code);
       if (!held) return undefined;
-      const { share, records, history } = decide({
+      const { share, records } = decide({
         share: held.share,
         records: keys.flatMap((key) => held.records.get(key) ?? []),
       });
       for (const record of records) held.records.set(record.key, record);
       held.share = share;
-      held.history = [...held.history, ...history].slice(-10_000);
       return share;
     },
     remove: (code) => void shares.delete(code),
-    purgeTombstones(before) {
-      for (const held of shares.values()) {
-        held.history = held.history.map((entry) =>
-          entry.writtenAt < before ? { ...entry, json: null } : entry,
-        );
-        for (const { key, version, tombstonedAt } of held.records.values()) {
-          if (tombstonedAt === null || tombstonedAt >= before) continue;
-          const { purgedVersion, recordCount } = held.share;
-          held.share = {
-            ...held.share,
-            purgedVersion: Math.max(purgedVersion, version),
-            recordCount: recordCount - 1,
-          };
-          held.records.delete(key);
-        }
-      }
+    dropOldGraves(code) {
+      const records = find(code)?.records ?? new Map();
+      const graves = [...records.values()]
+        .filter(({ version }) => version < 0)
+        .sort((a, b) => a.version - b.version);
+      for (const { key } of graves.slice(10_000)) records.delete(key);
     },
     ping() {},
     close() {},

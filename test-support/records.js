@@ -52,7 +52,7 @@ function homeRecords(plan) {
 }
 
 /** The same records as storage holds them, in today's format or an earlier one. */
-function storedEntries({ household, rooms, chores }, settings, format = 2) {
+function storedEntries({ household, rooms, chores }, settings, format = 3) {
   const kept = (record) => ({ record, queued: true });
   const entries = {
     'rbc/head': { format, slot: 'test' },
@@ -69,7 +69,7 @@ function storedEntries({ household, rooms, chores }, settings, format = 2) {
       joinCode: null,
       ownerKey: null,
       remoteVersion: 0,
-      ...(format > 1 && { history: null, unreadable: [] }),
+      ...[{}, { history: null, unreadable: [] }, { mark: '', unreadable: [] }][format - 1],
       sharingLost: false,
       createdAt: LONG_AGO,
     },
@@ -79,7 +79,31 @@ function storedEntries({ household, rooms, chores }, settings, format = 2) {
   return Object.entries(entries).map(([key, value]) => [key, JSON.stringify(value)]);
 }
 
+/** A chore with as many facts as use can give it: every part changed, and a full list of ticks by two devices. */
+function wellUsed(chore) {
+  const at = Date.parse(chore.updatedAt);
+  const stamps = Object.fromEntries(
+    ['name', 'note', 'room', 'rhythm', 'date', 'ticks'].map((part) => [part, at]),
+  );
+  const ticks = [1, 2, 3, 4, 5, 6].map((day) => [
+    day % 2 ? chore.id : chore.roomId,
+    `2026-11-0${7 - day}`,
+    `2026-11-0${7 - day}`,
+    at - day,
+  ]);
+  const facts = {
+    at,
+    since: at - 9,
+    rank: 4_000_000_000,
+    stamps,
+    setDate: chore.dueDate,
+    setAfter: at - 1,
+    ticks,
+  };
+  return { ...chore, lastDoneAt: new Date(at - 1).toISOString(), lastDoneBy: chore.id, facts };
+}
+
 const numbered = (count, prefix = 'Chore') =>
   Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
 
-module.exports = { nextId, aChore, homeRecords, storedEntries, numbered };
+module.exports = { nextId, aChore, wellUsed, homeRecords, storedEntries, numbered };

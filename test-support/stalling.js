@@ -2,7 +2,7 @@ const { execFileSync } = require('node:child_process');
 const { randomBytes } = require('node:crypto');
 const { connect } = require('node:net');
 const { apiCalls } = require('./apiCalls');
-const { aChore, homeRecords } = require('./records');
+const { aChore, homeRecords, wellUsed } = require('./records');
 
 const MB = 2 ** 20;
 
@@ -37,16 +37,17 @@ const stallDownloads = (url, code, count, encoding = 'identity') =>
 
 const emoji = (count) => String.fromCodePoint(...[...randomBytes(count)].map((byte) => 0x1f400 + byte));
 
-/** Shares a home of 13 MB, which is as large as one gets. Returns its code, and half of its chores. */
+/** Shares a home of 21 MB, which is as large as use makes one. Returns its code, and a third of its chores. */
 async function shareLargestHome(url) {
   const home = homeRecords({ Kitchen: [] });
-  const half = () =>
-    Array.from({ length: 4999 }, () =>
-      aChore({ roomId: home.rooms[0].id, name: emoji(60), note: emoji(200) }),
+  const { joinCode } = (await apiCalls(url).share(home)).body;
+  let chores;
+  for (let third = 0; third < 3; third++) {
+    chores = Array.from({ length: 3333 }, () =>
+      wellUsed(aChore({ roomId: home.rooms[0].id, name: emoji(60), note: emoji(200) })),
     );
-  const { joinCode } = (await apiCalls(url).share({ ...home, chores: half() })).body;
-  const chores = half();
-  await apiCalls(url).push(joinCode, { chores });
+    await apiCalls(url).push(joinCode, { chores });
+  }
   return { code: joinCode, chores };
 }
 

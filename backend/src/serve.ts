@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { createApp } from './app';
 import { openStore } from './config/openStore';
 import { readSettings } from './config/settings';
-import { createHouseholds } from './services/households';
 import { logFailure } from './services/logFailure';
+import { purge } from './services/upkeep';
 
 const PURGE_EVERY_MS = 60 * 60 * 1000;
 const STOP_GRACE_MS = 5000;
@@ -18,10 +18,9 @@ export async function serve(askedToStop: Promise<unknown>): Promise<void> {
     throw new Error(`Can't listen on HOST ${settings.HOST}, PORT ${settings.PORT}: ${error.message}`);
   });
 
-  const { purgeTombstones } = createHouseholds(store);
-  const purge = () => void purgeTombstones().catch((error) => logFailure('Purging tombstones', error));
-  const purging = setInterval(purge, PURGE_EVERY_MS);
-  purge();
+  const purgeNow = () => void purge(store, Date.now()).catch((error) => logFailure('Purging', error));
+  const purging = setInterval(purgeNow, PURGE_EVERY_MS);
+  purgeNow();
 
   const { address, family, port } = server.address() as AddressInfo;
   console.log(`Room Based Chore is at http://${family === 'IPv6' ? `[${address}]` : address}:${port}`);

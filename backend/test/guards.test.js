@@ -114,7 +114,7 @@ describe('bad input', () => {
     ['a body that is not JSON', () => put('rooms=1', { 'Content-Type': 'text/plain' }), 400, 'JSON body'],
     ['UTF-16', () => put('{}', { 'Content-Type': 'application/json; charset=utf-16' }), 400, 'UTF-8'],
     ['a large join', () => api.join('x'.repeat(9000)), 413, '8 KB'],
-    ['a history that is not one', () => api.changes(code, '1&history=x'), 400, 'history'],
+    ['two marks', () => api.changes(code, '1&mark=a&mark=b'), 400, 'mark'],
     ['over 8 MB', () => put(`"${'x'.repeat(8 * 1024 * 1024)}"`), 413, '8 MB'],
     ['millions of brackets', () => put('['.repeat(8e6)), 400, 'nested'],
     ['millions of empty records', () => put(`{"rooms":[${'{},'.repeat(2e6)}{}]}`), 413, 'values'],

@@ -20,8 +20,8 @@ afterAll(() => server.stop('SIGKILL'));
 test.each([
   ['100 uploads of 7 MB with an unknown code', () => stallUploads(server.url, 'AAAAAAAA', 100)],
   ['100 uploads of 7 MB with a real code', () => stallUploads(server.url, large.code, 100)],
-  ['30 downloads of 13 MB', () => stallDownloads(server.url, large.code, 30)],
-  ['30 compressed downloads of 13 MB', () => stallDownloads(server.url, large.code, 30, 'gzip')],
+  ['30 downloads of 21 MB', () => stallDownloads(server.url, large.code, 30)],
+  ['30 compressed downloads of 21 MB', () => stallDownloads(server.url, large.code, 30, 'gzip')],
 ])('while %s stall, memory stays down and others are served', async (_what, stall) => {
   const { code } = await shareHome(api, { Kitchen: numbered(2000) });
   const peak = await peakMbDuring(server.pid, async () => {
@@ -41,7 +41,7 @@ test('the largest pushes and joins, one after another, stay under the bound too'
   const peak = await peakMbDuring(server.pid, async () => {
     for (let round = 1; round <= 8; round++) {
       await api.push(large.code, { chores: large.chores.map((chore) => later(chore, {}, round)) });
-      expect((await api.changes(large.code, '1&earlier=true&history=0-0')).body.chores).toHaveLength(9998);
+      expect((await api.changes(large.code, '1&mark=')).body.chores).toHaveLength(9999);
     }
   });
   expect(peak).toBeLessThan(MOST_MB);

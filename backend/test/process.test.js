@@ -1,12 +1,12 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { tick } from '@room-based-chore/core';
 import Sqlite from 'better-sqlite3';
 import mongoose from 'mongoose';
 import { apiCalls } from '../../test-support/apiCalls';
-import { FIRST_RELEASE } from '../../test-support/firstRelease';
 import { startMongo } from '../../test-support/mongo';
-import { aChore } from '../../test-support/records';
+import { aChore, numbered } from '../../test-support/records';
 import { removeFolder, scratchFolder, startServer } from '../../test-support/server';
 import { describeWithMongo, failure, later, shareHome, sortedIds } from './support';
 
@@ -27,6 +27,30 @@ afterEach(async () => {
 });
 
 const inDatabase = (sql) => new Sqlite(join(DATA_DIR, 'households.sqlite')).exec(sql).close();
+
+const fixture = (schema) => readFileSync(join(__dirname, `fixtures/schema-${schema}.sql`), 'utf8');
+
+/** A fixture's rows by table. MongoDB's documents had the same fields. */
+function rowsOf(schema) {
+  const database = new Sqlite(':memory:').exec(fixture(schema));
+  const tables = database.prepare("SELECT name FROM sqlite_master WHERE type = 'table'").pluck().all();
+  return Object.fromEntries(tables.map((name) => [name, database.prepare(`SELECT * FROM ${name}`).all()]));
+}
+
+async function expectOpensWhole(server, schema) {
+  const { shares, records } = rowsOf(schema);
+  const [{ code, version }] = shares;
+  const { body } = await server.join(code);
+  const live = records
+    .filter(({ tombstonedAt }) => tombstonedAt === null)
+    .map(({ json }) => JSON.parse(json));
+  expect([body.household, ...body.rooms, ...body.chores]).toEqual(expect.arrayContaining(live));
+  expect((await server.push(code, { chores: [aChore()] })).body.remoteVersion).toBe(version + 1);
+  expect((await server.changes(code, `${version}&mark=${body.mark}`)).body).toMatchObject({
+    full: false,
+    chores: [{}],
+  });
+}
 
 /** Eight writers push pairs of chores until each has sent `pushes` or is refused. */
 async function write(servers, code, pushes, onAcknowledged) {
@@ -75,7 +99,7 @@ test('the owner key is never on disk, nor a revoked household', async () => {
 });
 
 test('a database of schema 1 opens whole, and its old tombstones are purged at start', async () => {
-  inDatabase(readFileSync(join(__dirname, 'fixtures/schema-1.sql'), 'utf8'));
+  inDatabase(fixture(1));
   const { body } = await (await start()).changes('ABCD2345', 1);
   expect(body).toMatchObject({
     remoteVersion: 2,
@@ -84,6 +108,27 @@ test('a database of schema 1 opens whole, and its old tombstones are purged at s
     rooms: [{ name: 'Kitchen' }],
     chores: [{ name: 'Mop the floor' }],
   });
+});
+
+test.each([1, 2])('a database of schema %d opens whole, and takes pushes', async (schema) => {
+  inDatabase(fixture(schema));
+  await expectOpensWhole(await start(), schema);
+});
+
+test('a household’s size on disk doesn’t grow with its ticks', async () => {
+  let server = await start();
+  let { code, chores } = await shareHome(server, { Kitchen: numbered(10) });
+  async function sizeAfter(firstDay, days) {
+    for (let day = firstDay; day < firstDay + days; day++) {
+      chores = chores.map((chore) => tick(chore, 'device', new Date(2027, 0, 6 + day)));
+      await Promise.all(chores.map((chore) => server.push(code, { chores: [chore] })));
+    }
+    await server.stop();
+    const { size } = statSync(join(DATA_DIR, 'households.sqlite'));
+    server = await start();
+    return size;
+  }
+  expect(await sizeAfter(0, 30)).toBe(await sizeAfter(30, 335));
 });
 
 test('health fails once the database can’t be written', async () => {
@@ -169,15 +214,15 @@ describeWithMongo('on MongoDB', () => {
     expect(sortedIds(seen)).toEqual(sortedIds(written));
   });
 
-  test('a database of schema 1 opens whole, and takes pushes', async () => {
-    const environment = { MONGODB_URI: mongo.uri('upgraded') };
-    const old = await startServer(environment, [process.execPath, FIRST_RELEASE.server]);
-    const { code, home, chores } = await shareHome(apiCalls(old.url));
-    await old.stop();
-    const server = await start(environment);
-    expect((await server.join(code)).body).toMatchObject({ ...home, history: '0-0' });
-    const pushed = await server.push(code, { chores: [later(chores[0])] }, '?since=1&history=0-0');
-    expect(pushed.body).toEqual({ remoteVersion: 2, history: expect.stringMatching(/^1-/) });
+  test.each([1, 2])('a database of schema %d opens whole, and takes pushes', async (schema) => {
+    const MONGODB_URI = mongo.uri(`schema${schema}`);
+    const client = await mongoose.mongo.MongoClient.connect(MONGODB_URI);
+    const collections = { ...rowsOf(schema), meta: [{ _id: 'schema', version: schema }] };
+    for (const [name, rows] of Object.entries(collections))
+      await client.db().collection(name).insertMany(rows);
+    await expectOpensWhole(await start({ MONGODB_URI }), schema);
+    expect(await client.db().collection('history').countDocuments()).toBe(0);
+    await client.close();
   });
 
   test('health fails while the database takes no writes', async () => {

@@ -1,6 +1,6 @@
-import { type Day, dayOf } from './days';
-import { tombstoneOf } from './deletion';
-import { anchorFor, keptWeekday, nextDueDate } from './dueDates';
+import { type Day, dayOf, dayOfMonth } from './days';
+import { anchorFor, countsInMonths, keptWeekday, nextDueDate, seriesDayOf } from './dueDates';
+import { daySchema } from './fields';
 import type { Home, EditContext } from './home';
 import { LIMITS } from './limits';
 import { postpone, type Postponement } from './moves';
@@ -14,10 +14,12 @@ import {
   type Problems,
   unlessProblems,
 } from './outcome';
-import { type Chore, daySchema } from './records';
+import type { Chore } from './records';
+import type { Schedule } from './sync/facts';
+import { revise, tombstoneOf } from './sync/revise';
+import { storyOf } from './sync/story';
 import { nameKey, tidyName } from './text';
-import { doneOn, NO_TICK } from './ticking';
-import { revise } from './versions';
+import { doneOn, pinDate, setDate } from './ticking';
 import { choresInRoom, findChore, findRoom, liveChores } from './views';
 
 /** What the editor holds: text as typed, not yet checked. */
@@ -73,7 +75,9 @@ export function addChores(
   return unlessProblems(problems ?? {}, () => ({
     chores: drafts.map(({ keepsWeekday, ...draft }) => ({
       ...draft,
-      ...NO_TICK,
+      lastDoneAt: null,
+      lastDoneBy: null,
+      prevDueDate: null,
       id: draft.id ?? context.newId(),
       anchorDay: anchorFor(draft.recurrence, draft.dueDate, keepsWeekday),
       suggestionId: draft.suggestionId ?? null,
@@ -83,29 +87,42 @@ export function addChores(
   }));
 }
 
-/**
- * The dates that an edit leads to. A date that the user gave wins; without one, a done chore with a new
- * rhythm is worked out afresh from the day of its tick.
- */
-function scheduleAfter(chore: Chore, edited: Partial<ChoreDraft>, today: Day): Partial<Chore> {
-  const before = draftOf(chore);
-  const { recurrence, interval, dueDate, keepsWeekday } = { ...before, ...edited };
-  const isNewKind = recurrence !== chore.recurrence;
-  if (dueDate !== chore.dueDate || (recurrence === 'once') !== (chore.recurrence === 'once'))
-    return { ...NO_TICK, dueDate, anchorDay: anchorFor(recurrence, dueDate, keepsWeekday) };
-
-  const isNewRhythm = isNewKind || interval !== chore.interval;
-  const from = isNewRhythm && edited.dueDate === undefined ? doneOn(chore, today) : null;
-  const anchorDay = isNewKind ? anchorFor(recurrence, from ?? dueDate) : chore.anchorDay;
-  const next = from ? nextDueDate({ recurrence, interval, anchorDay, dueDate: from }, from) : dueDate;
-  const isNewWeekday = recurrence === 'weekly' && (isNewKind || keepsWeekday !== before.keepsWeekday);
-  return { dueDate: next, anchorDay: isNewWeekday ? anchorFor(recurrence, next, keepsWeekday) : anchorDay };
+/** Gives the chore the day of the month, or the series of weekdays, that `day` is in. */
+function anchoredTo(chore: Chore, day: Day, keepsWeekday: boolean | undefined, now: Date): Chore {
+  const anchors: Schedule = {
+    monthDay: countsInMonths(chore.recurrence) ? dayOfMonth(day) : undefined,
+    seriesDay: chore.recurrence === 'weekly' && keepsWeekday ? day : undefined,
+  };
+  return revise(chore, changedFields(storyOf(chore).values, anchors), now);
 }
 
-/** The chore as an edit would leave it. The editor shows its dates before anything is saved. */
-export function withEdits(chore: Chore, edited: Partial<ChoreDraft>, today: Day): Chore {
-  const { keepsWeekday: _, ...fields } = edited;
-  return { ...chore, ...fields, ...scheduleAfter(chore, edited, today) };
+/**
+ * The chore as an edit would leave it, which the editor shows before anything is saved. A date that the user
+ * gave wins; without one, a done chore with a new rhythm is worked out afresh from the day of its tick.
+ */
+export function withEdits(chore: Chore, edited: Partial<ChoreDraft>, now: Date): Chore {
+  const before = draftOf(chore);
+  const { dueDate: givenDate, keepsWeekday = before.keepsWeekday, ...fields } = edited;
+  let next = revise(chore, fields, now);
+  const { recurrence, interval } = next;
+  const isNewUnit = recurrence !== chore.recurrence;
+  const isNewRhythm = isNewUnit || interval !== chore.interval;
+
+  const endsStrike =
+    chore.prevDueDate !== null && isNewUnit && [recurrence, chore.recurrence].includes('once');
+  const { dueDate } = { ...before, ...edited };
+  if (dueDate !== chore.dueDate || endsStrike)
+    return setDate(anchoredTo(next, dueDate, keepsWeekday, now), dueDate, now);
+
+  const from = isNewRhythm && givenDate === undefined ? doneOn(chore, dayOf(now)) : null;
+  const anchorDay = isNewUnit ? anchorFor(recurrence, from ?? dueDate) : chore.anchorDay;
+  const date = from ? nextDueDate({ recurrence, interval, anchorDay, dueDate: from }, from) : dueDate;
+  if (recurrence === 'weekly' && (isNewUnit || keepsWeekday !== before.keepsWeekday))
+    next = anchoredTo(next, date, keepsWeekday, now);
+  else if (isNewUnit) next = anchoredTo(next, from ?? dueDate, false, now);
+  else if (isNewRhythm && keepsWeekday)
+    next = anchoredTo(next, seriesDayOf({ ...next, dueDate: date }) ?? date, true, now);
+  return pinDate(next, date, now);
 }
 
 /** Puts only the `edited` fields onto the chore as it is now, so a tick made meanwhile stands. */
@@ -117,7 +134,7 @@ export function editChore(home: Home, id: string, edited: Partial<ChoreDraft>, n
   if (isEmpty(fields)) return { changes: {} };
   const given = edited.dueDate === undefined ? fields : { ...fields, dueDate: edited.dueDate };
   return unlessProblems(draftProblems(home, fields), () => ({
-    chores: [revise(chore, withEdits(chore, given, dayOf(now)), now)],
+    chores: [withEdits(chore, given, now)],
   }));
 }
 
@@ -136,7 +153,7 @@ export function moveChore(
 
 export function deleteChore(home: Home, id: string, now: Date): Outcome {
   const chore = findChore(home, id);
-  return { changes: { chores: chore ? [tombstoneOf(chore, 'byHand', now)] : [] } };
+  return { changes: { chores: chore ? [tombstoneOf(chore, now)] : [] } };
 }
 
 /** The `nameKey` of each chore in a room. */

@@ -4,7 +4,7 @@ import { setDate } from 'date-fns/setDate';
 import { type Day, dayOf, dayOfMonth, daysBetween, laterDay, noonOf, shiftDay, weekdayOf } from './days';
 import type { Chore, Recurrence } from './records';
 
-type Rhythm = Pick<Chore, 'recurrence' | 'interval' | 'anchorDay' | 'dueDate'>;
+type Rhythm = Pick<Chore, 'recurrence' | 'interval' | 'anchorDay' | 'dueDate'> & { seriesDay?: Day };
 
 export const countsInMonths = (recurrence: Recurrence): boolean =>
   recurrence === 'monthly' || recurrence === 'yearly';
@@ -22,11 +22,14 @@ export const anchorOf = (chore: Rhythm): number | null =>
 export const keptWeekday = ({ recurrence, anchorDay }: Rhythm): number | null =>
   recurrence === 'weekly' && anchorDay !== null && anchorDay <= 7 ? anchorDay : null;
 
-/** The series runs every `step` days from the last such weekday on or before the due date. */
-function nextInSeries(weekday: number, step: number, dueDate: Day, after: Day): Day {
-  const start = shiftDay(dueDate, -((weekdayOf(dueDate) - weekday + 7) % 7));
-  return shiftDay(start, (Math.floor(daysBetween(start, after) / step) + 1) * step);
+/** For a chore kept to a weekday, the last such day on or before its date. */
+export function seriesDayOf(rhythm: Rhythm): Day | undefined {
+  const weekday = keptWeekday(rhythm);
+  return weekday ? shiftDay(rhythm.dueDate, -((weekdayOf(rhythm.dueDate) - weekday + 7) % 7)) : undefined;
 }
+
+const nextInSeries = (start: Day, step: number, after: Day): Day =>
+  shiftDay(start, (Math.floor(daysBetween(start, after) / step) + 1) * step);
 
 /** The anchor day, clamped to its month, that lies nearest `target`; the earlier on a tie. */
 function nearestAnchor(target: Date, anchorDay: number): Day {
@@ -39,7 +42,7 @@ function nearestAnchor(target: Date, anchorDay: number): Day {
 
 export function nextDueDate(rhythm: Rhythm, today: Day): Day {
   const { recurrence, interval, anchorDay, dueDate } = rhythm;
-  const weekday = keptWeekday(rhythm);
+  const { seriesDay = seriesDayOf(rhythm) } = rhythm;
   const from = laterDay(today, dueDate);
   switch (recurrence) {
     case 'once':
@@ -47,7 +50,7 @@ export function nextDueDate(rhythm: Rhythm, today: Day): Day {
     case 'daily':
       return shiftDay(from, interval);
     case 'weekly':
-      return weekday ? nextInSeries(weekday, interval * 7, dueDate, from) : shiftDay(from, interval * 7);
+      return seriesDay ? nextInSeries(seriesDay, interval * 7, from) : shiftDay(from, interval * 7);
     case 'monthly':
     case 'yearly': {
       const months = recurrence === 'yearly' ? interval * 12 : interval;

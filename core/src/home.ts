@@ -1,22 +1,17 @@
 import * as z from 'zod/mini';
+import { instantSchema } from './fields';
 import { joinCodeSchema } from './joinCode';
-import { type Chore, type HomeRecord, type Household, instantSchema, type Room } from './records';
-import { hasSameContent } from './versions';
-import { type RecordSet, versionSchema } from './wire';
+import type { Chore, HomeRecord, Household, Room } from './records';
+import type { Grave } from './sync/graves';
+import { type RecordSet, versionSchema, type WholeHome } from './sync/wire';
 
-/** A record, with what sync needs to know of it. These are always stored together. */
+/** A record, and how it stands to the server's copy. These are always stored together. */
 export interface LocalRecord<T> {
   readonly record: T;
-  /** Whether it holds a change that the server has yet to confirm. */
+  /** Whether it holds anything that the server has yet to confirm. */
   readonly queued: boolean;
-  /** The server's version that the change was made to: null for a new record, and absent if not known. */
-  readonly base?: T | null;
-  /** Versions sent since then with no answer, any of which the server may have. */
-  readonly offered?: readonly T[];
-  /** A version that a restore lost. It is sent first, so that other devices find what they built on. */
-  readonly lost?: T;
-  /** For a tombstone, when it was first found to be on the server. */
-  readonly confirmedAt?: string;
+  /** Set while the server may lack it altogether: it is `new` here, or was `missing` from a full snapshot. */
+  readonly absence?: 'new' | 'missing';
 }
 
 export type Table<T> = ReadonlyMap<string, LocalRecord<T>>;
@@ -27,11 +22,12 @@ export const membershipSchema = z.object({
   joinCode: z.nullable(joinCodeSchema),
   ownerKey: z.nullable(z.string()),
   remoteVersion: versionSchema,
-  /** Names the latest state of the server that this device has heard of. Null if the server doesn't say. */
-  history: z.nullable(z.string()),
+  /** The server's name for that version, which a restored server won't know. Empty until the first snapshot. */
+  mark: z.string(),
   /** The ids of the server's records that this release can't read. */
   unreadable: z.array(z.string()),
   sharingLost: z.boolean(),
+  isLossDismissed: z.optional(z.boolean()),
   createdAt: instantSchema,
 });
 
@@ -41,6 +37,8 @@ export interface Home {
   readonly household: LocalRecord<Household>;
   readonly rooms: Table<Room>;
   readonly chores: Table<Chore>;
+  /** What is left of the records that were deleted over 30 days ago, by id and oldest first. */
+  readonly graves: ReadonlyMap<string, Grave>;
   readonly membership: Membership;
 }
 
@@ -55,16 +53,18 @@ export const NOT_SHARED: Omit<Membership, 'createdAt'> = {
   joinCode: null,
   ownerKey: null,
   remoteVersion: 0,
-  history: null,
+  mark: '',
   unreadable: [],
   sharingLost: false,
+  isLossDismissed: undefined,
 };
 
 export const isShared = ({ membership }: Home): boolean =>
   membership.joinCode !== null && !membership.sharingLost;
 
 export const emptyHome = (household: Household, now: Date): Home => ({
-  household: { record: household, queued: true, base: null },
+  household: { record: household, queued: true },
+  graves: new Map(),
   rooms: new Map(),
   chores: new Map(),
   membership: { ...NOT_SHARED, createdAt: now.toISOString() },
@@ -76,6 +76,12 @@ export const withMembership = (home: Home, fields: Partial<Membership>): Home =>
 });
 
 export const recordsOf = <T>(table: Table<T>): T[] => Array.from(table.values(), (local) => local.record);
+
+export const wholeHome = (home: Home): WholeHome => ({
+  household: home.household.record,
+  rooms: recordsOf(home.rooms),
+  chores: recordsOf(home.chores),
+});
 
 /** Given what is kept (if anything) and a version of that record, says what to keep from now on. */
 export type Resolver = <T extends HomeRecord>(
@@ -118,18 +124,10 @@ export function resolveRecords(home: Home, records: Partial<RecordSet>, resolve:
   return unchanged ? home : { ...home, household, rooms, chores };
 }
 
-/** Takes changes made on this device and queues them to be sent. One that undoes an unsent change is none. */
+/** Takes changes made on this device, and queues them to be sent. */
 export const commit = (home: Home, changes: Partial<RecordSet>): Home =>
-  resolveRecords(
-    home,
-    changes,
-    <T extends HomeRecord>(local: LocalRecord<T> | undefined, record: T): LocalRecord<T> => {
-      if (!local || home.membership.joinCode === null) return { record, queued: true, base: null };
-      const { offered } = local;
-      const base: T | null | undefined = local.queued ? local.base : local.record;
-      if (base && !offered && hasSameContent(record, base)) return { record: base, queued: false };
-      return { record, queued: true, base, offered, lost: local.lost };
-    },
+  resolveRecords(home, changes, (local, record) =>
+    local?.record === record ? local : { record, queued: true, absence: local ? local.absence : 'new' },
   );
 
 export const allEntries = (home: Home): LocalRecord<HomeRecord>[] => [

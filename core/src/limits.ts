@@ -10,6 +10,8 @@ export const LIMITS = {
   chores: 2000,
   /** Tombstones included, and well above the app's own limits so that merging two phones fits. */
   sharedRecords: 10_000,
+  /** How many long-deleted records a device remembers by id. The server remembers `sharedRecords`. */
+  graves: 2000,
   firstYear: 2000,
   lastYear: 2199,
 } as const;

@@ -1,5 +1,5 @@
 import { fitsLength } from './text';
-import type { RecordSet } from './wire';
+import type { RecordSet } from './sync/wire';
 
 export type ProblemKind =
   'emptyName' | 'tooLong' | 'impossibleDate' | 'tooManyRooms' | 'tooManyChores' | 'roomGone' | 'choreGone';

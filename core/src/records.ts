@@ -1,6 +1,15 @@
 import * as z from 'zod/mini';
+import {
+  daySchema,
+  deviceSchema,
+  filledTextSchema,
+  instantSchema,
+  intSchema,
+  textSchema,
+  timeSchema,
+} from './fields';
 import { LIMITS } from './limits';
-import { fitsLength } from './text';
+import { factsSchema } from './sync/facts';
 
 export const ROOM_TYPES = [
   'kitchen',
@@ -37,52 +46,44 @@ export const PALETTE = {
   slate: '#56677A',
 } as const;
 
-const text = (most: number) =>
-  z.string().check(
-    z.trim(),
-    z.refine((value) => fitsLength(value, most), `must have at most ${most} characters`),
-  );
-const filledText = (most: number) => text(most).check(z.minLength(1, 'must not be empty'));
-const intBetween = (least: number, most: number) => z.int().check(z.gte(least), z.lte(most));
-
-export const daySchema = z.iso.date();
-/** `HH:mm`. */
-export const timeSchema = z.iso.time({ precision: -1 });
-export const instantSchema = z.iso.datetime({ precision: 3 });
-
 export const householdSchema = z.object({
   id: z.guid(),
-  name: filledText(LIMITS.householdName),
+  name: filledTextSchema(LIMITS.householdName),
+  pausedUntil: z.optional(daySchema),
   updatedAt: instantSchema,
+  facts: z.optional(factsSchema),
 });
 
 export const roomSchema = z.object({
   id: z.guid(),
   householdId: z.guid(),
-  name: filledText(LIMITS.roomName),
+  name: filledTextSchema(LIMITS.roomName),
   type: z.enum(ROOM_TYPES),
   color: z.enum(PALETTE),
-  icon: filledText(LIMITS.icon),
+  icon: filledTextSchema(LIMITS.icon),
   sortOrder: z.int(),
+  pausedUntil: z.optional(daySchema),
   updatedAt: instantSchema,
   deleted: z.boolean(),
+  facts: z.optional(factsSchema),
 });
 
 export const choreSchema = z.object({
   id: z.guid(),
   roomId: z.guid(),
-  name: filledText(LIMITS.choreName),
-  note: z.nullable(text(LIMITS.note)),
+  name: filledTextSchema(LIMITS.choreName),
+  note: z.nullable(textSchema(LIMITS.note)),
   recurrence: z.enum(RECURRENCES),
-  interval: intBetween(1, LIMITS.interval),
-  anchorDay: z.nullable(intBetween(1, 31)),
+  interval: intSchema(1, LIMITS.interval),
+  anchorDay: z.nullable(intSchema(1, 31)),
   dueDate: daySchema,
   lastDoneAt: z.nullable(instantSchema),
-  lastDoneBy: z.nullable(text(64)),
+  lastDoneBy: deviceSchema,
   prevDueDate: z.nullable(daySchema),
-  suggestionId: z.nullable(text(100)),
+  suggestionId: z.nullable(textSchema(100)),
   updatedAt: instantSchema,
   deleted: z.boolean(),
+  facts: z.optional(factsSchema),
 });
 
 /** Stays on the device. */
@@ -107,8 +108,9 @@ export type Room = z.infer<typeof roomSchema>;
 export type Chore = z.infer<typeof choreSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 export type HomeRecord = Household | Room | Chore;
-export const isChore = (record: HomeRecord): record is Chore => 'roomId' in record;
-export const isRoom = (record: HomeRecord): record is Room => 'householdId' in record;
+export const isChore = (record: HomeRecord): record is Chore => (record as Chore).roomId !== undefined;
+export const isRoom = (record: HomeRecord): record is Room => (record as Room).householdId !== undefined;
+export const isDeleted = (record: HomeRecord): boolean => 'deleted' in record && record.deleted;
 
 export type RoomType = Room['type'];
 export type RoomColor = Room['color'];

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { type Day, DAY_MS, dayOf, daysBetween, instantOn, shiftDay } from './days';
-import { daySchema, instantSchema, timeSchema } from './records';
+import { daySchema, instantSchema, timeSchema } from './fields';
 
 const SPENT_DAYS_KEPT = 8;
 

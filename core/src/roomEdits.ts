@@ -1,11 +1,10 @@
 import { type Day, dayOf } from './days';
-import { tombstoneOf } from './deletion';
 import type { Home } from './home';
 import { LIMITS } from './limits';
 import { changedFields, isEmpty, nameProblem, type Outcome, unlessProblems } from './outcome';
 import type { Room } from './records';
+import { revise, tombstoneOf } from './sync/revise';
 import { tidyName } from './text';
-import { revise } from './versions';
 import { findRoom, liveChores, liveRooms, summariseRooms } from './views';
 
 export type RoomDraft = Pick<Room, 'name' | 'type' | 'color' | 'icon'>;
@@ -49,8 +48,9 @@ export function deleteRoom(home: Home, id: string, now: Date): Outcome {
   const chores = liveChores(home).filter((chore) => chore.roomId === id);
   return {
     changes: {
-      rooms: room ? [revise(room, { deleted: true }, now)] : [],
-      chores: chores.map((chore) => tombstoneOf(chore, 'withRoom', now)),
+      rooms: room ? [tombstoneOf(room, now)] : [],
+      // One that someone else has moved out meanwhile stays where it went.
+      chores: chores.map((chore) => tombstoneOf(chore, now, ['room'])),
     },
   };
 }

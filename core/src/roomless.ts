@@ -1,17 +1,21 @@
-import { commit, type Home, recordsOf, resolveRecords } from './home';
+import { commit, type Home, isShared, recordsOf, resolveRecords } from './home';
 import { PALETTE, type Room } from './records';
-import { LONG_AGO, revise } from './versions';
+import { LONG_AGO, revive } from './sync/revise';
 
-/** The ids of the rooms that hold live chores. */
-export const occupiedRoomIds = (home: Home): Set<string> =>
-  new Set(recordsOf(home.chores).flatMap(({ deleted, roomId }) => (deleted ? [] : roomId)));
+/** The ids of the rooms that hold live chores. One that the server is missing may prove to be long deleted. */
+const occupiedRoomIds = (home: Home): Set<string> =>
+  new Set(
+    [...home.chores.values()].flatMap(({ record, absence }) =>
+      record.deleted || (absence === 'missing' && isShared(home)) ? [] : record.roomId,
+    ),
+  );
 
 /** Deleting a room deletes the chores that the deleter saw in it. Any other brings the room back. */
-export function reviveOccupiedRooms(home: Home): Home {
+export function reviveOccupiedRooms(home: Home, now: Date): Home {
   const deleted = recordsOf(home.rooms).filter((room) => room.deleted);
   const occupied = deleted.length > 0 ? occupiedRoomIds(home) : new Set();
   const rooms = deleted.filter(({ id }) => occupied.has(id));
-  return commit(home, { rooms: rooms.map((room) => revise(room, { deleted: false }, LONG_AGO)) });
+  return commit(home, { rooms: rooms.map((room) => revive(room, now)) });
 }
 
 /** Keeps in sight the chores whose room is missing or unreadable. The real room wins if sync brings it. */

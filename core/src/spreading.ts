@@ -2,11 +2,11 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { type Day, dayOf, dayOfMonth, daysBetween, noonOf, shiftDay } from './days';
 import { anchorOf, countsInMonths, keptWeekday } from './dueDates';
 import type { Home } from './home';
-import { moveTo } from './moves';
 import type { Outcome } from './outcome';
 import type { Chore } from './records';
+import { revise } from './sync/revise';
 import { compareCodeUnits } from './text';
-import { isFinished } from './ticking';
+import { isFinished, setDate } from './ticking';
 import { liveChores } from './views';
 
 /** Spreading is offered when it would take this many chores off today. */
@@ -131,9 +131,12 @@ export function spreadOut(home: Home, now: Date): Outcome {
   const today = dayOf(now);
   const chores = [...planSpread(home, today).delays].flatMap(([chore, delay]) => {
     const day = shiftDay(today, delay);
-    return day === chore.dueDate
-      ? []
-      : moveTo(chore, day, now, takesNewAnchor(chore) ? dayOfMonth(day) : undefined);
+    if (day === chore.dueDate) return [];
+    return setDate(
+      takesNewAnchor(chore) ? revise(chore, { monthDay: dayOfMonth(day) }, now) : chore,
+      day,
+      now,
+    );
   });
   return { changes: { chores } };
 }

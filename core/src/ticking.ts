@@ -1,13 +1,12 @@
 import { type Day, dayOf, shiftDay } from './days';
-import { anchorOf, nextDueDate } from './dueDates';
 import type { Chore } from './records';
-import { revise } from './versions';
+import type { Tick } from './sync/facts';
+import { addTick, revise, takeBackTicks } from './sync/revise';
+import { newestTick, rulingTick, storyOf } from './sync/story';
 
 export type ChoreState = 'due' | 'upcoming' | 'done';
 
 type Ticked = Chore & { lastDoneAt: string; prevDueDate: Day };
-
-export const NO_TICK = { lastDoneAt: null, lastDoneBy: null, prevDueDate: null } as const;
 
 const isTicked = (chore: Chore): chore is Ticked => chore.lastDoneAt !== null && chore.prevDueDate !== null;
 
@@ -28,41 +27,54 @@ export function choreState(chore: Chore, today: Day): ChoreState {
 export const doneOn = (chore: Chore, today: Day): Day | null =>
   isTicked(chore) && choreState(chore, today) === 'done' ? dayOf(new Date(chore.lastDoneAt)) : null;
 
-export function tick(chore: Chore, deviceId: string, now: Date): Chore {
-  const today = dayOf(now);
-  return revise(
-    chore,
-    {
-      lastDoneAt: now.toISOString(),
-      lastDoneBy: deviceId,
-      // Two ticks on one day are taken back together.
-      prevDueDate: doneOn(chore, today) === today ? chore.prevDueDate : chore.dueDate,
-      dueDate: nextDueDate(chore, today),
-      anchorDay: anchorOf(chore),
-    },
-    now,
-  );
+const localDayOf = ({ at }: Tick) => dayOf(new Date(at));
+
+/** A date set by hand ends the strike, and `lastDoneAt` still says when the chore was last done. */
+export const setDate = (chore: Chore, day: Day, now: Date): Chore =>
+  revise(chore, { setDate: day, setAfter: newestTick(storyOf(chore))?.stamp }, now);
+
+/** Has the chore's tick lead to `day`, whatever its rhythm would make of it. */
+export function pinDate(chore: Chore, day: Day, now: Date): Chore {
+  const pinnedTick = chore.dueDate === day ? undefined : rulingTick(storyOf(chore))?.stamp;
+  return pinnedTick === undefined ? chore : revise(chore, { pinnedTick, pinnedDate: day }, now);
 }
 
-export const dateBeforeTick = (chore: Chore): Day => chore.prevDueDate ?? chore.dueDate;
+/** `at` is when it was done, if that was not now. */
+export const tick = (chore: Chore, deviceId: string | null, now: Date, at = now): Chore =>
+  addTick(chore, { by: deviceId, due: chore.dueDate, day: dayOf(at), at: at.getTime() }, now);
 
-export const untick = (chore: Chore, now: Date): Chore =>
-  revise(chore, { ...NO_TICK, dueDate: dateBeforeTick(chore) }, now);
+/** The chore goes back to the date that those ticks answered, unless someone else's answers it too. */
+export function withoutTicks(chore: Chore, isMeant: (tick: Tick) => boolean, now: Date): Chore {
+  const { ticks, values } = storyOf(chore);
+  const standing = ticks.filter(({ isUndone, stamp }) => !isUndone && stamp > (values.setAfter ?? -Infinity));
+  const earliest = standing.filter(isMeant).at(-1);
+  const next = takeBackTicks(chore, isMeant, now);
+  if (!earliest || next.dueDate === earliest.due) return next;
+  const isAnswered = standing.some(
+    (each) => !isMeant(each) && (each.stamp > earliest.stamp || each.due >= earliest.due),
+  );
+  // Otherwise an earlier tick has been worked out under a later rhythm, or is no longer among those kept.
+  return isAnswered ? next : setDate(next, earliest.due, now);
+}
+
+/** Takes back the tick that the row shows, and this device's other ticks of that day. */
+export function untick(chore: Chore, deviceId: string | null, now: Date): Chore {
+  const shown = rulingTick(storyOf(chore));
+  if (!shown) return chore;
+  const isMeant = (each: Tick) =>
+    each.by === deviceId
+      ? localDayOf(each) === localDayOf(shown)
+      : each.by === shown.by && each.stamp === shown.stamp;
+  return withoutTicks(chore, isMeant, now);
+}
 
 /** A tick that was moved to yesterday has no time of its own, and carries this one. */
 export const endOfDay = (day: Day): Date => new Date(`${day}T23:59:59.999`);
 
-/** The date that today's tick would have given yesterday. Null if it is the same, or there is no such tick. */
-export function dateIfDoneYesterday(chore: Chore, today: Day): Day | null {
-  if (doneOn(chore, today) !== today) return null;
-  const day = nextDueDate({ ...chore, dueDate: dateBeforeTick(chore) }, shiftDay(today, -1));
-  return day === chore.dueDate ? null : day;
-}
-
+/** Today's tick as if it had been made yesterday. Null if that changes no date, or there is no such tick. */
 export function backdateTick(chore: Chore, now: Date): Chore | null {
-  const today = dayOf(now);
-  const dueDate = dateIfDoneYesterday(chore, today);
-  return dueDate
-    ? revise(chore, { dueDate, lastDoneAt: endOfDay(shiftDay(today, -1)).toISOString() }, now)
-    : null;
+  const shown = doneOn(chore, dayOf(now)) === dayOf(now) && rulingTick(storyOf(chore));
+  const day = shiftDay(dayOf(now), -1);
+  const backdated = shown && addTick(chore, { ...shown, day, at: endOfDay(day).getTime() }, now);
+  return backdated && backdated.dueDate !== chore.dueDate ? backdated : null;
 }

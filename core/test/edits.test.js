@@ -62,18 +62,18 @@ describe('chores', () => {
     });
     test('a new date starts a new cycle and moves the anchor', () => {
       expect(edit({ dueDate: '2027-02-10' })).toMatchObject({
-        lastDoneAt: null,
+        lastDoneAt: ticked.lastDoneAt,
         prevDueDate: null,
         anchorDay: 10,
       });
     });
-    test('a new rhythm moves the anchor, and clears the tick only for Once', () => {
+    test('a new rhythm moves the anchor, and ends the strike only for Once', () => {
       expect(edit({ recurrence: 'yearly' })).toMatchObject({
         lastDoneAt: ticked.lastDoneAt,
         anchorDay: 6,
         dueDate: '2028-01-06',
       });
-      expect(edit({ recurrence: 'once' })).toMatchObject({ lastDoneAt: null, anchorDay: null });
+      expect(edit({ recurrence: 'once' })).toMatchObject({ prevDueDate: null, anchorDay: null });
     });
     test('no change writes nothing', () => {
       expect(edit({ name: ' Oven ' })).toBeUndefined();

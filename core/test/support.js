@@ -1,5 +1,5 @@
 import { homeRecords, nextId } from '../../test-support/records';
-import { commit, emptyHome } from '../src';
+import { commit, emptyHome, undo } from '../src';
 
 export const ZONES = ['UTC', 'America/New_York', 'America/Santiago', 'Pacific/Auckland'];
 
@@ -12,6 +12,14 @@ export function homeOf(plan) {
   const records = homeRecords(plan);
   return commit(emptyHome(records.household, new Date(0)), records);
 }
+
+/** The chore after Undo, without what it says of how it came to be so. */
+export function undone(before, after, now) {
+  const home = commit(homeOf({}), { chores: [after] });
+  return outcomeOf(undo(home, [{ before, after }], now).changes.chores[0] ?? after);
+}
+
+export const outcomeOf = ({ facts, updatedAt, ...fields }) => fields;
 
 export const named = (table, name) =>
   [...table.values()].map(({ record }) => record).find((record) => record.name === name);

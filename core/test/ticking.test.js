@@ -1,20 +1,20 @@
 import * as fc from 'fast-check';
 import { aChore } from '../../test-support/records';
 import {
+  anchorFor,
   choreSchema,
   choreState,
   commit,
   countDue,
   editChore,
   orderChores,
-  revertTo,
   shiftDay,
   tick,
   tidyHome,
   untick,
 } from '../src';
 import ticks from './fixtures/ticks.json';
-import { homeOf, local, named, ZONES } from './support';
+import { homeOf, local, named, outcomeOf, undone, ZONES } from './support';
 
 const tickOn = (chore, day, time) => tick(chore, 'device', local(day, time));
 const monthly = (dueDate, anchorDay = null) => aChore({ recurrence: 'monthly', dueDate, anchorDay });
@@ -45,12 +45,12 @@ describe.each(ZONES)('in %s', (zone) => {
       dueDate: day,
     });
     const property = fc.property(rhythm, day, (fields, today) => {
-      const before = aChore(fields);
+      const before = aChore({ ...fields, anchorDay: anchorFor(fields.recurrence, fields.dueDate) });
       const after = choreSchema.parse(tickOn(before, today));
       expect(choreState(after, today)).toBe('done');
       expect(choreState(after, after.dueDate)).toBe('due');
       expect(after.dueDate > before.dueDate).toBe(true);
-      expect(revertTo(before, after, local(today))).toEqual({ ...before, updatedAt: expect.any(String) });
+      expect(undone(before, after, local(today))).toEqual(outcomeOf(before));
     });
     fc.assert(property, { seed: 1, numRuns: 300 });
   });
@@ -81,9 +81,8 @@ describe('real life', () => {
 
   test('undo keeps the anchor', () => {
     const before = monthly('2027-01-31', 31);
-    const undone = revertTo(before, tickOn(before, '2027-01-31'), local('2027-01-31'));
-    expect(undone.dueDate).toBe('2027-01-31');
-    expect(tickOn(undone, '2027-01-31')).toMatchObject({ dueDate: '2027-02-28', anchorDay: 31 });
+    const after = undone(before, tickOn(before, '2027-01-31'), local('2027-01-31'));
+    expect(after).toMatchObject({ dueDate: '2027-01-31', anchorDay: 31 });
   });
 
   test('renaming keeps the anchor', () => {
@@ -105,7 +104,7 @@ describe('real life', () => {
   });
 });
 
-test('a ticked one-off is done until midnight, then deleted a millisecond after its last change', () => {
+test('a ticked one-off is done until midnight, and then deleted', () => {
   let home = homeOf({ Hall: [{ name: 'Fix the bell', recurrence: 'once' }] });
   const ticked = tickOn(named(home.chores, 'Fix the bell'), '2027-01-06', '23:58');
   home = commit(home, { chores: [ticked] });
@@ -118,15 +117,14 @@ test('a ticked one-off is done until midnight, then deleted a millisecond after 
   expect(tidyHome(home, local('2027-01-07', '00:00'), [ticked.id])).toBe(home);
   expect(named(tidyHome(home, local('2027-01-07', '00:00')).chores, 'Fix the bell')).toMatchObject({
     deleted: true,
-    updatedAt: '2027-01-06T23:58:00.001Z',
   });
 });
 
 test('undoing "Done again" puts the first tick back, and "Not done" clears it', () => {
   const first = tickOn(monthly('2027-01-31'), '2027-01-31');
-  const undone = revertTo(first, tickOn(first, '2027-01-31', '11:00'), local('2027-01-31', '11:00'));
-  expect(undone).toEqual({ ...first, updatedAt: '2027-01-31T11:00:00.001Z' });
-  expect(untick(undone, local('2027-01-31'))).toMatchObject({
+  const again = tickOn(first, '2027-01-31', '11:00');
+  expect(undone(first, again, local('2027-01-31', '11:00'))).toEqual(outcomeOf(first));
+  expect(untick(again, 'device', local('2027-01-31'))).toMatchObject({
     dueDate: '2027-01-31',
     lastDoneAt: null,
     prevDueDate: null,

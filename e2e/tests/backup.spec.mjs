@@ -38,7 +38,7 @@ test('a bad file is named for what it is and changes nothing, and a good one ask
   for (const [text, cause] of [
     [good.slice(0, 900), 'cut off'],
     ['%PDF-1.7', 'not a backup'],
-    [JSON.stringify({ ...JSON.parse(good), format: 2 }), 'newer version'],
+    [JSON.stringify({ ...JSON.parse(good), format: 3 }), 'newer version'],
     [good.padEnd(21 * 2 ** 20), 'over 20 MB'],
   ]) {
     await app.restoreBackup(Buffer.from(text));

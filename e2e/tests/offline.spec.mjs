@@ -2,8 +2,6 @@ import { cpSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } 
 import { join } from 'node:path';
 import { inRoot } from '../../scripts/lib/shell.mjs';
 import { apiCalls } from '../../test-support/apiCalls.js';
-import { FIRST_RELEASE } from '../../test-support/firstRelease.js';
-import { homeRecords, storedEntries } from '../../test-support/records.js';
 import { removeFolder, scratchFolder, startServer } from '../../test-support/server.js';
 import { at, TODAY } from '../support/app.mjs';
 import { LAUNCH } from '../support/browser.mjs';
@@ -165,31 +163,6 @@ test('a new build interrupts no draft and loses no unsent tick, and the next ope
   await app.reopen();
   await expect(app.page).toHaveTitle('Later');
   await expect(app.button('Kitchen, 2 due')).toBeVisible();
-});
-
-test('a 1.0.0 tab left open does the migrated home no harm', async ({ newApp, context }) => {
-  const first = await deploy(FIRST_RELEASE.server);
-  const [old, app] = [await newApp({ context, url: proxy.url }), await newApp({ context, url: proxy.url })];
-  await old.store(storedEntries(homeRecords(HOME), {}, 1));
-  await old.launch();
-  await old.openRoom('Kitchen');
-  await old.tick('Sweep');
-  await first.stop();
-
-  await deploy();
-  await app.launch(null, { time: null });
-  await app.openRoom('Kitchen');
-  await app.edit('Mop');
-  await app.field('Note').fill('Hot water');
-  await app.press('Save');
-  await old.edit('Mop');
-  await old.press('Delete', 'Delete');
-  await old.expectChores(['Sweep']);
-
-  await app.page.reload();
-  await app.expectRow('Mop', 'Weekly · Hot water');
-  await app.expectRow('Sweep', 'done today · next: Wed 13 Jan');
-  await expect(app.page.getByRole('alert')).toHaveCount(0);
 });
 
 test('where a page may not raise a notification, the service worker does, and a click on it opens Rooms', async ({

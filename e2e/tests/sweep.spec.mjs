@@ -61,7 +61,7 @@ async function outcome({ page }) {
   return [...stored, ...shown]
     .map((line) =>
       line.replace(
-        /[\da-f-]{36}|home\/\w+|"(slot|history)":"[\w-]+"|"remoteVersion":\d+|T[\d:.]+Z|\b[A-Z2-9]{8}\b|at \d+:\d+/g,
+        /[\da-f-]{36}|home\/\w+|"(slot|mark)":"[\w-]+"|"remoteVersion":\d+|T[\d:.]+Z|\d{13}|"rank":-?\d+|\b[A-Z2-9]{8}\b|at \d+:\d+/g,
         '*',
       ),
     )

@@ -52,7 +52,7 @@ async function buildServiceWorker(folder) {
   });
 }
 
-export function compressFiles(folder) {
+function compressFiles(folder) {
   for (const name of readdirSync(folder, { recursive: true }).filter((file) =>
     /\.(js|ttf|html)$/.test(file),
   )) {

@@ -15,7 +15,7 @@ const NEGLIGIBLE = 8 * KB;
 const LANES = [
   { upTo: 128 * KB, atOnce: 64 },
   { upTo: MB, atOnce: 8 },
-  { upTo: 4 * MB, atOnce: 3 },
+  { upTo: 6 * MB, atOnce: 3 },
 ];
 
 /** Anything larger goes alone. */

@@ -9,7 +9,6 @@ import {
 import { en as englishMessages } from 'zod/v4/locales';
 import * as z from 'zod/mini';
 import { ApiError } from '../services/apiError';
-import { HISTORY_NAME } from '../services/history';
 import { tooManyRecords } from '../services/mergePush';
 
 z.config(englishMessages());
@@ -44,12 +43,10 @@ export function checkedRecords(body: unknown): RecordSet {
 
 const cursorSchema = z.object({
   since: z.optional(z.string().check(z.regex(/^\d{1,16}$/, 'must be a whole number'))),
-  history: z.optional(z.string().check(z.regex(HISTORY_NAME, 'must be one that the server gave'))),
-  earlier: z.optional(z.literal('true')),
+  mark: z.optional(z.string()),
 });
 
-/** Undefined if the query has no `since`. */
-export function checkedCursor(query: unknown): Cursor | undefined {
-  const { since, history, earlier } = checked(cursorSchema, query);
-  return since === undefined ? undefined : { since: Number(since), history, earlier: earlier !== undefined };
+export function checkedCursor(query: unknown): Cursor {
+  const { since = 0, mark } = checked(cursorSchema, query);
+  return { since: Number(since), mark };
 }

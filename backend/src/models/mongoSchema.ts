@@ -1,11 +1,5 @@
 import mongoose from 'mongoose';
-import {
-  assertKnownSchema,
-  type HistoryEntry,
-  SCHEMA_VERSION,
-  type Share,
-  type StoredRecord,
-} from './shareStore';
+import { assertKnownSchema, SCHEMA_VERSION, type Share, type StoredRecord } from './shareStore';
 
 const options = { versionKey: false, bufferCommands: false, autoIndex: false, autoCreate: false } as const;
 
@@ -16,8 +10,8 @@ const shareSchema = new mongoose.Schema<Share>(
     version: Number,
     purgedVersion: Number,
     recordCount: Number,
-    serial: Number,
-    writtenAt: Number,
+    marks: String,
+    seenAt: Number,
   },
   options,
 );
@@ -29,13 +23,6 @@ const recordSchema = new mongoose.Schema<StoredRecord & { code: string }>(
   .index({ code: 1, key: 1 }, { unique: true })
   .index({ code: 1, version: 1 })
   .index({ tombstonedAt: 1 }, { partialFilterExpression: { tombstonedAt: { $gte: 0 } } });
-
-const historySchema = new mongoose.Schema<HistoryEntry & { code: string }>(
-  { code: String, serial: Number, version: Number, writtenAt: Number, key: String, json: String },
-  options,
-)
-  .index({ code: 1, serial: 1 }, { unique: true })
-  .index({ writtenAt: 1 }, { partialFilterExpression: { json: { $type: 'string' } } });
 
 const metaSchema = new mongoose.Schema(
   { _id: String, version: { type: Number, required: true }, checkedAt: Date },
@@ -70,10 +57,14 @@ export async function connectToMongo(uri: string) {
 
   const Shares = connection.model('Share', shareSchema, 'shares');
   const Records = connection.model('Record', recordSchema, 'records');
-  const History = connection.model('History', historySchema, 'history');
-  await Promise.all([Shares.createIndexes(), Records.createIndexes(), History.createIndexes()]);
+  await Promise.all([Shares.createIndexes(), Records.createIndexes()]);
 
-  // Schema 2 only adds, but an earlier release would write without keeping the history.
+  // Each step is safe to repeat, and the number goes first, so that no earlier release starts on half of them.
   await Meta.updateOne({ _id: 'schema' }, { version: SCHEMA_VERSION });
-  return { connection, Shares, Records, History, Meta };
+  await Shares.collection.updateMany(
+    { seenAt: { $exists: false } },
+    { $set: { seenAt: Date.now() }, $unset: { serial: '', writtenAt: '' } },
+  );
+  await connection.collection('history').drop();
+  return { connection, Shares, Records, Meta };
 }

@@ -1,15 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose, { type ClientSession } from 'mongoose';
 import { connectToMongo } from './mongoSchema';
-import { HISTORY_KEPT, type Share, type ShareSlice, type ShareStore, type ShareWrite } from './shareStore';
+import { FIRST_MARK, GRAVES_KEPT, type Share, type ShareSlice, type ShareStore } from './shareStore';
 
 const DUPLICATE_KEY = 11000;
-// Shares of schema 1 lack these, and a backup of one can be restored under a running server.
-const NO_HISTORY = { serial: 0, writtenAt: 0 };
+// Shares of earlier schemas lack these, and a backup of one can be restored under a running server.
+const NEVER_SEEN = { marks: FIRST_MARK, seenAt: 0 };
 const PING_TIMEOUT_MS = 2000;
 
 export async function openMongoStore(uri: string): Promise<ShareStore> {
-  const { connection, Shares, Records, History, Meta } = await connectToMongo(uri);
+  const { connection, Shares, Records, Meta } = await connectToMongo(uri);
   const lastWrites = new Map<string, Promise<unknown>>();
 
   function atomically<T>(work: (session: ClientSession) => Promise<T>): Promise<T> {
@@ -33,17 +33,8 @@ export async function openMongoStore(uri: string): Promise<ShareStore> {
 
   const findShare = async (filter: Partial<Share>, session?: ClientSession): Promise<Share | undefined> => {
     const share = await Shares.findOne(filter, { _id: 0 }, { session }).lean();
-    return share ? { ...NO_HISTORY, ...share } : undefined;
+    return share ? { ...NEVER_SEEN, ...share } : undefined;
   };
-
-  async function addHistory({ share: { code, serial }, history }: ShareWrite, session: ClientSession) {
-    await History.insertMany(
-      history.map((entry) => ({ ...entry, code })),
-      { session, lean: true },
-    );
-    if (serial > HISTORY_KEPT)
-      await History.deleteMany({ code, serial: { $lte: serial - HISTORY_KEPT } }, { session });
-  }
 
   async function readSlice(
     code: string,
@@ -65,12 +56,13 @@ export async function openMongoStore(uri: string): Promise<ShareStore> {
     readSince: (code, since) =>
       atomically((session) => readSlice(code, { version: { $gt: since } }, session)),
     countSince: (code, since) => Records.countDocuments({ code, version: { $gt: since } }),
-    readHistory: (code) => History.find({ code }, { _id: 0, code: 0 }).sort({ serial: 1 }).lean(),
-    findWrittenAt: async (code, serial) =>
-      (await History.findOne({ code, serial }, { writtenAt: 1 }).lean())?.writtenAt,
+    findUnseenSince: (instant) => Shares.distinct('code', { seenAt: { $lt: instant } }),
+    findTombstones: (before) =>
+      Records.find({ tombstonedAt: { $gte: 0, $lt: before } }, { _id: 0, code: 1, key: 1 }).lean(),
+    noteSeen: (code, seenAt) =>
+      inTurn(code, async (session) => void (await Shares.updateOne({ code }, { seenAt }, { session }))),
 
-    async create(write) {
-      const { share, records } = write;
+    async create({ share, records }) {
       try {
         await atomically(async (session) => {
           await Shares.create([share], { session });
@@ -78,7 +70,6 @@ export async function openMongoStore(uri: string): Promise<ShareStore> {
             records.map((record) => ({ ...record, code: share.code })),
             { session, lean: true },
           );
-          await addHistory(write, session);
         });
         return true;
       } catch (error) {
@@ -91,24 +82,14 @@ export async function openMongoStore(uri: string): Promise<ShareStore> {
       inTurn(code, async (session) => {
         const current = await readSlice(code, { key: { $in: keys } }, session);
         if (!current) return undefined;
-        const write = decide(current);
-        const { share, records } = write;
+        const { share, records } = decide(current);
         if (records.length === 0) return share;
-        await Shares.updateOne(
-          { code },
-          {
-            version: share.version,
-            recordCount: share.recordCount,
-            serial: share.serial,
-            writtenAt: share.writtenAt,
-          },
-          { session },
-        );
+        const { version, purgedVersion, recordCount, marks } = share;
+        await Shares.updateOne({ code }, { version, purgedVersion, recordCount, marks }, { session });
         const puts = records.map((record) => ({
           replaceOne: { filter: { code, key: record.key }, replacement: { ...record, code }, upsert: true },
         }));
         await Records.collection.bulkWrite(puts, { session });
-        await addHistory(write, session);
         return share;
       }),
 
@@ -116,28 +97,16 @@ export async function openMongoStore(uri: string): Promise<ShareStore> {
       inTurn(code, async (session) => {
         await Shares.deleteOne({ code }, { session });
         await Records.deleteMany({ code }, { session });
-        await History.deleteMany({ code }, { session });
       }),
 
-    async purgeTombstones(before) {
-      await History.collection.updateMany(
-        { writtenAt: { $lt: before }, json: { $type: 'string' } },
-        { $set: { json: null } },
-      );
-      const isOld = { tombstonedAt: { $gte: 0, $lt: before } };
-      for (const code of await Records.distinct('code', isOld)) {
-        await inTurn(code, async (session) => {
-          const old = await Records.find({ code, ...isOld }, { version: 1 }, { session }).lean();
-          const purgedVersion = Math.max(0, ...old.map((record) => record.version));
-          await Shares.updateOne(
-            { code },
-            { $max: { purgedVersion }, $inc: { recordCount: -old.length } },
-            { session },
-          );
-          await Records.deleteMany({ code, ...isOld }, { session });
-        });
-      }
-    },
+    dropOldGraves: (code) =>
+      inTurn(code, async (session) => {
+        const old = await Records.find({ code, version: { $lt: 0 } }, { key: 1 }, { session })
+          .sort({ version: 1 })
+          .skip(GRAVES_KEPT)
+          .lean();
+        await Records.deleteMany({ code, key: { $in: old.map(({ key }) => key) } }, { session });
+      }),
 
     async ping() {
       const touch = Meta.collection.updateOne({}, { $currentDate: { checkedAt: true } });

@@ -1,7 +1,11 @@
-export const SCHEMA_VERSION = 2;
+import { LIMITS } from '@room-based-chore/core';
 
-/** The most history entries that one share keeps. */
-export const HISTORY_KEPT = 10_000;
+export const SCHEMA_VERSION = 3;
+
+/** The mark of the version at which a share came from an earlier schema. */
+export const FIRST_MARK = 'first';
+
+export const GRAVES_KEPT = LIMITS.sharedRecords;
 
 /** One shared household. */
 export interface Share {
@@ -12,39 +16,27 @@ export interface Share {
   purgedVersion: number;
   /** Rooms and chores, tombstones included. */
   recordCount: number;
-  /** The newest history entry's number and time. Both are 0 before the first. */
-  serial: number;
-  writtenAt: number;
+  /** The random names of its latest versions, end to end, oldest first. */
+  marks: string;
+  /** When a device last asked about it, to within a day. */
+  seenAt: number;
 }
 
 export interface StoredRecord {
   /** `household`, `rooms/<id>` or `chores/<id>`. */
   key: string;
-  /** The share's version when this record last changed. */
+  /** The share's version when this record last changed. It is negated for a grave, which no snapshot holds. */
   version: number;
   json: string;
-  /** When the server received the deletion, in milliseconds; null for a live record. */
+  /** When the server received the deletion, in milliseconds; null for a live record or a grave. */
   tombstonedAt: number | null;
 }
+
+export const isGrave = ({ version }: StoredRecord): boolean => version < 0;
 
 export interface ShareSlice {
   share: Share;
   records: StoredRecord[];
-}
-
-/** One record that a write replaced. A write that only adds records leaves one entry with no key. */
-export interface HistoryEntry {
-  serial: number;
-  /** The share's version after the write. */
-  version: number;
-  writtenAt: number;
-  key: string | null;
-  /** The record as it was before. It is erased after 30 days. */
-  json: string | null;
-}
-
-export interface ShareWrite extends ShareSlice {
-  history: HistoryEntry[];
 }
 
 /** Stores only store. Each call is atomic, and a write is durable once it resolves. */
@@ -54,11 +46,12 @@ export interface ShareStore {
   /** The share, and its records with a version above `since`, as of one instant. */
   readSince(code: string, since: number): Promise<ShareSlice | undefined>;
   countSince(code: string, since: number): Promise<number>;
-  /** Oldest first. */
-  readHistory(code: string): Promise<HistoryEntry[]>;
-  findWrittenAt(code: string, serial: number): Promise<number | undefined>;
+  /** The codes of the shares that were last asked about before the instant. */
+  findUnseenSince(instant: number): Promise<string[]>;
+  findTombstones(receivedBefore: number): Promise<{ code: string; key: string }[]>;
+  noteSeen(code: string, instant: number): Promise<void>;
   /** False, storing nothing, if the code or the owner key is taken. */
-  create(write: ShareWrite): Promise<boolean>;
+  create(slice: ShareSlice): Promise<boolean>;
   /**
    * Hands `decide` the share with the records under `keys`, and stores what it returns, with no other
    * write between. `decide` may run more than once, and may throw. Resolves to the share as it then is.
@@ -66,11 +59,11 @@ export interface ShareStore {
   update(
     code: string,
     keys: string[],
-    decide: (current: ShareSlice) => ShareWrite,
+    decide: (current: ShareSlice) => ShareSlice,
   ): Promise<Share | undefined>;
   remove(code: string): Promise<void>;
-  /** Drops tombstones received before the instant, keeping `purgedVersion` and `recordCount` true, and erases the text of history as old. */
-  purgeTombstones(before: number): Promise<void>;
+  /** Leaves a share its newest `GRAVES_KEPT`. */
+  dropOldGraves(code: string): Promise<void>;
   /** Rejects unless the database can be written. */
   ping(): Promise<void>;
   close(): Promise<void>;

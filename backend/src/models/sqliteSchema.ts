@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite, { type Database } from 'better-sqlite3';
-import { assertKnownSchema, SCHEMA_VERSION } from './shareStore';
+import { assertKnownSchema, FIRST_MARK, SCHEMA_VERSION } from './shareStore';
 
 /** Each takes the database from the version at its index to the next. */
 const MIGRATIONS = [
@@ -37,6 +37,14 @@ const MIGRATIONS = [
     PRIMARY KEY (code, serial)
   ) STRICT, WITHOUT ROWID;
   CREATE INDEX historyTextByAge ON history (writtenAt) WHERE json IS NOT NULL;
+`,
+  `
+  DROP TABLE history;
+  ALTER TABLE shares DROP COLUMN serial;
+  ALTER TABLE shares DROP COLUMN writtenAt;
+  ALTER TABLE shares ADD COLUMN marks TEXT NOT NULL DEFAULT '${FIRST_MARK}';
+  ALTER TABLE shares ADD COLUMN seenAt INTEGER NOT NULL DEFAULT 0;
+  UPDATE shares SET seenAt = unixepoch() * 1000;
 `,
 ];
 

@@ -1,11 +1,10 @@
 import { createGroupCommit } from './groupCommit';
 import {
-  HISTORY_KEPT,
-  type HistoryEntry,
+  GRAVES_KEPT,
   SCHEMA_VERSION,
   type Share,
   type ShareStore,
-  type ShareWrite,
+  type ShareSlice,
   type StoredRecord,
 } from './shareStore';
 import { openDatabase } from './sqliteSchema';
@@ -21,45 +20,31 @@ export function openSqliteStore(dataDir: string): ShareStore {
     record: db.prepare<[string, string], StoredRecord>(`${selectRecords} AND key = ?`),
     since: db.prepare<[string, number], StoredRecord>(`${selectRecords} AND version > ?`),
     insertShare: db.prepare<Share>(
-      'INSERT OR IGNORE INTO shares VALUES (:code, :ownerKeyHash, :version, :purgedVersion, :recordCount, :serial, :writtenAt)',
+      'INSERT OR IGNORE INTO shares VALUES (:code, :ownerKeyHash, :version, :purgedVersion, :recordCount, :marks, :seenAt)',
     ),
     updateShare: db.prepare<Share>(
-      'UPDATE shares SET version = :version, recordCount = :recordCount, serial = :serial, writtenAt = :writtenAt WHERE code = :code',
+      'UPDATE shares SET version = :version, purgedVersion = :purgedVersion, recordCount = :recordCount, marks = :marks WHERE code = :code',
     ),
     putRecord: db.prepare<[string, StoredRecord]>(`
       INSERT INTO records VALUES (?, :key, :version, :json, :tombstonedAt)
       ON CONFLICT DO UPDATE SET version = :version, json = :json, tombstonedAt = :tombstonedAt`),
     remove: db.prepare<[string]>('DELETE FROM shares WHERE code = ?'),
-    notePurge: db.prepare<[number]>(`
-      UPDATE shares SET purgedVersion = max(purgedVersion, old.newest), recordCount = recordCount - old.total
-      FROM (
-        SELECT code, max(version) AS newest, count(*) AS total
-        FROM records INDEXED BY tombstonesByAge WHERE tombstonedAt < ? GROUP BY code
-      ) AS old
-      WHERE shares.code = old.code`),
-    purge: db.prepare<[number]>('DELETE FROM records WHERE tombstonedAt < ?'),
+    noteSeen: db.prepare<[number, string]>('UPDATE shares SET seenAt = ? WHERE code = ?'),
+    unseen: db.prepare<[number], string>('SELECT code FROM shares WHERE seenAt < ?').pluck(),
+    tombstones: db.prepare<[number], { code: string; key: string }>(
+      'SELECT code, key FROM records WHERE tombstonedAt < ?',
+    ),
+    dropOldGraves: db.prepare<[string]>(`
+      DELETE FROM records WHERE rowid IN (
+        SELECT rowid FROM records WHERE code = ? AND version < 0 ORDER BY version LIMIT -1 OFFSET ${GRAVES_KEPT}
+      )`),
     countSince: db
       .prepare<[string, number], number>('SELECT count(*) FROM records WHERE code = ? AND version > ?')
       .pluck(),
-    history: db.prepare<[string], HistoryEntry>(
-      'SELECT serial, version, writtenAt, key, json FROM history WHERE code = ? ORDER BY serial',
-    ),
-    writtenAt: db
-      .prepare<[string, number], number>('SELECT writtenAt FROM history WHERE code = ? AND serial = ?')
-      .pluck(),
-    addHistory: db.prepare<[string, HistoryEntry]>(
-      'INSERT INTO history VALUES (?, :serial, :version, :writtenAt, :key, :json)',
-    ),
-    trimHistory: db.prepare<[string, number]>('DELETE FROM history WHERE code = ? AND serial <= ?'),
-    eraseHistory: db.prepare<[number]>(
-      'UPDATE history SET json = NULL WHERE writtenAt < ? AND json IS NOT NULL',
-    ),
   };
 
-  const putRecords = ({ share, records, history }: ShareWrite) => {
+  const putRecords = ({ share, records }: ShareSlice) => {
     for (const record of records) sql.putRecord.run(share.code, record);
-    for (const entry of history) sql.addHistory.run(share.code, entry);
-    if (share.serial > HISTORY_KEPT) sql.trimHistory.run(share.code, share.serial - HISTORY_KEPT);
   };
 
   const readSince = db.transaction((code: string, since: number) => {
@@ -72,8 +57,9 @@ export function openSqliteStore(dataDir: string): ShareStore {
     findByOwner: async (ownerKeyHash) => sql.byOwner.get(ownerKeyHash),
     readSince: async (code, since) => readSince(code, since),
     countSince: async (code, since) => sql.countSince.get(code, since) ?? 0,
-    readHistory: async (code) => sql.history.all(code),
-    findWrittenAt: async (code, serial) => sql.writtenAt.get(code, serial),
+    findUnseenSince: async (instant) => sql.unseen.all(instant),
+    findTombstones: async (before) => sql.tombstones.all(before),
+    noteSeen: (code, instant) => write(() => void sql.noteSeen.run(instant, code)),
 
     create: (slice) =>
       write(() => {
@@ -98,12 +84,7 @@ export function openSqliteStore(dataDir: string): ShareStore {
       db.pragma('wal_checkpoint(TRUNCATE)');
     },
 
-    purgeTombstones: (before) =>
-      write(() => {
-        sql.notePurge.run(before);
-        sql.purge.run(before);
-        sql.eraseHistory.run(before);
-      }),
+    dropOldGraves: (code) => write(() => void sql.dropOldGraves.run(code)),
 
     // The same value, but written all the same.
     ping: () => write(() => void db.pragma(`user_version = ${SCHEMA_VERSION}`)),

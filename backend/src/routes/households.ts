@@ -13,8 +13,8 @@ import type { ShareStore } from '../models/shareStore';
 import { createHouseholds } from '../services/households';
 import { createSnapshots, FEW_RECORDS, type PendingSnapshot } from '../services/snapshots';
 
-/** A record with its name and note full of four-byte characters. */
-const BYTES_A_RECORD = 1500;
+/** A record with all its facts, and its name and note full of four-byte characters. */
+const BYTES_A_RECORD = 2500;
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -38,7 +38,7 @@ export function addHouseholdRoutes(app: Express, store: ShareStore, settings: Se
 
   async function findShare(request: Request, typed = String(request.params.code)) {
     const code = cleanJoinCode(typed);
-    return codeGuard.judge(request, code, await store.findByCode(code));
+    return codeGuard.judge(request, code, await households.find(code));
   }
 
   async function sendSnapshot(request: Request, response: Response, { mostRecords, read }: PendingSnapshot) {
@@ -67,15 +67,14 @@ export function addHouseholdRoutes(app: Express, store: ShareStore, settings: Se
 
   app
     .get('/households/:code/changes', limitCalls, async (request, response) => {
-      const cursor = checkedCursor(request.query) ?? { since: 0 };
+      const cursor = checkedCursor(request.query);
       const share = await findShare(request);
       await sendSnapshot(request, response, await snapshots.changes(share, cursor));
     })
 
     .put('/households/:code/records', limitCalls, async (request, response) => {
-      const builtOn = checkedCursor(request.query);
       const share = await findShare(request);
-      await receiveRecords(request, response, (records) => households.push(share, records, builtOn));
+      await receiveRecords(request, response, (records) => households.push(share, records));
     })
 
     .post('/households/join', limitCalls, async (request, response) => {

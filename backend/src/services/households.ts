@@ -1,18 +1,17 @@
 import { createHash, randomInt } from 'node:crypto';
 import {
-  type Cursor,
+  DAY_MS,
   JOIN_CODE_ALPHABET,
   JOIN_CODE_LENGTH,
   type PushReply,
   type RecordSet,
   type ShareReply,
-  TOMBSTONE_LIFE_MS,
   type WholeHome,
 } from '@room-based-chore/core';
 import type { Share, ShareStore } from '../models/shareStore';
 import { ApiError, found } from './apiError';
-import { historyName, isInHistory } from './history';
-import { isStale, keyRecords, mergePush } from './mergePush';
+import { markOf } from './marks';
+import { keyRecords, mergePush } from './mergePush';
 
 const hashOf = (ownerKey: string) => createHash('sha256').update(ownerKey).digest('hex');
 
@@ -22,20 +21,22 @@ const drawCode = () =>
     () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)],
   ).join('');
 
-const staleness = () => new ApiError('stale', 'The household has changed since. Pull, and push again.');
-
-const replyFor = (share: Share): PushReply => ({ remoteVersion: share.version, history: historyName(share) });
+const replyFor = (share: Share): PushReply => ({ remoteVersion: share.version, mark: markOf(share) ?? '' });
 
 export function createHouseholds(store: ShareStore, now: () => number = Date.now) {
-  /** With `builtOn`, the push is refused whole unless it was made knowing all that it would replace. */
-  async function push(known: Share, records: RecordSet, builtOn?: Cursor): Promise<PushReply> {
-    if (builtOn?.history !== undefined && !(await isInHistory(store, known, builtOn.history)))
-      throw staleness();
+  /** Being asked about keeps a household alive. That is noted once a day, so that a poll seldom writes. */
+  async function find(code: string): Promise<Share | undefined> {
+    const known = await store.findByCode(code);
+    // A database that can only be read still answers.
+    if (known && now() - known.seenAt > DAY_MS) await store.noteSeen(code, now()).catch(() => undefined);
+    return known;
+  }
+
+  async function push({ code }: Share, records: RecordSet): Promise<PushReply> {
     const pushed = keyRecords(records);
-    const written = await store.update(known.code, [...pushed.keys()], (current) => {
-      if (builtOn && isStale(current, pushed, builtOn.since)) throw staleness();
-      return mergePush(current, pushed, now());
-    });
+    const written = await store.update(code, [...pushed.keys()], (current) =>
+      mergePush(current, pushed, now()),
+    );
     return replyFor(found(written));
   }
 
@@ -50,8 +51,8 @@ export function createHouseholds(store: ShareStore, now: () => number = Date.now
       version: 0,
       purgedVersion: 0,
       recordCount: 0,
-      serial: 0,
-      writtenAt: 0,
+      marks: '',
+      seenAt: now(),
     };
     const slice = mergePush({ share: blank, records: [] }, keyRecords(home), now());
     const created = await store.create(slice);
@@ -64,7 +65,5 @@ export function createHouseholds(store: ShareStore, now: () => number = Date.now
     await store.remove(code);
   }
 
-  const purgeTombstones = () => store.purgeTombstones(now() - TOMBSTONE_LIFE_MS);
-
-  return { share, push, revoke, purgeTombstones };
+  return { find, share, push, revoke };
 }

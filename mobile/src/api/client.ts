@@ -5,7 +5,7 @@ import type { ZodMiniType } from 'zod/mini';
 /** Short enough that a change held up by a dead connection still leaves within 10 s of the network's return. */
 export const STALL_MS = 8000;
 
-export type FailureKind = Exclude<ErrorCode, 'unavailable'> | 'offline';
+export type FailureKind = Exclude<ErrorCode, 'unavailable'> | 'offline' | 'oldServer';
 
 export class ApiFailure extends Error {
   constructor(readonly kind: FailureKind) {

@@ -10,7 +10,7 @@ import {
 import * as z from 'zod/mini';
 import { createClient } from './client';
 
-/** The server may be silent for longer while it stores or reads a whole home. */
+/** The server may be silent for longer while it stores a whole home. */
 const WHOLE_HOME = { timeout: 20_000 };
 
 export function createHouseholdsApi(baseURL: string) {
@@ -20,16 +20,11 @@ export function createHouseholdsApi(baseURL: string) {
   return {
     share: (ownerKey: string, data: WholeHome) =>
       call({ method: 'POST', data, ...asOwner(ownerKey), ...WHOLE_HOME }, 201, shareReplySchema),
-    join: (code: string) =>
-      call({ method: 'POST', url: 'join', data: { code }, ...WHOLE_HOME }, 200, snapshotSchema),
+    join: (code: string) => call({ method: 'POST', url: 'join', data: { code } }, 200, snapshotSchema),
     changes: (code: string, cursor: Cursor) =>
-      call(
-        { url: `${code}/changes`, params: cursor, ...(cursor.since === 0 && WHOLE_HOME) },
-        200,
-        snapshotSchema,
-      ),
-    push: (code: string, data: RecordSet, builtOn?: Cursor) =>
-      call({ method: 'PUT', url: `${code}/records`, params: builtOn, data }, 200, pushReplySchema),
+      call({ url: `${code}/changes`, params: cursor }, 200, snapshotSchema),
+    push: (code: string, data: RecordSet) =>
+      call({ method: 'PUT', url: `${code}/records`, data }, 200, pushReplySchema),
     revoke: (code: string, ownerKey: string) =>
       call({ method: 'DELETE', url: code, ...asOwner(ownerKey) }, 204, z.unknown()),
   };

@@ -4,13 +4,13 @@ import { Notice } from './ui/Notice';
 
 export function LostSharingNotice() {
   const { sharing } = useServices();
-  if (!useHome((home) => home.membership.sharingLost)) return null;
+  if (!useHome(({ membership }) => membership.sharingLost && !membership.isLossDismissed)) return null;
   return (
     <Notice
       message={t('share.lost')}
       detail={t('share.lostDetail')}
       actionLabel={t('common.dismiss')}
-      onAction={sharing.disconnect}
+      onAction={sharing.dismissLoss}
     />
   );
 }

@@ -11,6 +11,8 @@ export interface Question {
   /** Set when confirming loses nothing. */
   isHarmless?: boolean;
   onConfirm?: () => void;
+  /** A way through that loses less than confirming would. */
+  alternative?: { label: string; onPress: () => void };
 }
 
 interface SheetState {

@@ -190,8 +190,14 @@ export const en = {
     tooLarge: 'This household is too large to share.',
     turnedDown: 'The server turned this household down. It may need updating.',
     lost: 'This household is no longer shared',
-    lostDetail:
-      'Your copy is safe on this device. Until you dismiss this, sharing resumes if the household comes back.',
+    lostDetail: 'Your copy is safe on this device. If the household comes back, sharing resumes by itself.',
+    giveUp: 'Stop waiting for it',
+    anew: 'Share anew',
+    giveUpTitle: 'Give up the old share?',
+    giveUpAsOwner: 'If the household comes back, its code is stopped, and the others will need a new one.',
+    giveUpAsMember: 'You keep your copy. If the household comes back, you will need its code to join again.',
+    oldServer:
+      'The sharing server is older than this app, and needs updating. Nothing on this device is lost.',
     notSetUp: 'Sharing is not set up in this build of the app. Everything else works.',
     tooManyTries: 'Too many tries. Wait a while, then try again.',
     waiting: { one: '1 change is waiting to be sent.', other: '%{count} changes are waiting to be sent.' },
@@ -207,7 +213,6 @@ export const en = {
       one: '1 shared item can’t be read. This app may need updating.',
       other: '%{count} shared items can’t be read. This app may need updating.',
     },
-    busy: 'Others are changing the same things. Trying again…',
     unanswered: 'The server did not answer, so it may already have this household.',
     wouldGoUnsent: {
       one: '1 change has not been sent, and the others will not get it.',
@@ -223,6 +228,12 @@ export const en = {
     badLength: 'A join code has 8 letters and digits, and never I, L, O, 0 or 1.',
     notFound: 'Code not found',
     offline: "You're offline",
+    againTitle: 'Join “%{name}” again?',
+    againMessage: {
+      one: 'This device has a change to 1 item that the others don’t have. Replace drops it.',
+      other: 'This device has changes to %{count} items that the others don’t have. Replace drops them.',
+    },
+    keep: 'Keep my changes',
     ownCode: 'That is this household’s own code.',
   },
   home: {

@@ -6,7 +6,6 @@ import {
   doneOn,
   type Home,
   isFinished,
-  isShared,
   keptWeekday,
   LIMITS,
   liveChores,
@@ -109,15 +108,18 @@ export const homeSummary = (home: Home): string =>
     chores: t('home.chores', { count: liveChores(home).length }),
   });
 
+export const endsOwnShare = ({ membership }: Home, next: Home): string | false =>
+  membership.role === 'owner' &&
+  membership.joinCode !== null &&
+  membership.joinCode !== next.membership.joinCode &&
+  t('share.stopsSharing');
+
 /** The question to ask before one home takes the place of another. */
 export const replacementText = (current: Home, next: Home, unsent: number) => ({
   title: t('home.replaceTitle', { name: current.household.record.name }),
   message: sentences(
     t('home.replaceMessage', { current: homeSummary(current), next: homeSummary(next) }),
-    isShared(current) &&
-      current.membership.role === 'owner' &&
-      current.membership.joinCode !== next.membership.joinCode &&
-      t('share.stopsSharing'),
+    endsOwnShare(current, next),
     unsentWarning(unsent),
   ),
   confirmLabel: t('home.replace'),

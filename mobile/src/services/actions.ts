@@ -66,15 +66,16 @@ export function createActions(store: AppStore, device: ClockAndIds) {
 
     tick: (id: string) =>
       changeChore(id, (chore, now) => core.tick(chore, store.getState().settings.deviceId, now), 'tick'),
-    untick: (id: string) => changeChore(id, core.untick),
+    untick: (id: string) =>
+      changeChore(id, (chore, now) => core.untick(chore, store.getState().settings.deviceId, now)),
     doneYesterday: (id: string) => changeChore(id, core.backdateTick, 'doneYesterday'),
     postpone: (id: string, kind: core.Postponement) =>
       void apply((home) => core.moveChore(home, id, { putOff: kind }, device.now()), 'move'),
     spreadOut: () => void apply((home) => core.spreadOut(home, device.now()), 'spread'),
     undo() {
       const changes = undoableAction(store.getState())?.changes ?? [];
-      const chores = changes.map(({ before, after }) => core.revertTo(before, after, device.now()));
-      store.commit({ chores });
+      apply((home) => core.undo(home, changes, device.now()));
+      store.setStatus({ lastAction: null });
     },
     expireUndo(action: Undoable) {
       if (store.getState().lastAction === action) store.setStatus({ lastAction: null });

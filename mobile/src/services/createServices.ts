@@ -26,8 +26,8 @@ export function createServices(device: Device) {
   const persistence = createPersistence(store, device.storage, device);
   const actions = createActions(store, device);
   const reminders = createReminders(store, device.notifier, device, persistence.flush);
-  const sync = createSync(store, device.api, device, persistence.flush);
-  const sharing = createSharing(store, device.api, device, sync, persistence.flush);
+  const sync = createSync(store, device.api, device);
+  const sharing = createSharing(store, device.api, device, sync, persistence);
   const { join } = createJoining(store, device.api, device, sharing);
 
   async function open() {

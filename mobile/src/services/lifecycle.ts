@@ -7,6 +7,7 @@ import { watchOtherWindows } from './device/otherWindows';
 import { followTimeZone } from './device/timeZone';
 import { outgoing } from './sync/outgoing';
 import { createPolling } from './sync/polling';
+import { isRevoking } from './sync/revocations';
 
 /** Long enough for the tap's own frame to be painted first. */
 const AFTER_CHANGE_MS = 60;
@@ -19,12 +20,11 @@ const BEATS_BETWEEN_RETRIES = 5;
 export function runWhileShown({ store, actions, persistence, reminders, sync }: Services): () => void {
   let isRunning = true;
   const isInFront = () => isRunning && NativeAppState.currentState !== 'background';
-  const hasNews = () =>
-    store.getState().revocations.length > 0 || outgoing(store.getState()).sendable.length > 0;
+  const hasNews = () => isRevoking(store.getState()) || outgoing(store.getState()).sendable.length > 0;
   const polling = createPolling(
     sync.run,
     isInFront,
-    () => hasNews() && store.getState().syncFailure !== 'rate_limited',
+    () => hasNews() && !['rate_limited', 'oldServer'].includes(store.getState().syncFailure ?? ''),
   );
   let afterChange: ReturnType<typeof setTimeout> | undefined;
   let beats = 0;
@@ -42,7 +42,7 @@ export function runWhileShown({ store, actions, persistence, reminders, sync }: 
     if (!isRunning) return;
     actions.catchUpWithClock();
     void reminders.comeToFront();
-    sync.askAgain();
+    sync.noteOpening();
     void polling.syncNow();
   }
 

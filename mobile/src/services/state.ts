@@ -1,11 +1,13 @@
 import {
+  canUndo,
+  type Change,
   type Chore,
-  compareVersions,
   type Day,
   EMPTY_REMINDER_LOG,
   type Home,
   type HomeRecord,
   initialSettings,
+  instantSchema,
   joinCodeSchema,
   type ReminderLog,
   type Settings,
@@ -14,8 +16,12 @@ import * as z from 'zod/mini';
 import type { FailureKind } from '@/api/client';
 import type { ReminderPermission, ScheduledReminder } from './reminders/scheduler';
 
-/** A share to take off the server. It has no code if the reply to sharing never came. */
-export const revocationSchema = z.object({ ownerKey: z.string(), joinCode: z.nullable(joinCodeSchema) });
+/** A share to take off the server, and to keep off it. It has no code if the reply to sharing never came. */
+export const revocationSchema = z.object({
+  ownerKey: z.string(),
+  joinCode: z.nullable(joinCodeSchema),
+  stoppedAt: z.optional(instantSchema),
+});
 
 export type Revocation = z.infer<typeof revocationSchema>;
 
@@ -33,8 +39,10 @@ export interface StoredState {
 /** An action that the toast offers to take back. */
 export interface Undoable {
   kind: 'tick' | 'doneYesterday' | 'move' | 'spread';
-  changes: { before: Chore; after: Chore }[];
+  changes: Change<Chore>[];
 }
+
+export type Refusal = 'invalid' | 'full';
 
 export interface AppState extends StoredState {
   phase: 'opening' | 'ready' | 'unreadable' | 'tooNew';
@@ -52,7 +60,7 @@ export interface AppState extends StoredState {
   reminderFailed: boolean;
   syncFailure: FailureKind | null;
   /** Versions that the server turned down. They are sent again once edited, refreshed or relaunched. */
-  refused: ReadonlyMap<HomeRecord, 'invalid' | 'full'>;
+  refused: ReadonlyMap<HomeRecord, Refusal>;
 }
 
 /** The clock and chance, which tests replace. */
@@ -69,11 +77,6 @@ export const blankStoredState = (deviceId: string): StoredState => ({
   revocations: [],
 });
 
-const isAsItWas = (chore: Chore, now?: Chore) =>
-  chore === now || (now !== undefined && compareVersions(chore, now) === 0);
-
-/** The action that Undo would reverse: none once one of its chores has changed again. */
+/** The action that Undo would reverse: none once all that it did has been changed again. */
 export const undoableAction = ({ home, lastAction }: AppState): Undoable | null =>
-  lastAction?.changes.every(({ after }) => isAsItWas(after, home?.chores.get(after.id)?.record))
-    ? lastAction
-    : null;
+  home && lastAction && canUndo(home, lastAction.changes) ? lastAction : null;

@@ -25,10 +25,15 @@ import {
 /** The part of the state that is never stored. */
 export type Status = Omit<AppState, keyof StoredState>;
 
-/** The queued revocations, with one for the current home if this device ever offered it to the server. */
+const withRevocation = (revocations: Revocation[], added: Revocation) => [
+  ...revocations.filter(({ ownerKey }) => ownerKey !== added.ownerKey),
+  added,
+];
+
+/** The revocations, with one for the current home if this device ever offered it to the server. */
 function withCurrentShare({ home, revocations }: AppState): Revocation[] {
-  if (!home?.membership.ownerKey) return revocations;
-  return [...revocations, { ownerKey: home.membership.ownerKey, joinCode: home.membership.joinCode }];
+  const { ownerKey, joinCode = null } = home?.membership ?? {};
+  return ownerKey ? withRevocation(revocations, { ownerKey, joinCode }) : revocations;
 }
 
 const undoableOf = (kind: Undoable['kind'], home: Home, { chores = [] }: Partial<RecordSet>): Undoable => ({
@@ -115,10 +120,13 @@ export function createAppStore(device: ClockAndIds) {
         revocations: withCurrentShare(state),
       })),
 
-    dropRevocation: (ownerKey: string) =>
-      setState(({ revocations }) => ({
-        revocations: revocations.filter((other) => other.ownerKey !== ownerKey),
-      })),
+    revoke: (share: Revocation) =>
+      setState(({ revocations }) => ({ revocations: withRevocation(revocations, share) })),
+
+    updateRevocations(change: (revocations: Revocation[]) => Revocation[]) {
+      const revocations = change(getState().revocations);
+      if (revocations !== getState().revocations) setState({ revocations });
+    },
 
     changeSettings: (fields: Partial<Settings>) =>
       setState(({ settings }) => ({ settings: { ...settings, ...fields } })),

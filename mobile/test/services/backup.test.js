@@ -2,17 +2,22 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readBackup, writeBackup } from '../../src/services/backup/backupFile';
 import { directServer } from '../support/directApi';
+import { asSeen } from '../support/fakeDevice';
 import { addChore, choreNames, householdOn, phoneOn, syncAll } from '../support/household';
 import { DAY } from '../support/localClock';
 
 const FIXTURE = readFileSync(join(__dirname, '../fixtures/backup-1.json'), 'utf8');
 const pretty = JSON.stringify(JSON.parse(FIXTURE), null, '\t');
 
-test('a backup of format 1 opens whole', () => {
-  const { rooms, chores, household, membership, reminderTime } = JSON.parse(FIXTURE);
-  const backup = readBackup(FIXTURE);
-  expect(backup).toMatchObject({ reminderTime, home: { household, membership } });
-  expect([[...backup.home.rooms.values()], [...backup.home.chores.values()]]).toEqual([rooms, chores]);
+test.each(['backup-1', 'backup-1-unsent', 'backup-2'])('%s opens whole', (name) => {
+  const text = readFileSync(join(__dirname, `../fixtures/${name}.json`), 'utf8');
+  const { rooms, chores, household, membership, reminderTime } = JSON.parse(text);
+  const { history, ...kept } = membership;
+  const backup = readBackup(text);
+  expect(backup).toMatchObject({ reminderTime, home: { household: asSeen(household), membership: kept } });
+  expect([...backup.home.rooms.values(), ...backup.home.chores.values()]).toMatchObject(
+    [...rooms, ...chores].map(asSeen),
+  );
   expect(writeBackup(backup)).toMatch(/^[ -~]+$/);
   expect(readBackup(writeBackup(backup))).toEqual(backup);
 });
@@ -32,7 +37,7 @@ test.each([
   ['{"rooms":[]}', 'foreign'],
   ['null', 'foreign'],
   ['name,room\nMop,Kitchen', 'foreign'],
-  ['{"app":"room-based-chore","format":2}', 'newer'],
+  ['{"app":"room-based-chore","format":3}', 'newer'],
   [FIXTURE.replace('"weekly"', '"hourly"'), 'damaged'],
 ])('bad file %# is refused', (text, problem) => expect(readBackup(text)).toBe(problem));
 
@@ -57,7 +62,7 @@ describe('a shared home', () => {
     for (const name of ['Dust', 'Paint']) member.actions.deleteChore(member.chore(name).id);
     await member.sync.run();
     now += days * DAY;
-    await server.households.purgeTombstones();
+    await server.purge();
 
     const fresh = await phoneOn(server.api, clock);
     fresh.backups.restore(backup);

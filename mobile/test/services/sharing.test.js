@@ -51,7 +51,7 @@ test('long absence: a chore deleted 31 days ago stays deleted', async () => {
   owner.actions.deleteChore(owner.chore('Mop').id);
   await owner.sync.run();
   now += 31 * DAY;
-  await server.households.purgeTombstones();
+  await server.purge();
   await syncAll(member, owner);
   for (const phone of [owner, member]) expect(choreNames(phone)).toEqual(['Dust', 'Sweep']);
 });
@@ -81,25 +81,27 @@ test('emptied server: sharing is lost, the home is whole, and a member can share
   ]);
 });
 
-test('ten seconds on an empty database: asked about once, and resumed at the next opening with the same owner', async () => {
-  const { owner, member } = await aSharedHome();
-  const asked = jest.spyOn(server.api, 'changes');
-  server.store.switches.notFound = true;
-  await syncAll(owner, member);
-  expect([asked.mock.calls.length, owner.state().home.membership.sharingLost]).toEqual([2, true]);
-  owner.actions.tick(owner.chore('Mop').id);
-  await settle();
+test.each(['during', 'after', 'never'])(
+  'a spell on an empty database, dismissed %s: sharing goes on, with its owner',
+  async (when) => {
+    const { owner, member } = await aSharedHome();
+    server.store.switches.notFound = true;
+    await syncAll(owner, member);
+    expect(owner.state().home.membership.sharingLost).toBe(true);
+    owner.actions.tick(owner.chore('Mop').id);
+    if (when === 'during') await Promise.resolve(owner.sharing.dismissLoss()).then(owner.sync.run);
+    server.store.switches.notFound = false;
+    if (when === 'after') owner.sharing.dismissLoss();
 
-  server.store.switches.notFound = false;
-  const reopened = [await launch(owner.device), await launch(member.device)];
-  await syncAll(...reopened);
-  expect(reopened[1].chore('Mop').dueDate).toBe('2027-01-13');
-  reopened[0].sharing.disconnect();
-  await reopened[0].sync.run();
-  expect(server.store.shares.size).toBe(0);
-});
+    await syncAll(owner, member);
+    expect(member.chore('Mop').dueDate).toBe('2027-01-13');
+    owner.sharing.disconnect();
+    await owner.sync.run();
+    expect(server.store.shares.size).toBe(0);
+  },
+);
 
-test('Share resumes a lost share that is back, and a dismissed one is never asked about', async () => {
+test('Share resumes a lost share that is back, and one that was given up is never asked about', async () => {
   const { owner, member, code } = await aSharedHome();
   server.store.switches.notFound = true;
   await syncAll(owner, member);
@@ -110,13 +112,91 @@ test('Share resumes a lost share that is back, and a dismissed one is never aske
   expect([owner, member].map((phone) => phone.state().home.membership.joinCode)).toEqual([code, null]);
 });
 
+test('a stopped share is stopped again once at each opening, for a year, and only the last five are', async () => {
+  const owner = await aPhone({ Kitchen: ['Mop'] });
+  for (let shares = 0; shares < 7; shares++)
+    await owner.sharing.share().then(owner.sharing.disconnect).then(owner.sync.run);
+  const revokes = jest.spyOn(server.api, 'revoke');
+  const counts = [];
+  for (const days of [0, 364, 2]) {
+    now += days * DAY;
+    owner.sync.noteOpening();
+    await syncAll(owner);
+    counts.push(revokes.mock.calls.splice(0).length);
+  }
+  expect(counts).toEqual([5, 5, 0]);
+});
+
+describe('joining the same household under a new code', () => {
+  let owner, member, newCode;
+  beforeEach(async () => {
+    ({ owner, member } = await aSharedHome());
+    owner.sharing.disconnect();
+    await syncAll(owner, member);
+    owner.actions.tick(owner.chore('Dust').id);
+    await owner.sharing.share();
+    newCode = owner.state().home.membership.joinCode;
+  });
+
+  test.each([
+    ['keep', '2027-01-13'],
+    ['replace', '2027-01-06'],
+  ])('asks about this device’s tick, and can %s', async (choice, dueDate) => {
+    member.actions.tick(member.chore('Mop').id);
+    expect(await member.join(newCode)).toMatchObject({ keepable: 1 });
+    await member.join(newCode, choice);
+    await syncAll(member, owner);
+    expect([owner.chore('Mop').dueDate, member.chore('Dust').dueDate]).toEqual([dueDate, '2027-01-13']);
+  });
+
+  test('asks nothing if there is nothing to lose', async () => {
+    expect([await member.join(newCode), member.chore('Dust').dueDate]).toEqual([null, '2027-01-13']);
+  });
+});
+
+test('Share in two windows at once leaves one share', async () => {
+  const first = await aPhone({ Kitchen: ['Mop'] });
+  const second = await launch(first.device);
+  await Promise.all([first.sharing.share(), second.sharing.share()]);
+  await syncAll(first, second);
+  const reopened = await launch(first.device);
+  expect([...server.store.shares.keys()]).toEqual([reopened.state().home.membership.joinCode]);
+});
+
+describe('a server of an earlier release', () => {
+  const withoutMarks = (calls) => (call, name) =>
+    calls.push(name) && call().then((reply) => reply && { ...reply, mark: '' });
+
+  test('is sent no change and asked once a round, and gets the change when it has been updated', async () => {
+    const { owner, member } = await aSharedHome();
+    const calls = [];
+    owner.line.carry = withoutMarks(calls);
+    await owner.sync.run();
+    owner.actions.tick(owner.chore('Mop').id);
+    await owner.sync.run();
+    expect([calls, owner.state().syncFailure]).toEqual([['changes', 'changes'], 'oldServer']);
+    owner.line.carry = (call) => call();
+    await owner.sync.run().then(member.sync.run);
+    expect(member.chore('Mop').dueDate).toBe('2027-01-13');
+  });
+
+  test('is neither joined nor left holding a share', async () => {
+    const { code } = await aSharedHome();
+    const guest = await aPhone({ Shed: ['Tidy'] });
+    guest.line.carry = withoutMarks([]);
+    expect([await guest.join(code), await guest.sharing.share()]).toEqual(['oldServer', 'oldServer']);
+    await guest.sync.run();
+    expect([[...server.store.shares.keys()], guest.state().home.membership.ownerKey]).toEqual([[code], null]);
+  });
+});
+
 test('the owner stops sharing while the Replace question is open: the code is not found, and the home is kept', async () => {
   const { owner, code } = await aSharedHome();
   const guest = await aPhone({ Shed: ['Tidy'] });
   expect(await guest.join(code)).toMatchObject({ unsent: 0 });
   owner.sharing.disconnect();
   await owner.sync.run();
-  expect([await guest.join(code, { isAgreed: true }), choreNames(guest)]).toEqual(['not_found', ['Tidy']]);
+  expect([await guest.join(code, 'replace'), choreNames(guest)]).toEqual(['not_found', ['Tidy']]);
 });
 
 test('a full household is noticed in a few requests, and still takes ticks', async () => {
@@ -151,7 +231,7 @@ test('a record that can’t be read stops no other, is never overwritten, and is
 
   const asked = jest.spyOn(server.api, 'changes');
   await (await launch(member.device)).sync.run();
-  expect(asked.mock.calls[0][1].since).toBe(0);
+  expect(asked.mock.calls[0][1].mark).toBe('');
 });
 
 test('leaving waits three seconds for a server that hangs', async () => {
@@ -239,7 +319,7 @@ describe('when the reply to sharing is lost', () => {
   test('deleting the household still takes it off the server', async () => {
     owner.actions.deleteHousehold();
     await owner.sync.run().then(settle);
-    expect([server.store.shares.size, owner.storage.data.size]).toEqual([0, 0]);
+    expect([server.store.shares.size, [...owner.storage.data.keys()]]).toEqual([0, ['rbc/revocations']]);
   });
 });
 
@@ -252,8 +332,7 @@ test('nothing is shared while the owner’s key can’t be stored', async () => 
 test('a reply to Share that comes after joining another home leaves that home alone', async () => {
   const { code } = await aSharedHome();
   const late = await aPhone({ Shed: ['Tidy'] });
-  late.line.carry = (call, name) =>
-    call().finally(() => name === 'share' && late.join(code, { isAgreed: true }));
+  late.line.carry = (call, name) => call().finally(() => name === 'share' && late.join(code, 'replace'));
   await late.sharing.share();
   expect(late.state().home.membership).toMatchObject({ joinCode: code, role: 'member' });
 });
@@ -261,7 +340,7 @@ test('a reply to Share that comes after joining another home leaves that home al
 test('an owner who joins another home stops sharing their own, and their own code does nothing', async () => {
   const [first, second] = [await aSharedHome(), await aSharedHome()];
   expect(await first.owner.join(first.code.toLowerCase())).toBe('ownCode');
-  await first.owner.join(second.code, { isAgreed: true });
+  await first.owner.join(second.code, 'replace');
   await first.owner.sync.run();
   expect([...server.store.shares.keys()]).toEqual([second.code]);
 });

@@ -1,4 +1,4 @@
-import { commit, markSent, tick } from '@room-based-chore/core';
+import { commit, resolveRecords, tick } from '@room-based-chore/core';
 import { homeOf, named } from '../../../core/test/support';
 import { numbered } from '../../../test-support/records';
 import { changesBetween } from '../../src/screens/chores/sink/changes';
@@ -173,5 +173,13 @@ test('it is told of the one chore that changed without the others being read, an
   const reads = jest.spyOn(ticked.chores, 'get');
   expect(between(home, ticked)).toEqual({ changed: [chore.id], ticked: [chore.id], flipped: [chore.id] });
   expect(new Set(reads.mock.calls.flat())).toEqual(new Set([chore.id]));
-  expect(between(ticked, markSent(ticked, { chores: [chore] })).changed).toEqual([]);
+  expect(
+    between(
+      ticked,
+      resolveRecords(ticked, { chores: [structuredClone(chore)] }, (_, record) => ({
+        record,
+        queued: false,
+      })),
+    ).changed,
+  ).toEqual([]);
 });

@@ -1,9 +1,18 @@
-import { blankChoreDraft, isShared, liveChores, liveRooms, SUGGESTIONS } from '@room-based-chore/core';
+import {
+  blankChoreDraft,
+  isShared,
+  liveChores,
+  liveRooms,
+  SUGGESTIONS,
+  wholeHome,
+} from '@room-based-chore/core';
 import { homeRecords, nextId, numbered, storedEntries } from '../../../test-support/records';
 import formatOne from '../fixtures/format-1.json';
 import formatTwo from '../fixtures/format-2.json';
+import formatTwoUnsent from '../fixtures/format-2-unsent.json';
+import formatThree from '../fixtures/format-3.json';
 import { directServer } from '../support/directApi';
-import { fakeStorage, launch, settle } from '../support/fakeDevice';
+import { asSeen, fakeStorage, launch, settle } from '../support/fakeDevice';
 
 const RECORDS = homeRecords({ Kitchen: ['Mop', 'Sweep'], Hall: ['Dust'] });
 const aStoredHome = () => fakeStorage(storedEntries(RECORDS));
@@ -17,32 +26,66 @@ const entriesOf = (fixture) => Object.entries(fixture).map(([key, value]) => [ke
 function expectWhole({ home, settings, reminderLog, revocations, setAside }, fixture) {
   const stored = (part) =>
     Object.entries(fixture).flatMap(([key, value]) => (key.includes(part) ? [value] : []));
-  expect([...home.rooms.values()]).toMatchObject(stored('/room/'));
-  expect([...home.chores.values()]).toMatchObject(stored('/chore/'));
-  expect([home.household, home.membership, settings, reminderLog, revocations]).toMatchObject(
-    ['/household', '/membership', '/settings', '/reminderLog', '/revocations'].flatMap(stored),
-  );
-  expect([home.chores.size, setAside.total]).toEqual([4, 0]);
+  const entries = [home.household, ...home.rooms.values(), ...home.chores.values()];
+  expect(entries).toMatchObject(['/household', '/room/', '/chore/'].flatMap(stored).map(asSeen));
+  const [{ history, ...membership }] = stored('/membership');
+  expect({ membership: home.membership, settings, reminderLog, revocations, setAside }).toMatchObject({
+    membership,
+    settings: fixture['rbc/settings'],
+    reminderLog: fixture['rbc/reminderLog'] ?? {},
+    revocations: fixture['rbc/revocations'] ?? [],
+    setAside: { total: 0 },
+  });
+  expect([...home.graves]).toEqual(stored('/graves').flat());
 }
 
-test('a home stored in format 2 opens whole, and opening it writes nothing', async () => {
-  const storage = fakeStorage(entriesOf(formatTwo));
-  expectWhole((await launch({ storage })).state(), formatTwo);
+test('a home stored in format 3 opens whole, and opening it writes nothing', async () => {
+  const storage = fakeStorage(entriesOf(formatThree));
+  expectWhole((await launch({ storage })).state(), formatThree);
   expect(storage.written).toEqual([]);
 });
 
-test('a home stored in format 1 opens whole, wherever its migration is cut off, and only once is it stored', async () => {
+test.each([
+  ['1', formatOne],
+  ['2', formatTwo],
+  ['2, with every kind of unsent change,', formatTwoUnsent],
+])('a home stored in format %s opens whole, wherever its migration is cut off', async (_format, fixture) => {
   for (let writes = 0, isFinished = false; !isFinished; writes++) {
-    const storage = Object.assign(fakeStorage(entriesOf(formatOne)), { writesLeft: writes });
+    const storage = Object.assign(fakeStorage(entriesOf(fixture)), { writesLeft: writes });
     const cutOff = (await launch({ storage })).state();
     isFinished = !cutOff.saveFailed;
     const left = fakeStorage(storage.data);
-    for (const state of [cutOff, (await launch({ storage: left })).state()]) expectWhole(state, formatOne);
+    for (const state of [cutOff, (await launch({ storage: left })).state()]) expectWhole(state, fixture);
     expect([left.data.size, JSON.parse(left.data.get('rbc/head')).format]).toEqual([
-      Object.keys(formatOne).length,
-      2,
+      Object.keys(fixture).length,
+      3,
     ]);
   }
+});
+
+test('changes that 1.1.0 left unsent merge with what a partner on 1.1.0 has done since', async () => {
+  const now = () => new Date('2027-01-06T14:00Z');
+  const app = await launch({ storage: fakeStorage(entriesOf(formatTwoUnsent)), now });
+  const [{ home }, server] = [app.state(), directServer(Date.now)];
+  const noted = Object.entries(formatTwoUnsent)
+    .filter(([key]) => key.includes('/chore/'))
+    .map(([, { record, base, offered }]) =>
+      record.name.includes('lost reply') ? offered[0] : (base ?? record),
+    )
+    .filter(({ name }) => !['Not done', 'Bike', 'Oil'].includes(name))
+    .map((chore) => ({ ...chore, note: 'Theirs', updatedAt: '2027-01-06T12:00:00.000Z' }));
+  const { joinCode } = await server.api.share(nextId(), { ...wholeHome(home), chores: noted });
+  await server.api.push(joinCode, wholeHome(home));
+  const merged = (await server.api.join(joinCode)).chores.filter(({ deleted }) => !deleted);
+  expect(Object.fromEntries(merged.map(({ name, note, dueDate }) => [name, `${note} ${dueDate}`]))).toEqual({
+    Ticked: 'Theirs 2027-01-13',
+    'A new name': 'Theirs 2027-01-06',
+    'Put off': 'Theirs 2027-01-07',
+    'Not done': 'null 2027-01-06',
+    'Undone after a lost reply': 'Theirs 2027-01-06',
+    'New rhythm': 'Theirs 2027-02-06',
+    Added: 'Theirs 2027-01-06',
+  });
 });
 
 test.each([1, 2])('a home of format %d whose head is gone or damaged keeps its code', async (format) => {
@@ -71,7 +114,7 @@ test('a tick is one write, holding the record and its mark, however large the ho
   app.actions.tick(app.chore('Chore 7').id);
   await settle();
   expect(storage.written.map((key) => JSON.parse(storage.data.get(key)))).toEqual([
-    { record: app.chore('Chore 7'), queued: true, base: null },
+    { record: app.chore('Chore 7'), queued: true },
   ]);
 });
 
@@ -79,7 +122,7 @@ describe('killed at every write', () => {
   const roomDraft = { name: 'Shed', type: 'custom', color: '#2F7A4B', icon: 'home' };
   const joinOther = async (app, { api }) => {
     const { joinCode } = await api.share(nextId(), homeRecords({ Garden: ['Mow', 'Weed'] }));
-    await app.join(joinCode, { isAgreed: true });
+    await app.join(joinCode, 'replace');
   };
   const flatten = ({ home }) =>
     new Map(
@@ -121,7 +164,7 @@ describe('killed at every write', () => {
 
   test.each([
     ['tick', (app) => app.actions.tick(app.chore('Mop').id)],
-    ['not done', (app) => app.actions.untick(app.chore('Mop').id)],
+    ['put off', (app) => app.actions.postpone(app.chore('Mop').id, 'tomorrow')],
     [
       'add a chore',
       (app) => app.actions.addChore({ ...blankChoreDraft(app.room('Hall').id, '2027-01-06'), name: 'New' }),

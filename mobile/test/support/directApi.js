@@ -1,6 +1,7 @@
 import { snapshotSchema } from '@room-based-chore/core';
 import { createSnapshots } from '../../../backend/src/services/snapshots';
 import { createHouseholds } from '../../../backend/src/services/households';
+import { purge } from '../../../backend/src/services/upkeep';
 import { ApiError, found } from '../../../backend/src/services/apiError';
 import { createMemoryStore } from '../../../test-support/memoryStore';
 import { ApiFailure } from '../../src/api/client';
@@ -9,7 +10,7 @@ import { ApiFailure } from '../../src/api/client';
 export function directServer(now) {
   const store = createMemoryStore();
   const households = createHouseholds(store, now);
-  const find = async (code) => found(await store.findByCode(code));
+  const find = async (code) => found(await households.find(code));
   const snapshots = createSnapshots(store);
   const received = async (pending) =>
     snapshotSchema.parse(JSON.parse([...(await (await pending).read())].join('')));
@@ -17,7 +18,7 @@ export function directServer(now) {
     share: households.share,
     join: async (code) => received(snapshots.whole(await find(code))),
     changes: async (code, cursor) => received(snapshots.changes(await find(code), cursor)),
-    push: async (code, records, builtOn) => households.push(await find(code), records, builtOn),
+    push: async (code, records) => households.push(await find(code), records),
     revoke: async (code, key) => households.revoke(await find(code), key),
   };
   const api = throughEachCall(calls, (call) =>
@@ -25,7 +26,7 @@ export function directServer(now) {
       Promise.reject(new ApiFailure(error instanceof ApiError ? error.code : 'offline')),
     ),
   );
-  return { store, households, api };
+  return { store, api, purge: () => purge(store, now()) };
 }
 
 /** An API whose every call goes through `carry(call, name, args)`. */

@@ -32,6 +32,12 @@ export function fakeNotifier() {
   };
 }
 
+/** What a stored entry means to its user, in any format. */
+export const asSeen = ({ record: { updatedAt, suggestionId, ...fields }, queued }) => ({
+  record: fields.deleted ? fields : { ...fields, ...(suggestionId && { suggestionId }) },
+  queued,
+});
+
 /** The real services, opened on a pretend device. */
 export async function launch(device, create = createServices) {
   const services = create({

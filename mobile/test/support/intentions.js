@@ -1,95 +1,126 @@
 // What people did, as each saw it on their own phone, and what that entitles them to. It shares no code with sync.
 
-const THINGS = {
+const TICKS_KEPT = 6;
+const PARTS = {
   name: ['name'],
   note: ['note'],
   room: ['roomId'],
+  rhythm: ['recurrence', 'interval'],
   colour: ['color'],
   place: ['sortOrder'],
-  tick: ['dueDate', 'prevDueDate', 'lastDoneAt', 'lastDoneBy'],
 };
 
-const valueOf = (record, thing) => JSON.stringify(THINGS[thing].map((field) => record[field]));
+const valueOf = (record, part) => JSON.stringify(PARTS[part].map((field) => record[field]));
 
-export const liveRecords = (home) =>
+export const allRecords = (home) =>
   new Map(
-    [home.household, ...home.rooms.values(), ...home.chores.values()]
-      .filter(({ record }) => !record.deleted)
-      .map(({ record }) => [record.id, record]),
+    [home.household, ...home.rooms.values(), ...home.chores.values()].map(({ record }) => [
+      record.id,
+      record,
+    ]),
   );
+
+export const liveRecords = (home) => new Map([...allRecords(home)].filter(([, { deleted }]) => !deleted));
+
+/** The stored ticks, as `docs/api.md` describes them. */
+const ticksIn = (record) =>
+  (record?.facts?.ticks ?? []).map(([by, due, , at, stamp = at, isUndone = false]) => ({
+    answer: `${by} ${due}`,
+    id: `${by} ${due} ${stamp}`,
+    stamp,
+    isUndone,
+  }));
 
 export function createIntentions(home) {
   const stories = new Map();
   const tell = (record) =>
-    stories.set(record.id, { first: record, changes: [], deletions: [], wasFinished: false });
+    stories.set(record.id, {
+      first: record,
+      changes: [],
+      deletions: [],
+      ticks: new Map(),
+      wasFinished: false,
+    });
   liveRecords(home).forEach(tell);
-  const weather = { months: 0, restores: 0 };
 
-  function note(phone, before, after) {
+  function note(before, after) {
     const [was, is] = [liveRecords(before), liveRecords(after)];
     for (const [id, record] of is) {
       if (!stories.has(id)) tell(record);
       const story = stories.get(id);
-      story.wasFinished ||= record.recurrence === 'once' && record.lastDoneAt !== null;
-      for (const thing of was.has(id) ? Object.keys(THINGS) : []) {
-        const [from, to] = [valueOf(was.get(id), thing), valueOf(record, thing)];
-        if (from !== to) story.changes.push({ phone, thing, from, to });
+      story.wasFinished ||= record.recurrence === 'once' && record.prevDueDate !== null;
+      for (const tick of ticksIn(record))
+        if (!story.ticks.get(tick.id)?.isUndone) story.ticks.set(tick.id, tick);
+      for (const part of was.has(id) ? Object.keys(PARTS) : []) {
+        const [from, to] = [valueOf(was.get(id), part), valueOf(record, part)];
+        if (from !== to) story.changes.push({ part, from, to });
       }
     }
     for (const [id, record] of was) {
       if (is.has(id)) continue;
       const withRoom = 'roomId' in record && !is.has(record.roomId);
       const choresSeen = [...was.values()].filter(({ roomId }) => roomId === id).map((chore) => chore.id);
-      stories.get(id).deletions.push({ withRoom, roomId: record.roomId, choresSeen });
+      stories.get(id).deletions.push({ withRoom, choresSeen });
     }
   }
 
-  const movesOf = (story) => story.changes.filter(({ thing }) => thing === 'room');
+  const changesOf = (story, part) => story.changes.filter((change) => change.part === part);
 
-  /** A value may stand if someone chose it and nobody who saw it replaced it for good. */
-  function faultInValue({ first, changes: all }, record, thing) {
-    const changes = all.filter((change) => change.thing === thing);
-    const value = valueOf(record, thing);
-    if (changes.length === 0) return value !== valueOf(first, thing) && `a ${thing} changed by itself`;
-    if (changes.every(({ phone }) => phone === changes[0].phone) && value === changes.at(-1).to) return false;
-    const chosenAt = changes.findLastIndex(({ to }) => to === value);
-    const isOthersToo = changes.some(({ phone }) => phone !== changes[0].phone);
-    const isChosenTwice =
-      changes.filter(({ to }) => to === value).length + Number(value === valueOf(first, thing)) > 1;
-    const wasReplaced = changes.some(({ from }) => from === value);
-    if (chosenAt >= 0 && isOthersToo && (!wasReplaced || isChosenTwice)) return false;
-    // After a restore, or a lost reply and 30 days, two changes to one thing may be told apart only by stamps.
-    if (chosenAt >= 0 && weather.restores + weather.months > 0 && all.length > changes.length) return false;
-    return `a change of ${thing} was lost`;
+  /** With true clocks the last change stands. With any, it is one that nobody who saw it has replaced. */
+  function faultInValue(story, record, part, areClocksTrue) {
+    const changes = changesOf(story, part);
+    const value = valueOf(record, part);
+    const last = changes.at(-1)?.to ?? valueOf(story.first, part);
+    if (value === last) return false;
+    const chosen = changes.filter(({ to }) => to === value).length;
+    const isChosenTwice = chosen + Number(value === valueOf(story.first, part)) > 1;
+    const mayStand = chosen > 0 && (isChosenTwice || !changes.some(({ from }) => from === value));
+    return (areClocksTrue || !mayStand) && `a change of ${part} was lost`;
+  }
+
+  /** A chore keeps its newest six answers, and of one device's answers to one due date the last. */
+  function faultInTicks({ ticks }, record) {
+    const made = [...ticks.values()];
+    const lastAnswers = made.filter(
+      (tick) => !made.some(({ answer, stamp }) => answer === tick.answer && stamp > tick.stamp),
+    );
+    const kept = new Map(ticksIn(record).map((tick) => [tick.id, tick]));
+    for (const tick of lastAnswers) {
+      const isAmongNewest = lastAnswers.filter(({ stamp }) => stamp >= tick.stamp).length <= TICKS_KEPT;
+      if (!kept.has(tick.id) && isAmongNewest) return 'a tick was lost';
+      if (kept.has(tick.id) && kept.get(tick.id).isUndone !== tick.isUndone)
+        return 'a tick was taken back, or not, by itself';
+    }
+    const isDone = [...kept.values()].some(({ isUndone }) => !isUndone);
+    return isDone !== Boolean(record.lastDoneAt) && 'a chore’s fields don’t show its ticks';
   }
 
   function faultInChore(story, record) {
-    const { deletions, wasFinished } = story;
-    const moves = movesOf(story);
-    if (record) {
-      // Once a tombstone is purged, a phone can't tell a deletion by hand from the kinds that yield.
-      const isUnknowable = weather.months > 0 && (moves.length > 0 || wasFinished);
-      const stands = deletions.some(({ withRoom }) => !withRoom || moves.length === 0);
-      return stands && !isUnknowable && 'a deleted chore came back';
-    }
-    if (deletions.length === 0) return !wasFinished && 'a chore vanished';
-    const wasMovedOut =
-      moves.length === 1 &&
-      deletions.every(({ withRoom, roomId }) => withRoom && JSON.stringify([roomId]) === moves[0].from);
-    return wasMovedOut && !wasFinished && weather.months === 0 && 'a chore went with a room that it had left';
+    const { deletions, wasFinished, ticks } = story;
+    const wasMoved = changesOf(story, 'room').length > 0;
+    if (record)
+      return deletions.some(({ withRoom }) => !withRoom || !wasMoved) && 'a deleted chore came back';
+    // One phone's tick finishes a chore that another has made a one-off.
+    const mayBeFinished =
+      wasFinished ||
+      (ticks.size > 0 &&
+        [story.first.recurrence, ...changesOf(story, 'rhythm').map(({ to }) => to)].join().includes('once'));
+    return deletions.length === 0 && !mayBeFinished && 'a chore vanished';
   }
 
   function faultInRoom(id, { deletions }, record) {
     if (!record) return deletions.length === 0 && 'a room vanished';
     const hasBeenIn = (story) =>
-      story.first.roomId === id || movesOf(story).some(({ to }) => to.includes(id));
+      story.first.roomId === id || changesOf(story, 'room').some(({ to }) => to.includes(id));
     const isNewcomer = (story) =>
       hasBeenIn(story) &&
-      (movesOf(story).length > 0 || deletions.some(({ choresSeen }) => !choresSeen.includes(story.first.id)));
+      (changesOf(story, 'room').length > 0 ||
+        deletions.some(({ choresSeen }) => !choresSeen.includes(story.first.id)));
     return deletions.length > 0 && ![...stories.values()].some(isNewcomer) && 'a deleted room came back';
   }
 
-  function faultIn(end) {
+  /** `erased` has the ids whose text was dropped 30 days after a deletion. */
+  function faultIn(end, { areClocksTrue, erased }) {
     const live = liveRecords(end);
     for (const [id, story] of stories) {
       const record = live.get(id);
@@ -97,18 +128,13 @@ export function createIntentions(home) {
       const fault = isChore ? faultInChore(story, record) : faultInRoom(id, story, record);
       if (fault) return fault;
       if (record && isChore && !live.has(record.roomId)) return 'a live chore is on no screen';
-      // What was deleted and came back contradicted everything that its deleter didn't know.
-      const lost =
-        record &&
-        story.deletions.length === 0 &&
-        !(story.wasFinished && weather.months > 0) &&
-        Object.keys(THINGS)
-          .map((thing) => faultInValue(story, record, thing))
-          .find(Boolean);
+      if (!record || erased.has(id)) continue;
+      const faults = Object.keys(PARTS).map((part) => faultInValue(story, record, part, areClocksTrue));
+      const lost = faults.find(Boolean) || faultInTicks(story, record);
       if (lost) return lost;
     }
     return [...live.keys()].every((id) => stories.has(id)) ? null : 'a record came from nowhere';
   }
 
-  return { note, weather, faultIn };
+  return { note, faultIn };
 }

@@ -1,16 +1,25 @@
-import { blankChoreDraft, liveChores, liveRooms, PALETTE } from '@room-based-chore/core';
+import {
+  blankChoreDraft,
+  hasExpired,
+  isSameData,
+  liveChores,
+  liveRooms,
+  merge,
+  PALETTE,
+  RECURRENCES,
+  shiftDay,
+} from '@room-based-chore/core';
 import { seeded } from '../../../test-support/chance';
 import { homeRecords, nextId, storedEntries } from '../../../test-support/records';
 import { directServer, throughEachCall } from './directApi';
 import { fakeStorage, launch, settle } from './fakeDevice';
-import { createIntentions, liveRecords } from './intentions';
+import { allRecords, createIntentions, liveRecords } from './intentions';
 import { DAY, HOUR } from './localClock';
 import { createNetwork } from './network';
 
 const STEPS = 200;
 
-const shown = (home) =>
-  JSON.stringify([...liveRecords(home)].sort().map(([, record]) => Object.entries(record).sort()));
+const shown = (home) => Object.fromEntries(liveRecords(home));
 
 function randomEdit(chance, { actions, state }, chosenChore) {
   const { home, today } = state();
@@ -24,6 +33,11 @@ function randomEdit(chance, { actions, state }, chosenChore) {
     [3, () => [actions.tick(chore), actions.undo()]],
     [2, () => actions.postpone(chore, chance.pick(['tomorrow', 'nextWeek', 'skip']))],
     [1, () => actions.doneYesterday(chore)],
+    [2, actions.spreadOut],
+    [2, () => actions.editChore(chore, { recurrence: chance.pick(RECURRENCES) })],
+    [2, () => actions.editChore(chore, { interval: chance.between(1, 4) })],
+    [1, () => actions.editChore(chore, { keepsWeekday: chance.pick([true, false]) })],
+    [2, () => actions.editChore(chore, { dueDate: shiftDay(today, chance.between(-9, 30)) })],
     [4, actions.undo],
     [3, () => actions.untick(chore)],
     [7, () => actions.editChore(chore, { name })],
@@ -45,8 +59,7 @@ function randomEdit(chance, { actions, state }, chosenChore) {
 /** One run of three phones on one household. Resolves to what went wrong, or null. */
 export async function simulateSharing(seed) {
   const chance = seeded(seed);
-  // Not every run has every trouble, so that what one of them excuses is still checked in other runs.
-  const [hasLongAbsences, hasRestores] = [seed % 2, Math.floor(seed / 2) % 2];
+  const [hasLongAbsences, hasRestores, hasSkew] = [1, 2, 4].map((bit) => Number((seed & bit) > 0));
   let now = Date.parse('2027-01-06T10:00Z');
   const server = directServer(() => now++);
   const network = createNetwork(chance);
@@ -56,10 +69,18 @@ export async function simulateSharing(seed) {
   });
   const phones = [storedEntries(records), [], []].map((entries) => ({
     storage: fakeStorage(entries),
-    skew: chance.pick([-48, -1, 0, 0, 48]) * HOUR,
+    skew: chance.pick([-48, -1, 0, 0, 48]) * HOUR * hasSkew,
   }));
   let restore = null;
-  let isRestoreUnheard = false;
+  /** What all the changes come to when each reaches one server, which never forgets. */
+  const undisturbed = new Map();
+  const erased = new Set();
+
+  function witness({ home }) {
+    for (const [id, record] of home ? allRecords(home) : [])
+      undisturbed.set(id, merge(undisturbed.get(id) ?? record, record));
+    for (const id of home?.graves.keys() ?? []) erased.add(id);
+  }
 
   async function restart(phone) {
     const life = (phone.life = {});
@@ -71,12 +92,16 @@ export async function simulateSharing(seed) {
       api: throughEachCall(server.api, carry),
       now: () => new Date(now + phone.skew),
     });
+    witness(phone.app.state());
+    phone.app.store.subscribe((state, previous) => state.home !== previous.home && witness(state));
   }
 
   function edit(phone, chore) {
     const before = phone.app.state().home;
     randomEdit(chance, phone.app, chore);
-    intentions.note(phones.indexOf(phone), before, phone.app.state().home);
+    intentions.note(before, phone.app.state().home);
+    // Skewed clocks make equal stamps; true ones must give a last change.
+    if (!hasSkew) now += 10;
   }
 
   async function syncAll(rounds) {
@@ -85,7 +110,6 @@ export async function simulateSharing(seed) {
     for (let round = 0; round < rounds; round++) {
       for (const { app } of phones) {
         app.actions.catchUpWithClock();
-        app.sync.askAgain();
         await app.sync.run();
       }
     }
@@ -93,15 +117,12 @@ export async function simulateSharing(seed) {
   }
 
   async function passAMonth() {
-    // What a restore lost can be told from later work only for 30 days, and no backup is as old as that.
-    if (isRestoreUnheard) await syncAll(1);
     await network.drain();
     const away = chance.pick(phones);
     for (const phone of phones) phone.isAway = phone === away;
-    [restore, isRestoreUnheard] = [null, false];
     now += 31 * DAY;
-    intentions.weather.months++;
-    await server.households.purgeTombstones();
+    for (const { key } of await server.store.findTombstones(now - 30 * DAY)) erased.add(key.split('/')[1]);
+    await server.purge();
   }
 
   // Equal stamps need two phones on one chore at one moment, which chance alone seldom arranges.
@@ -113,8 +134,6 @@ export async function simulateSharing(seed) {
   function backUpOrRestore() {
     if (!restore || chance.between(0, 2) === 0) return (restore = server.store.backUp());
     restore();
-    isRestoreUnheard = true;
-    intentions.weather.restores++;
   }
 
   /** For a few calls the database fails, or is an empty one. */
@@ -149,10 +168,19 @@ export async function simulateSharing(seed) {
     await settle();
   }
 
-  // The longest chain: a restore is noticed, the lost version and its change go, then a clean-up, then the news.
-  await syncAll(5);
+  // The longest chain: what was lost is sent again, that finishes a one-off, its clean-up is sent, and is heard of.
+  await syncAll(4);
   const homes = phones.map(({ app }) => app.state().home);
   if (homes.some(({ membership }) => membership.sharingLost || !membership.joinCode))
     return 'sharing did not resume';
-  return new Set(homes.map(shown)).size > 1 ? 'the phones disagree' : intentions.faultIn(homes[0]);
+  if (homes.some((home) => !isSameData(shown(home), shown(homes[0])))) return 'the phones disagree';
+  const end = liveRecords(homes[0]);
+  for (const [id, record] of undisturbed) {
+    const isAsItWouldBe = // A finished one-off would have been cleaned up too.
+      record.deleted || hasExpired(record, phones[0].app.state().today)
+        ? !end.has(id)
+        : end.has(id) && (erased.has(id) || isSameData(end.get(id), record));
+    if (!isAsItWouldBe) return 'the troubles changed the outcome';
+  }
+  return intentions.faultIn(homes[0], { areClocksTrue: !hasSkew, erased });
 }

@@ -1,5 +1,6 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { TextProps } from 'react-native';
+import { afterPaint } from '@/services/afterPaint';
 import type { TextLine } from './useTextLines';
 
 /** A line can come in pieces: its trailing space, and each run of another direction. */
@@ -22,8 +23,9 @@ function linesOf(element: HTMLElement): TextLine[] {
 export function useTextLines(text: string, isWanted: boolean): [TextLine[], TextProps] {
   const ref = useRef<HTMLElement>(null);
   const [lines, setLines] = useState<TextLine[]>([]);
-  useLayoutEffect(() => {
-    if (isWanted && ref.current) setLines(linesOf(ref.current));
+  // Measuring forces a layout, which the tick's own frame has no time for.
+  useEffect(() => {
+    if (isWanted) return afterPaint(() => ref.current && setLines(linesOf(ref.current)));
   }, [text, isWanted]);
   return [lines, { ref } as TextProps];
 }

@@ -11,6 +11,7 @@ export function QuestionSheet({
   cancelLabel = t('common.cancel'),
   isHarmless,
   onConfirm,
+  alternative,
 }: Question) {
   const { closeThen, dismiss } = useSheets();
   useAnnouncement(`${title} ${message}`);
@@ -18,6 +19,7 @@ export function QuestionSheet({
     <SheetFrame
       title={title}
       cancel={{ label: cancelLabel, onPress: dismiss }}
+      alternative={alternative && { ...alternative, onPress: closeThen(alternative.onPress) }}
       confirm={{ label: confirmLabel, onPress: closeThen(onConfirm), destructive: !isHarmless }}
     >
       <AppText tone="grey" role="alert">

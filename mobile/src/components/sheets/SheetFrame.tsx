@@ -21,6 +21,7 @@ interface Props {
   corner?: ReactNode;
   cancel: SheetAction;
   confirm?: SheetAction;
+  alternative?: SheetAction;
   /** A problem with the whole sheet, shown just above its buttons. */
   error?: string;
   /** How many saves were refused. Each brings the first field at fault into view. */
@@ -36,6 +37,7 @@ export function SheetFrame({
   corner,
   cancel,
   confirm,
+  alternative,
   error,
   refusals = 0,
   holdsList,
@@ -52,6 +54,7 @@ export function SheetFrame({
       {holdsList ? children : <FormScroll refusals={refusals}>{children}</FormScroll>}
       <View style={styles.foot}>
         <Remark text={error} isError />
+        {alternative && <Button {...alternative} />}
         <View style={styles.buttons}>
           <Button {...cancel} kind="soft" style={styles.button} />
           {confirm && <Button {...confirm} style={styles.button} />}

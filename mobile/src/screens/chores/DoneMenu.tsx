@@ -1,12 +1,13 @@
 import {
+  backdateTick,
   type Chore,
-  dateBeforeTick,
-  dateIfDoneYesterday,
   type Day,
   dayOf,
   endOfDay,
   isFinished,
-  nextDueDate,
+  noonOf,
+  tick,
+  untick,
 } from '@room-based-chore/core';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import type { IconName } from '@/components/ui/Icon';
@@ -35,22 +36,24 @@ export function DoneMenu({ chore, onDoneAgain }: { chore: Chore; onDoneAgain: ()
   const deviceId = useAppState(({ settings }) => settings.deviceId);
   useOpenChore(chore.id);
 
+  // Each choice is tried out, to say the date that it leads to.
+  const now = noonOf(today);
   const choice = (icon: IconName, label: string, day: Day, act: () => void) => ({
     icon,
     label,
     detail: dueText(day, today),
     onPress: closeThen(act),
   });
-  const notDone = choice('arrow-undo-outline', t('room.notDone'), dateBeforeTick(chore), () =>
+  const notDone = choice('arrow-undo-outline', t('room.notDone'), untick(chore, deviceId, now).dueDate, () =>
     actions.untick(chore.id),
   );
   const doneAgain = choice(
     'checkmark-done-outline',
     t('room.doneAgain'),
-    nextDueDate(chore, today),
+    tick(chore, deviceId, now).dueDate,
     onDoneAgain,
   );
-  const earlierDate = dateIfDoneYesterday(chore, today);
+  const earlierDate = backdateTick(chore, now)?.dueDate;
   const yesterday = earlierDate
     ? [choice('moon-outline', t('room.doneYesterday'), earlierDate, () => actions.doneYesterday(chore.id))]
     : [];

@@ -7,6 +7,7 @@ import {
   findChore,
   isPossibleDate,
   keptWeekday,
+  noonOf,
   type Postponement,
   weekdayOf,
   withEdits,
@@ -29,11 +30,12 @@ export function useChoreForm(roomId: string, chore?: Chore) {
   useOpenChore(id);
 
   const { dueDate: givenDate, ...edited } = form.edited;
-  const ownDate = chore && latest ? withEdits(latest, edited, today).dueDate : today;
+  const ownDate = chore && latest ? withEdits(latest, edited, noonOf(today)).dueDate : today;
   const date = givenDate === null || givenDate === undefined ? {} : { dueDate: givenDate };
   const dueDate = givenDate ?? ownDate;
   const isWhole = isPossibleDate(dueDate);
-  const preview = chore && latest && isWhole ? withEdits(latest, { ...edited, ...date }, today) : undefined;
+  const preview =
+    chore && latest && isWhole ? withEdits(latest, { ...edited, ...date }, noonOf(today)) : undefined;
 
   return {
     ...form,

@@ -3,11 +3,13 @@ import { useAppState } from '@/context/ServicesContext';
 import { useHomeWhileFocused } from '@/hooks/useHomeWhileFocused';
 import { t } from '@/locales';
 import { outgoing } from '@/services/sync/outgoing';
+import { isRevoking } from '@/services/sync/revocations';
 
 export function SyncStatus() {
   const { home } = useHomeWhileFocused();
   const refused = useAppState((state) => state.refused);
-  const isRevoking = useAppState(({ revocations }) => revocations.length > 0);
+  const isStopping = useAppState(isRevoking);
+  const isServerOld = useAppState(({ syncFailure }) => syncFailure === 'oldServer');
   const queue = outgoing({ home, refused });
   const line = (key: 'waiting' | 'refused' | 'full' | 'unreadable', { length: count }: readonly unknown[]) =>
     count > 0 && t(`share.${key}`, { count });
@@ -17,7 +19,8 @@ export function SyncStatus() {
       <Remark text={line('refused', queue.invalid)} isError />
       <Remark text={line('full', queue.full)} isError />
       <Remark text={line('unreadable', home?.membership.unreadable ?? [])} isError />
-      <Remark text={isRevoking && t('share.revoking')} />
+      <Remark text={isServerOld && t('share.oldServer')} isError />
+      <Remark text={isStopping && t('share.revoking')} />
     </>
   );
 }

@@ -7,9 +7,9 @@ import { useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { useBusy } from '@/hooks/useBusy';
 import { t } from '@/locales';
-import { replacementText } from '@/locales/phrases';
+import { endsOwnShare, replacementText, sentences } from '@/locales/phrases';
 import { watchLinkedCode } from '@/navigation/addresses';
-import type { JoinFailure, Replacement } from '@/services/sync/joining';
+import type { JoinChoice, JoinFailure, Replacement } from '@/services/sync/joining';
 import { joinFailureText } from './failureText';
 import { SharingPage } from './SharingPage';
 
@@ -22,13 +22,21 @@ export function JoinScreen() {
 
   useEffect(() => watchLinkedCode((linked) => setCode(cleanJoinCode(linked))), []);
 
-  const askToReplace = ({ current, joined, unsent }: Replacement) =>
-    ask({ ...replacementText(current, joined, unsent), onConfirm: () => submit({ isAgreed: true }) });
+  function askToReplace({ current, joined, unsent, keepable }: Replacement) {
+    const question = { ...replacementText(current, joined, unsent), onConfirm: () => submit('replace') };
+    if (keepable === 0) return ask(question);
+    ask({
+      ...question,
+      title: t('join.againTitle', { name: joined.household.record.name }),
+      message: sentences(t('join.againMessage', { count: keepable }), endsOwnShare(current, joined)),
+      alternative: { label: t('join.keep'), onPress: () => submit('keep') },
+    });
+  }
 
-  function submit(options?: { isAgreed: boolean }) {
+  function submit(choice?: JoinChoice) {
     setFailure(null);
     run(
-      () => join(code, options),
+      () => join(code, choice),
       (result) => (typeof result === 'string' ? setFailure(result) : result && askToReplace(result)),
     );
   }

@@ -4,7 +4,7 @@ import type { ShareFailure } from '@/services/sync/sharing';
 
 const SHARING: Partial<Record<ShareFailure, TextKey>> = {
   rate_limited: 'share.tooManyTries',
-  stale: 'share.busy',
+  oldServer: 'share.oldServer',
   too_large: 'share.tooLarge',
   invalid: 'share.turnedDown',
   notSaved: 'trouble.saveFailed',
@@ -13,6 +13,7 @@ const SHARING: Partial<Record<ShareFailure, TextKey>> = {
 const JOINING: Partial<Record<JoinFailure, TextKey>> = {
   not_found: 'join.notFound',
   rate_limited: 'share.tooManyTries',
+  oldServer: 'share.oldServer',
   malformed: 'join.badLength',
   ownCode: 'join.ownCode',
 };

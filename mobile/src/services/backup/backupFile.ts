@@ -2,14 +2,16 @@ import {
   type Home,
   instantSchema,
   type LocalRecord,
+  LONG_AGO,
   membershipSchema,
   timeSchema,
 } from '@room-based-chore/core';
 import * as z from 'zod/mini';
-import { localChoreSchema, localHouseholdSchema, localRoomSchema } from '../storage/format';
+import { gravesSchema, localChoreSchema, localHouseholdSchema, localRoomSchema } from '../storage/format';
+import { withChangeAsFacts } from '../storage/unsentChanges';
 
 const APP = 'room-based-chore';
-const BACKUP_FORMAT = 1;
+const BACKUP_FORMAT = 2;
 
 export const MOST_BACKUP_BYTES = 20 * 1024 * 1024;
 
@@ -17,6 +19,8 @@ export type BackupProblem = 'unreadable' | 'tooLarge' | 'foreign' | 'cutOff' | '
 
 export interface Backup {
   savedAt: string;
+  /** Format 1 doesn't say. */
+  reminderEnabled?: boolean;
   reminderTime: string;
   home: Home;
 }
@@ -26,20 +30,44 @@ const headSchema = z.object({ app: z.literal(APP), format: z.unknown() });
 const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   savedAt: instantSchema,
+  reminderEnabled: z.optional(z.boolean()),
   reminderTime: timeSchema,
   membership: membershipSchema,
   household: localHouseholdSchema,
   rooms: z.array(localRoomSchema),
   chores: z.array(localChoreSchema),
+  graves: gravesSchema,
 });
+
+// Its unsent changes keep their own times: the device that made it may have sent them since.
+const oldEntrySchema = z.pipe(
+  z.looseObject({}),
+  z.transform((entry) => withChangeAsFacts(entry, LONG_AGO)),
+);
+
+const formatOneSchema = z.pipe(
+  z.looseObject({
+    format: z.literal(1),
+    membership: z.looseObject({}),
+    household: oldEntrySchema,
+    rooms: z.array(oldEntrySchema),
+    chores: z.array(oldEntrySchema),
+  }),
+  z.transform((file) => ({ ...file, format: 2, membership: { ...file.membership, mark: '' }, graves: [] })),
+);
 
 const escaped = (unit: string) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
 /** All in ASCII, so that an editor that saves it in another encoding can't alter a name. */
-export function writeBackup({ savedAt, reminderTime, home }: Backup): string {
-  const { membership, household, rooms, chores } = home;
-  const records = { household, rooms: [...rooms.values()], chores: [...chores.values()] };
-  const file = { app: APP, format: BACKUP_FORMAT, savedAt, reminderTime, membership, ...records };
+export function writeBackup({ home, ...rest }: Backup): string {
+  const { membership, household, rooms, chores, graves } = home;
+  const records = {
+    household,
+    rooms: [...rooms.values()],
+    chores: [...chores.values()],
+    graves: [...graves],
+  };
+  const file = { app: APP, format: BACKUP_FORMAT, ...rest, membership, ...records };
   return JSON.stringify(file).replace(/[\u007f-\uffff]/g, escaped);
 }
 
@@ -60,12 +88,9 @@ export function readBackup(text: string): Backup | BackupProblem {
   const head = headSchema.safeParse(file).data;
   if (!head) return 'foreign';
   if (Number(head.format) > BACKUP_FORMAT) return 'newer';
-  const backup = backupSchema.safeParse(file).data;
+  const backup = backupSchema.safeParse(formatOneSchema.safeParse(file).data ?? file).data;
   if (!backup) return 'damaged';
-  const { savedAt, reminderTime, membership, household, rooms, chores } = backup;
-  return {
-    savedAt,
-    reminderTime,
-    home: { membership, household, rooms: tableOf(rooms), chores: tableOf(chores) },
-  };
+  const { format: _, membership, household, rooms, chores, graves, ...rest } = backup;
+  const tables = { rooms: tableOf(rooms), chores: tableOf(chores), graves: new Map(graves) };
+  return { ...rest, home: { membership, household, ...tables } };
 }

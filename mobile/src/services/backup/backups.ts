@@ -1,20 +1,7 @@
-import {
-  allEntries,
-  dayOf,
-  type Home,
-  markOffered,
-  recordSetOf,
-  withMembership,
-} from '@room-based-chore/core';
+import { dayOf, withMembership } from '@room-based-chore/core';
 import type { ClockAndIds } from '../state';
 import type { AppStore } from '../store';
 import { type Backup, writeBackup } from './backupFile';
-
-/** The device that made the backup may have gone on to send what it held as unsent. */
-function asPerhapsSent(home: Home): Home {
-  const unsent = home.membership.joinCode === null ? [] : allEntries(home).filter(({ queued }) => queued);
-  return markOffered(home, recordSetOf(unsent));
-}
 
 export function createBackups(store: AppStore, device: ClockAndIds) {
   return {
@@ -22,11 +9,11 @@ export function createBackups(store: AppStore, device: ClockAndIds) {
     make(): { name: string; text: string } | null {
       const { home, settings } = store.getState();
       const now = device.now();
-      const { reminderTime } = settings;
+      const { reminderEnabled, reminderTime } = settings;
       return (
         home && {
           name: `chores-${dayOf(now)}.json`,
-          text: writeBackup({ savedAt: now.toISOString(), reminderTime, home }),
+          text: writeBackup({ savedAt: now.toISOString(), reminderEnabled, reminderTime, home }),
         }
       );
     },
@@ -35,9 +22,7 @@ export function createBackups(store: AppStore, device: ClockAndIds) {
     restore({ home: saved, reminderTime }: Backup) {
       const { role, ownerKey = null, joinCode } = store.getState().home?.membership ?? {};
       const isSameShare = Boolean(joinCode) && joinCode === saved.membership.joinCode;
-      store.replaceHome(
-        asPerhapsSent(isSameShare && role === 'owner' ? withMembership(saved, { role, ownerKey }) : saved),
-      );
+      store.replaceHome(isSameShare && role === 'owner' ? withMembership(saved, { role, ownerKey }) : saved);
       store.changeSettings({ reminderTime });
       store.setStatus({ isJustRestored: true });
     },

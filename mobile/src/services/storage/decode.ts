@@ -12,6 +12,7 @@ import * as z from 'zod/mini';
 import { t } from '@/locales';
 import { blankStoredState, revocationSchema, type StoredState, type ClockAndIds } from '../state';
 import {
+  gravesSchema,
   headSchema,
   homeKeys,
   localChoreSchema,
@@ -44,6 +45,7 @@ function decodeHome(slot: string, entries: Entries, read: Read, device: ClockAnd
     household,
     rooms: readTable(keys.rooms, localRoomSchema),
     chores: readTable(keys.chores, localChoreSchema),
+    graves: new Map(read(keys.graves, gravesSchema)),
     membership:
       read(keys.membership, membershipSchema) ?? emptyHome(household.record, device.now()).membership,
   };
@@ -71,6 +73,6 @@ export function decodeStored(
   const home = decodeHome(slot, entries, read, device);
   const settings = read(KEYS.settings, settingsSchema) ?? blank.settings;
   // A shared home fetches what it lost by reading the server from the start.
-  const mended = damaged.length > 0 ? withMembership(home, { remoteVersion: 0 }) : home;
+  const mended = damaged.length > 0 ? withMembership(home, { mark: '' }) : home;
   return { stored: { home: mended, slot, settings, reminderLog, revocations }, damaged };
 }

@@ -1,7 +1,7 @@
-import { choreSchema, householdSchema, instantSchema, roomSchema } from '@room-based-chore/core';
+import { choreSchema, graveSchema, householdSchema, roomSchema } from '@room-based-chore/core';
 import * as z from 'zod/mini';
 
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -27,6 +27,7 @@ export function homeKeys(slot: string) {
     all,
     household: `${all}household`,
     membership: `${all}membership`,
+    graves: `${all}graves`,
     rooms: `${all}room/`,
     chores: `${all}chore/`,
   };
@@ -48,12 +49,10 @@ const local = <T>(record: z.ZodMiniType<T>) =>
   z.object({
     record,
     queued: z.boolean(),
-    base: z.nullish(record),
-    offered: z.optional(z.array(record)),
-    lost: z.optional(record),
-    confirmedAt: z.optional(instantSchema),
+    absence: z.optional(z.enum(['new', 'missing'])),
   });
 
 export const localHouseholdSchema = local(householdSchema);
 export const localRoomSchema = local(roomSchema);
 export const localChoreSchema = local(choreSchema);
+export const gravesSchema = z.array(z.tuple([z.string(), graveSchema]));

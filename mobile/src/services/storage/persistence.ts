@@ -8,6 +8,8 @@ import { type Entries, readEntries, sameEntries } from './readEntries';
 import { createWriteQueue } from './writeQueue';
 import { leftoverSteps, mendingSteps, migrationSteps, stepsBetween } from './writeSteps';
 
+export type Persistence = ReturnType<typeof createPersistence>;
+
 /** Fills the store from storage, then follows it and writes each change. */
 export function createPersistence(store: AppStore, storage: KeyValueStorage, device: ClockAndIds) {
   const queue = createWriteQueue(storage, (saveFailed) => store.setStatus({ saveFailed }));
@@ -36,7 +38,7 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, dev
 
   async function readAll() {
     const asStored = await readEntries(storage);
-    const entries = migrate(asStored);
+    const entries = migrate(asStored, device.now());
     const decoded = decodeStored(entries, device);
     // Damage is believed only if it reads the same twice; otherwise it is the read that failed.
     if (decoded.damaged.length > 0 && !sameEntries(asStored, await readEntries(storage))) {
@@ -88,5 +90,5 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, dev
     if (!alreadyRead && (key ?? KEYS.all).startsWith(KEYS.all)) void reread();
   }
 
-  return { open, flush: queue.flush, noticeOutsideWrite };
+  return { open, flush: queue.flush, reread, noticeOutsideWrite };
 }

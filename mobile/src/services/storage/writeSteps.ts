@@ -46,8 +46,11 @@ function changedRecords(slot: string, previous: Home | undefined, next: Home): P
     ...changedRows(previous?.rooms, next.rooms),
     ...changedRows(previous?.chores, next.chores),
   ]);
+  const graves: Pair[] =
+    previous?.graves === next.graves || next.graves.size === 0 ? [] : [[keys.graves, [...next.graves]]];
   return [
     ...household,
+    ...graves,
     ...rows.map((local): Pair => [
       (isChore(local.record) ? keys.chores : keys.rooms) + local.record.id,
       local,
@@ -120,14 +123,13 @@ function householdSteps(previous: StoredState, next: StoredState): Step[] {
   ];
 }
 
-/** The migrated home is written beside the old one, and the head turns to it only once it is whole. */
+/** The head says that the migration is done, so it goes last. */
 export function migrationSteps(stored: Entries, migrated: Entries): Step[] {
   if (stored === migrated) return [];
   const changed = [...migrated].filter(([key, value]) => stored.get(key) !== value);
   return [
     ...setText(changed.filter(([key]) => key !== KEYS.head)),
     ...setText(changed.filter(([key]) => key === KEYS.head)),
-    ...remove([...stored.keys()].filter((key) => !migrated.has(key))),
   ];
 }
 

@@ -1,7 +1,9 @@
 import {
+  allEntries,
   cleanJoinCode,
   hasAnythingToLose,
   type Home,
+  isDeleted,
   isShared,
   joinCodeSchema,
   joinedHome,
@@ -22,7 +24,15 @@ export interface Replacement {
   joined: Home;
   /** Changes to the current shared home that would be left unsent. */
   unsent: number;
+  /** If it is the same household, how many records here hold changes that the server lacks. */
+  keepable: number;
 }
+
+export type JoinChoice = 'replace' | 'keep';
+
+/** A tombstone of something that the server never had would change nothing there. */
+const countChanges = (home: Home) =>
+  allEntries(home).filter(({ record, queued, absence }) => queued && !(absence && isDeleted(record))).length;
 
 /** Joining another household, in place of the home on this device. */
 export function createJoining(
@@ -31,34 +41,34 @@ export function createJoining(
   device: ClockAndIds,
   sharing: Sharing,
 ) {
-  /** Checks a code, and leaves the home in place. */
-  async function lookUp(typed: string): Promise<Home | JoinFailure> {
-    const code = cleanJoinCode(typed);
-    if (!api) return 'notSetUp';
-    if (!joinCodeSchema.safeParse(code).success) return 'malformed';
-    const snapshot = await api.join(code).catch(failureKind);
-    if (typeof snapshot === 'string') return snapshot;
-    const standIn = standInHousehold(device.newId(), t('home.defaultName'));
-    return joinedHome(code, snapshot, snapshot.household ?? standIn, device.now());
+  /** A share that was lost may be back, and resuming it keeps what was done meanwhile. */
+  async function resume(own: Home): Promise<JoinFailure> {
+    if (!isShared(own)) await sharing.sendWhatIsLeft();
+    const { home, syncFailure } = store.getState();
+    return home && isShared(home) ? 'ownCode' : (syncFailure ?? 'not_found');
   }
 
-  /** Resolves to null once joined. A home with anything to lose is replaced only if that `isAgreed`. */
-  async function join(typed: string, { isAgreed = false } = {}): Promise<Replacement | JoinFailure | null> {
+  /** Resolves to null once joined. A home with anything to lose is left alone until the user has chosen. */
+  async function join(typed: string, choice?: JoinChoice): Promise<Replacement | JoinFailure | null> {
+    const code = cleanJoinCode(typed);
     const own = store.getState().home;
-    const isOwnCode = own?.membership.joinCode === cleanJoinCode(typed);
-    if (own && isOwnCode) {
-      // A share that was lost may be back, and resuming it keeps what was done meanwhile.
-      if (!isShared(own)) await sharing.sendWhatIsLeft();
-      const { home, syncFailure } = store.getState();
-      return home && isShared(home) ? 'ownCode' : (syncFailure ?? 'not_found');
-    }
+    if (!api) return 'notSetUp';
+    if (own?.membership.joinCode === code) return resume(own);
+    if (!joinCodeSchema.safeParse(code).success) return 'malformed';
 
-    const joined = await lookUp(typed);
-    if (typeof joined === 'string') return joined;
+    const reply = await api.join(code).catch(failureKind);
+    if (typeof reply === 'string') return reply;
+    if (!reply.mark) return 'oldServer';
+    const household = reply.household ?? standInHousehold(device.newId(), t('home.defaultName'));
+    const joinFrom = (from?: Home) => joinedHome(code, { ...reply, household }, device.now(), from);
+
     const current = store.getState().home;
-    if (current && !isAgreed && hasAnythingToLose(current))
-      return { current, joined, unsent: await sharing.sendWhatIsLeft() };
-    store.replaceHome(joined);
+    const merged = current?.household.record.id === household.id ? joinFrom(current) : undefined;
+    const keepable = merged ? countChanges(merged) : 0;
+    const mustAsk = current && (merged ? keepable > 0 || isShared(current) : hasAnythingToLose(current));
+    if (mustAsk && !choice)
+      return { current, joined: joinFrom(), keepable, unsent: await sharing.sendWhatIsLeft() };
+    store.replaceHome(choice === 'keep' && merged ? merged : joinFrom());
     return null;
   }
 

@@ -1,8 +1,8 @@
 import { type HomeRecord, type LocalRecord, queuedEntries } from '@room-based-chore/core';
-import type { AppState } from '../state';
+import type { AppState, Refusal } from '../state';
 
-/** Why a queued change is not being sent. One to a record that can't be read here would undo part of it. */
-export type Holdup = 'invalid' | 'full' | 'unreadable';
+/** Why a queued change is not being sent. No pull could confirm one to a record that can't be read here. */
+export type Holdup = Refusal | 'unreadable';
 
 /** The queue, sorted into what can be sent and what is held up. */
 export function outgoing({ home, refused }: Pick<AppState, 'home' | 'refused'>) {

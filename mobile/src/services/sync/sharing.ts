@@ -1,14 +1,8 @@
-import {
-  type Home,
-  isShared,
-  markSent,
-  queuedEntries,
-  wholeHome,
-  withMembership,
-} from '@room-based-chore/core';
+import { isShared, queuedEntries, wholeHome, withMembership } from '@room-based-chore/core';
 import { type FailureKind, failureKind } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
 import type { ClockAndIds } from '../state';
+import type { Persistence } from '../storage/persistence';
 import type { AppStore } from '../store';
 import type { Sync } from './sync';
 
@@ -23,36 +17,42 @@ export function createSharing(
   api: HouseholdsApi | null,
   device: ClockAndIds,
   sync: Sync,
-  flush: () => Promise<boolean>,
+  persistence: Persistence,
 ) {
   async function upload(server: HouseholdsApi): Promise<ShareFailure | null> {
+    const earlierKey = store.getState().home?.membership.ownerKey ?? null;
+    const setKey = (ownerKey: string | null) =>
+      store.updateHome((home) => withMembership(home, { ownerKey }));
+
+    // The key is stored before it is used, so that a retry after a lost reply finds the same share. It is read
+    // back, so that another window that is sharing at the same moment does too.
+    setKey(earlierKey ?? `${device.newId()}${device.newId()}`);
+    const isSaved = await persistence.flush();
+    await persistence.reread();
     const { home, slot } = store.getState();
-    if (!home) return 'notSetUp';
+    const ownerKey = home?.membership.ownerKey;
+    if (!home || !ownerKey) return 'notSetUp';
 
-    // The key is stored before it is used, so a retry after a lost reply finds the same share.
-    const earlierKey = home.membership.ownerKey;
-    const ownerKey = earlierKey ?? `${device.newId()}${device.newId()}`;
-    const whileCurrent = (change: (current: Home) => Home) => {
-      const now = store.getState();
-      if (now.slot === slot && now.home?.membership.ownerKey === ownerKey) store.updateHome(change);
-    };
-    store.updateHome((current) => withMembership(current, { ownerKey }));
-
-    const sent = wholeHome(home);
-    const result = (await flush()) ? await server.share(ownerKey, sent).catch(failureKind) : 'notSaved';
-    if (typeof result !== 'string') {
-      const { joinCode, history } = result;
-      whileCurrent((current) => withMembership(markSent(current, sent), { joinCode, history }));
-      return null;
+    const result = isSaved ? await server.share(ownerKey, wholeHome(home)).catch(failureKind) : 'notSaved';
+    await persistence.reread();
+    const isCurrent =
+      store.getState().slot === slot && store.getState().home?.membership.ownerKey === ownerKey;
+    if (typeof result === 'string') {
+      // Only silence leaves it open whether the server has the home.
+      if (isCurrent && result !== 'offline') setKey(earlierKey);
+      return result;
     }
-    // Only silence leaves it open whether the server has the home.
-    if (result !== 'offline') whileCurrent((current) => withMembership(current, { ownerKey: earlierKey }));
-    return result;
+    const { joinCode, mark } = result;
+    if (isCurrent && mark) store.updateHome((current) => withMembership(current, { joinCode }));
+    else store.revoke({ ownerKey, joinCode });
+    if (isCurrent && !mark) setKey(null);
+    return mark ? null : 'oldServer';
   }
 
   return {
     isSetUp: api !== null,
     disconnect: store.endSharing,
+    dismissLoss: () => store.updateHome((home) => withMembership(home, { isLossDismissed: true })),
 
     /** Resolves to null once the home is shared. A lost share is given up only if it is still not there. */
     async share(): Promise<ShareFailure | null> {
@@ -64,7 +64,9 @@ export function createSharing(
         if (syncFailure) return syncFailure;
         store.endSharing();
       }
-      return upload(api);
+      const failure = await upload(api);
+      void sync.run();
+      return failure;
     },
 
     /** Syncs for a moment, and resolves to how many changes the others would still miss. */

@@ -1,4 +1,4 @@
-import { changedIds, type Chore, choreState, compareVersions, type Day } from '@room-based-chore/core';
+import { changedIds, type Chore, choreState, type Day, isSameData } from '@room-based-chore/core';
 import type { AppState } from '@/services/state';
 
 /** What one write to the store did to the chores, by id. */
@@ -22,8 +22,7 @@ export function changesBetween(before: AppState, after: AppState): ChoreChanges 
     const [old, chore] = [oldChores.get(id)?.record, chores.get(id)?.record];
     const [oldBox, box] = [boxOf(old, before.today), boxOf(chore, after.today)];
     // Being sent, or read again from storage, changes nothing in a chore.
-    const isAsItWas = old === chore || (old && chore && compareVersions(old, chore) === 0);
-    if (isAsItWas && oldBox === box) continue;
+    if (isSameData(old, chore) && oldBox === box) continue;
     changes.changed.push(id);
     if (old && oldBox !== box) changes.flipped.push(id);
     if (old && box === 'ticked' && (chore?.lastDoneAt ?? '') > (old.lastDoneAt ?? ''))

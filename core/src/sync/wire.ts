@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { joinCodeSchema } from './joinCode';
+import { joinCodeSchema } from '../joinCode';
 import {
   type Chore,
   choreSchema,
@@ -8,7 +8,7 @@ import {
   householdSchema,
   type Room,
   roomSchema,
-} from './records';
+} from '../records';
 
 export const OWNER_KEY_HEADER = 'X-Owner-Key';
 
@@ -24,12 +24,10 @@ export interface WholeHome {
 /** The body of a push. */
 export type RecordSet = Omit<WholeHome, 'household'> & { household?: Household | null };
 
-/** Where a device stands: the version that it has pulled to, and the latest `history` that it has been told. */
+/** Where a device stands: the version that it has pulled to, and the `mark` that came with that. */
 export interface Cursor {
   since: number;
-  history?: string;
-  /** Asks for a full snapshot with the versions replaced since. */
-  earlier?: boolean;
+  mark?: string;
 }
 
 export const recordsIn = ({ household, rooms, chores }: RecordSet): HomeRecord[] => [
@@ -38,7 +36,8 @@ export const recordsIn = ({ household, rooms, chores }: RecordSet): HomeRecord[]
   ...chores,
 ];
 
-const historySchema = z._default(z.nullable(z.string()), null);
+/** Empty from a server of release 1.1 or earlier, which would drop a record's facts. */
+const markSchema = z._default(z.string(), '');
 const anyRecordSchema = z.looseObject({ id: z.string() });
 
 const snapshotEnvelopeSchema = z.object({
@@ -47,15 +46,11 @@ const snapshotEnvelopeSchema = z.object({
   household: z.nullable(anyRecordSchema),
   rooms: z.array(anyRecordSchema),
   chores: z.array(anyRecordSchema),
-  history: historySchema,
-  purged: z._default(z.array(z.string()), []),
-  earlier: z._default(z.array(anyRecordSchema), []),
-  restored: z._default(z.boolean(), false),
-  arrivedDeleted: z._default(z.array(z.string()), []),
+  mark: markSchema,
 });
 
 /** A record that this release can't read, as a later one may write, is named and stops no other. */
-function readRecords({ household, rooms, chores, earlier, ...rest }: z.infer<typeof snapshotEnvelopeSchema>) {
+function readRecords({ household, rooms, chores, ...rest }: z.infer<typeof snapshotEnvelopeSchema>) {
   const unreadable: string[] = [];
   const readable = <T>(schema: z.ZodMiniType<T>, records: { id: string }[]): T[] =>
     records.flatMap((record) => {
@@ -63,20 +58,17 @@ function readRecords({ household, rooms, chores, earlier, ...rest }: z.infer<typ
       if (!data) unreadable.push(record.id);
       return data ?? [];
     });
-  const schemaFor = (record: object) =>
-    'roomId' in record ? choreSchema : 'type' in record ? roomSchema : householdSchema;
   return {
     ...rest,
     household: readable(householdSchema, household ? [household] : [])[0] ?? null,
     rooms: readable(roomSchema, rooms),
     chores: readable(choreSchema, chores),
-    earlier: earlier.flatMap((record): HomeRecord | [] => schemaFor(record).safeParse(record).data ?? []),
     unreadable,
   };
 }
 
 export const snapshotSchema = z.pipe(snapshotEnvelopeSchema, z.transform(readRecords));
-export const pushReplySchema = z.object({ remoteVersion: versionSchema, history: historySchema });
+export const pushReplySchema = z.object({ remoteVersion: versionSchema, mark: markSchema });
 export const shareReplySchema = z.extend(pushReplySchema, { joinCode: joinCodeSchema });
 
 export const ERROR_STATUS = {
@@ -84,7 +76,6 @@ export const ERROR_STATUS = {
   not_owner: 403,
   not_found: 404,
   cursor_ahead: 409,
-  stale: 409,
   too_large: 413,
   rate_limited: 429,
   unavailable: 503,

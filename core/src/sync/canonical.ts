@@ -1,0 +1,24 @@
+import { compareCodeUnits } from '../text';
+
+const sortKeys = (_key: string, value: unknown) =>
+  value && typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => compareCodeUnits(a, b)))
+    : value;
+
+/** The same text for the same data, in whatever order its fields were written. */
+export const canonicalText = (value: unknown): string => JSON.stringify(value, sortKeys);
+
+/** FNV-1a. It only has to put two records in the same order everywhere. */
+export function hashOf(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return (hash >>> 0) + 1;
+}
+
+/** Whether two values would be stored alike. */
+export function isSameData(a: unknown, b: unknown): boolean {
+  if (a === b || !a || !b || typeof a !== 'object' || typeof b !== 'object') return a === b;
+  const [left, right] = [a, b] as [Record<string, unknown>, Record<string, unknown>];
+  return Object.keys({ ...left, ...right }).every((key) => isSameData(left[key], right[key]));
+}

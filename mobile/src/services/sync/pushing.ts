@@ -1,0 +1,43 @@
+import { type HomeRecord, type LocalRecord, recordSetOf, type RecordSet } from '@room-based-chore/core';
+import { failureKind } from '@/api/client';
+import type { Refusal } from '../state';
+
+const RECORDS_PER_PUSH = 500;
+
+type Entries = LocalRecord<HomeRecord>[];
+
+/** Sends the entries in batches. What the server refuses is singled out, so that it blocks nothing else. */
+export async function pushEntries(
+  entries: Entries,
+  push: (records: RecordSet) => Promise<unknown>,
+  refuse: (entries: Entries, reason: Refusal) => void,
+): Promise<void> {
+  let isFull = false;
+
+  async function pushBatch(all: Entries): Promise<void> {
+    if (isFull)
+      refuse(
+        all.filter(({ absence }) => absence),
+        'full',
+      );
+    const batch = isFull ? all.filter(({ absence }) => !absence) : all;
+    if (batch.length === 0) return;
+    try {
+      await push(recordSetOf(batch));
+    } catch (error) {
+      const kind = failureKind(error);
+      if (kind !== 'invalid' && kind !== 'too_large') throw error;
+      if (kind === 'too_large' && batch.some(({ absence }) => absence)) {
+        isFull = true;
+        return pushBatch(batch);
+      }
+      if (batch.length === 1) return refuse(batch, 'invalid');
+      const half = Math.ceil(batch.length / 2);
+      await pushBatch(batch.slice(0, half));
+      await pushBatch(batch.slice(half));
+    }
+  }
+
+  for (let from = 0; from < entries.length; from += RECORDS_PER_PUSH)
+    await pushBatch(entries.slice(from, from + RECORDS_PER_PUSH));
+}
