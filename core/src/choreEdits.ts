@@ -1,9 +1,9 @@
 import { type Day, dayOf, dayOfMonth } from './days';
 import { anchorFor, countsInMonths, keptWeekday, nextDueDate, seriesDayOf } from './dueDates';
-import { daySchema } from './fields';
+import { isPossibleDate } from './fields';
 import type { Home, EditContext } from './home';
 import { LIMITS } from './limits';
-import { postpone, type Postponement } from './moves';
+import { postpone, type Postponement } from './puttingOff';
 import {
   changedFields,
   hasProblems,
@@ -49,11 +49,6 @@ const tidyDraft = <T extends ChoreDraft>(draft: T): T => ({
   interval: draft.recurrence === 'once' ? 1 : draft.interval,
 });
 
-export function isPossibleDate(day: string): boolean {
-  const year = Number(day.slice(0, 4));
-  return daySchema.safeParse(day).success && year >= LIMITS.firstYear && year <= LIMITS.lastYear;
-}
-
 const draftProblems = (home: Home, { name, note, dueDate, roomId }: Partial<ChoreDraft>): Problems => ({
   name: name === undefined ? undefined : nameProblem(name, LIMITS.choreName),
   note: lengthProblem(note ?? '', LIMITS.note),
@@ -98,31 +93,39 @@ function anchoredTo(chore: Chore, day: Day, keepsWeekday: boolean | undefined, n
 
 /**
  * The chore as an edit would leave it, which the editor shows before anything is saved. A date that the user
- * gave wins; without one, a done chore with a new rhythm is worked out afresh from the day of its tick.
+ * gave wins. Without one, a new interval works a done chore's tick out again, and a new unit counts from its day.
  */
 export function withEdits(chore: Chore, edited: Partial<ChoreDraft>, now: Date): Chore {
   const before = draftOf(chore);
   const { dueDate: givenDate, keepsWeekday = before.keepsWeekday, ...fields } = edited;
-  let next = revise(chore, fields, now);
+  const { dueDate } = { ...before, ...edited };
+  const isNewDate = dueDate !== chore.dueDate;
+  // An idea that has been given a date is the user's own chore from then on.
+  const next = revise(
+    chore,
+    { ...fields, ...(isNewDate && chore.suggestionId && { suggestionId: null }) },
+    now,
+  );
   const { recurrence, interval } = next;
   const isNewUnit = recurrence !== chore.recurrence;
   const isNewRhythm = isNewUnit || interval !== chore.interval;
-
   const endsStrike =
     chore.prevDueDate !== null && isNewUnit && [recurrence, chore.recurrence].includes('once');
-  const { dueDate } = { ...before, ...edited };
-  if (dueDate !== chore.dueDate || endsStrike)
-    return setDate(anchoredTo(next, dueDate, keepsWeekday, now), dueDate, now);
+  if (isNewDate || endsStrike) return setDate(anchoredTo(next, dueDate, keepsWeekday, now), dueDate, now);
 
-  const from = isNewRhythm && givenDate === undefined ? doneOn(chore, dayOf(now)) : null;
-  const anchorDay = isNewUnit ? anchorFor(recurrence, from ?? dueDate) : chore.anchorDay;
-  const date = from ? nextDueDate({ recurrence, interval, anchorDay, dueDate: from }, from) : dueDate;
-  if (recurrence === 'weekly' && (isNewUnit || keepsWeekday !== before.keepsWeekday))
-    next = anchoredTo(next, date, keepsWeekday, now);
-  else if (isNewUnit) next = anchoredTo(next, from ?? dueDate, false, now);
-  else if (isNewRhythm && keepsWeekday)
-    next = anchoredTo(next, seriesDayOf({ ...next, dueDate: date }) ?? date, true, now);
-  return pinDate(next, date, now);
+  const tickedOn = isNewRhythm && givenDate === undefined ? doneOn(chore, dayOf(now)) : null;
+  const from = (tickedOn && (isNewUnit ? tickedOn : chore.prevDueDate)) ?? dueDate;
+  const anchorDay = isNewUnit ? anchorFor(recurrence, from) : chore.anchorDay;
+  const rhythm = { recurrence, interval, anchorDay, dueDate: from };
+  const date = tickedOn ? nextDueDate(rhythm, tickedOn) : dueDate;
+
+  function anchorOfNewRhythm(): Day | undefined {
+    if (recurrence === 'weekly' && (isNewUnit || keepsWeekday !== before.keepsWeekday)) return date;
+    if (isNewUnit) return from;
+    return isNewRhythm ? seriesDayOf(rhythm) : undefined;
+  }
+  const anchor = anchorOfNewRhythm();
+  return pinDate(anchor ? anchoredTo(next, anchor, keepsWeekday, now) : next, date, now);
 }
 
 /** Puts only the `edited` fields onto the chore as it is now, so a tick made meanwhile stands. */
@@ -147,7 +150,7 @@ export function moveChore(
 ): Outcome {
   const outcome = editChore(home, id, roomId ? { roomId } : {}, now);
   const chore = outcome.changes?.chores?.[0] ?? findChore(home, id);
-  const postponed = outcome.changes && chore && putOff && postpone(chore, putOff, now);
+  const postponed = outcome.changes && chore && putOff && postpone(home, chore, putOff, now);
   return postponed ? { changes: { chores: [postponed] } } : outcome;
 }
 

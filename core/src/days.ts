@@ -1,3 +1,5 @@
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+
 /** A calendar day, `YYYY-MM-DD`. Days order as text. */
 export type Day = string;
 
@@ -35,6 +37,8 @@ export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7;
 export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
 
 export const dayOfMonth = (day: Day): number => Number(day.slice(8));
+
+export const daysInMonthOf = (day: Day): number => getDaysInMonth(noonOf(day));
 
 function wallClockInstant(day: Day, minute: number): Date | null {
   const instant = noonOf(day);

@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
 import { type Day, dayOf, dayOfMonth, daysBetween, laterDay, noonOf, shiftDay, weekdayOf } from './days';
@@ -8,6 +9,14 @@ type Rhythm = Pick<Chore, 'recurrence' | 'interval' | 'anchorDay' | 'dueDate'> &
 
 export const countsInMonths = (recurrence: Recurrence): boolean =>
   recurrence === 'monthly' || recurrence === 'yearly';
+
+const DAYS_IN = { once: Infinity, daily: 1, weekly: 7, monthly: 30.44, yearly: 365.25 };
+const MONTHS_IN = { once: 0, daily: 0, weekly: 0, monthly: 1, yearly: 12 };
+
+/** In days, and for months on average. */
+export const periodOf = ({ recurrence, interval }: Rhythm): number => DAYS_IN[recurrence] * interval;
+
+export const monthsIn = ({ recurrence, interval }: Rhythm): number => MONTHS_IN[recurrence] * interval;
 
 export function anchorFor(recurrence: Recurrence, dueDate: Day, keepsWeekday = false): number | null {
   if (recurrence === 'weekly') return keepsWeekday ? weekdayOf(dueDate) : null;
@@ -31,30 +40,42 @@ export function seriesDayOf(rhythm: Rhythm): Day | undefined {
 const nextInSeries = (start: Day, step: number, after: Day): Day =>
   shiftDay(start, (Math.floor(daysBetween(start, after) / step) + 1) * step);
 
-/** The anchor day, clamped to its month, that lies nearest `target`; the earlier on a tie. */
-function nearestAnchor(target: Date, anchorDay: number): Day {
-  const distance = (day: Day) => Math.abs(daysBetween(dayOf(target), day));
-  return [-1, 0, 1]
-    .map((offset) => addMonths(target, offset))
-    .map((month) => dayOf(setDate(month, Math.min(anchorDay, getDaysInMonth(month)))))
-    .reduce((nearest, day) => (distance(day) < distance(nearest) ? day : nearest));
+/** The anchor day, clamped to the length of the month that is `months` after that of `day`. */
+function anchorIn(day: Day, months: number, anchorDay: number): Day {
+  const month = addMonths(noonOf(day), months);
+  return dayOf(setDate(month, Math.min(anchorDay, getDaysInMonth(month))));
 }
 
-export function nextDueDate(rhythm: Rhythm, today: Day): Day {
-  const { recurrence, interval, anchorDay, dueDate } = rhythm;
-  const { seriesDay = seriesDayOf(rhythm) } = rhythm;
-  const from = laterDay(today, dueDate);
-  switch (recurrence) {
-    case 'once':
-      return dueDate;
-    case 'daily':
-      return shiftDay(from, interval);
-    case 'weekly':
-      return seriesDay ? nextInSeries(seriesDay, interval * 7, from) : shiftDay(from, interval * 7);
-    case 'monthly':
-    case 'yearly': {
-      const months = recurrence === 'yearly' ? interval * 12 : interval;
-      return nearestAnchor(addMonths(noonOf(from), months), anchorDay ?? dayOfMonth(dueDate));
-    }
-  }
+/** In the month where the spec's sum falls, unless the month before has it as near, or that is within a week. */
+function anchorAfterTick(from: Day, months: number, anchorDay: number, tickedOn: Day): Day {
+  const sum = dayOf(addMonths(noonOf(from), months));
+  const distance = (offset: number) => Math.abs(daysBetween(sum, anchorIn(sum, offset, anchorDay)));
+  const offset = distance(-1) <= distance(0) ? -1 : 0;
+  const day = anchorIn(sum, offset, anchorDay);
+  return daysBetween(tickedOn, day) < 7 ? anchorIn(sum, offset + 1, anchorDay) : day;
+}
+
+export function nextDueDate(rhythm: Rhythm, tickedOn: Day): Day {
+  const { recurrence, anchorDay, dueDate, seriesDay = seriesDayOf(rhythm) } = rhythm;
+  if (recurrence === 'once') return dueDate;
+  const from = laterDay(tickedOn, dueDate);
+  if (countsInMonths(recurrence))
+    return anchorAfterTick(from, monthsIn(rhythm), anchorDay ?? dayOfMonth(dueDate), tickedOn);
+  return recurrence === 'weekly' && seriesDay
+    ? nextInSeries(seriesDay, periodOf(rhythm), from)
+    : shiftDay(from, periodOf(rhythm));
+}
+
+/** Where skipping leads: the first of the chore's series after `today` and `due`, or with none where a tick would. */
+export function nextTurn(rhythm: Rhythm, today: Day, due: Day): Day {
+  const after = laterDay(today, due);
+  if (!countsInMonths(rhythm.recurrence)) return nextDueDate(rhythm, after);
+  const { dueDate } = rhythm;
+  const anchorDay = rhythm.anchorDay ?? dayOfMonth(dueDate);
+  // A turn that was put off may have slipped into the next month.
+  const start = anchorIn(dueDate, 0, anchorDay) > dueDate ? -1 : 0;
+  const monthsPassed = differenceInCalendarMonths(noonOf(after), noonOf(dueDate)) - start;
+  const months = start + Math.floor(monthsPassed / monthsIn(rhythm)) * monthsIn(rhythm);
+  const day = anchorIn(dueDate, months, anchorDay);
+  return day > after ? day : anchorIn(dueDate, months + monthsIn(rhythm), anchorDay);
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { LIMITS } from './limits';
 import { fitsLength } from './text';
 
 export const textSchema = (most: number) =>
@@ -14,3 +15,9 @@ export const daySchema = z.iso.date();
 export const timeSchema = z.iso.time({ precision: -1 });
 export const instantSchema = z.iso.datetime({ precision: 3 });
 export const deviceSchema = z.nullable(textSchema(64));
+
+/** Whether a date that was typed is one that the app takes. */
+export function isPossibleDate(day: string): boolean {
+  const year = Number(day.slice(0, 4));
+  return daySchema.safeParse(day).success && year >= LIMITS.firstYear && year <= LIMITS.lastYear;
+}

@@ -2,7 +2,14 @@ import { fitsLength } from './text';
 import type { RecordSet } from './sync/wire';
 
 export type ProblemKind =
-  'emptyName' | 'tooLong' | 'impossibleDate' | 'tooManyRooms' | 'tooManyChores' | 'roomGone' | 'choreGone';
+  | 'emptyName'
+  | 'tooLong'
+  | 'impossibleDate'
+  | 'notAhead'
+  | 'tooManyRooms'
+  | 'tooManyChores'
+  | 'roomGone'
+  | 'choreGone';
 
 export interface Problem {
   kind: ProblemKind;
@@ -10,7 +17,7 @@ export interface Problem {
 }
 
 /** Each problem belongs beside a field, or to the form as a whole. */
-export type Problems = Partial<Record<'name' | 'note' | 'dueDate' | 'roomId' | 'form', Problem>>;
+export type Problems = Partial<Record<'name' | 'note' | 'dueDate' | 'until' | 'roomId' | 'form', Problem>>;
 
 /** An edit gives either the records that it changes, or the reasons why it changes nothing. */
 export type Outcome =

@@ -3,6 +3,8 @@ import { type Day, DAY_MS, dayOf, daysBetween, instantOn, shiftDay } from './day
 import { daySchema, instantSchema, timeSchema } from './fields';
 
 const SPENT_DAYS_KEPT = 8;
+/** A clock that is put back by more than this was wrong about the day. */
+const MOST_ADJUSTMENT_MS = DAY_MS / 4;
 
 /** The system repeats an entry at `time` on the local clock, every day or every week. */
 export const repeatSchema = z.object({ everyDays: z.literal([1, 7]), time: timeSchema });
@@ -13,6 +15,8 @@ const plannedSchema = z.object({ at: instantSchema, day: daySchema, repeat: z.op
 export const reminderLogSchema = z.object({
   planned: z.nullable(plannedSchema),
   spentDays: z.array(daySchema),
+  /** What the clock read when the latest of them was added. */
+  spentAt: z.optional(instantSchema),
 });
 
 export type Repeat = z.infer<typeof repeatSchema>;
@@ -53,9 +57,16 @@ export function lastOccurrences(entry: LoggedEntry, now: Date): Occurrence[] {
 }
 
 /** Adds the days on which `entries` came. Earlier repeats are past, and can't be planned again anyway. */
-export function spentDaysWith(spentDays: Day[], entries: LoggedEntry[], now: Date): Day[] {
-  const days = entries
+export function spentWith(log: ReminderLog, entries: LoggedEntry[], now: Date): Omit<ReminderLog, 'planned'> {
+  // A flight west also turns the calendar back, but not the instant.
+  const wasClockAhead = Date.parse(log.spentAt ?? '') - now.getTime() > MOST_ADJUSTMENT_MS;
+  const earlier = log.spentDays.filter((day) => !wasClockAhead || day <= dayOf(now));
+  const added = entries
     .flatMap((entry) => lastOccurrences(entry, now))
-    .flatMap(({ at, day }) => [day, dayOf(at)]);
-  return [...new Set([...spentDays, ...days])].slice(-SPENT_DAYS_KEPT);
+    .flatMap(({ at, day }) => [day, dayOf(at)])
+    .filter((day) => !earlier.includes(day));
+  return {
+    spentDays: [...new Set([...earlier, ...added])].slice(-SPENT_DAYS_KEPT),
+    spentAt: added.length > 0 || wasClockAhead ? now.toISOString() : log.spentAt,
+  };
 }

@@ -1,12 +1,6 @@
 import { type Day, dayOf, daysBetween, instantOn, lastInstantOn, laterDay, shiftDay } from './days';
 import { type Home, isShared } from './home';
-import {
-  lastOccurrences,
-  type LoggedEntry,
-  type ReminderLog,
-  type Repeat,
-  spentDaysWith,
-} from './reminderLog';
+import { lastOccurrences, type LoggedEntry, type ReminderLog, type Repeat, spentWith } from './reminderLog';
 import { firstDueDate, liveChores, summariseRooms, totalDue } from './views';
 
 /** How long the system may take to deliver a reminder before it is given up. */
@@ -39,7 +33,7 @@ interface PlanInput {
   log: ReminderLog;
   /** The entry that the system holds. */
   pending?: ReminderTiming;
-  /** True in a background run. Someone who has the app open needs no late reminder, but a true one next. */
+  /** True with nobody looking. Someone who has the app open needs no late reminder, but a true one next. */
   isUnattended?: boolean;
   now: Date;
 }
@@ -71,19 +65,20 @@ export function planReminder({ home, time, log, pending, isUnattended, now }: Pl
   const today = dayOf(now);
   // The two differ if the app was stopped between logging an entry and handing it over.
   const held = pending && (pending.at.toISOString() === log.planned?.at ? log.planned : logged(pending));
-  const spentDays = spentDaysWith(
-    log.spentDays,
+  const spent = spentWith(
+    log,
     [log.planned, held].flatMap((entry) => entry ?? []),
     now,
   );
-  const firstDue = home && time ? firstDueDate(liveChores(home)) : null;
+  const { spentDays } = spent;
+  const firstDue = home && time ? firstDueDate(home) : null;
 
   if (!home || !time || !firstDue) {
     const stillAhead = spentDays.filter((day) => daysBetween(day, today) <= DAYS_ACROSS_ZONES);
-    return { entry: null, log: { planned: null, spentDays: stillAhead } };
+    return { entry: null, log: { planned: null, ...spent, spentDays: stillAhead } };
   }
   if (isUnattended && held && firstDue <= today && isAwaitingDelivery(held, now))
-    return { entry: 'keep', log: { planned: held, spentDays } };
+    return { entry: 'keep', log: { planned: held, ...spent } };
 
   let day = laterDay(today, firstDue);
   while (spentDays.includes(day) || instantOn(day, time) <= now) day = shiftDay(day, 1);
@@ -95,6 +90,6 @@ export function planReminder({ home, time, log, pending, isUnattended, now }: Pl
   const dueRooms = summariseRooms(home, day).filter(({ isQuiet }) => !isQuiet);
   return {
     entry: { ...timing, dueCount: totalDue(dueRooms), roomNames: dueRooms.map(({ room }) => room.name) },
-    log: { planned: logged(timing), spentDays },
+    log: { planned: logged(timing), ...spent },
   };
 }

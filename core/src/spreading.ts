@@ -1,24 +1,20 @@
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { type Day, dayOf, dayOfMonth, daysBetween, noonOf, shiftDay } from './days';
-import { anchorOf, countsInMonths, keptWeekday } from './dueDates';
+import { createLoad } from './comingLoad';
+import { type Day, dayOf, dayOfMonth, daysBetween, shiftDay } from './days';
+import { anchorOf, countsInMonths, keptWeekday, periodOf } from './dueDates';
 import type { Home } from './home';
 import type { Outcome } from './outcome';
+import { dueOn } from './pausing';
 import type { Chore } from './records';
 import { revise } from './sync/revise';
 import { compareCodeUnits } from './text';
 import { isFinished, setDate } from './ticking';
 import { liveChores } from './views';
 
-/** Spreading is offered when it would take this many chores off today. */
-export const WORTH_SPREADING = 15;
+/** Rooms offers spreading when it would take this many chores off today, or this many that were never ticked. */
+const WORTH_SPREADING = { any: 15, neverTicked: 5 };
 
 const LONGEST_DELAY = 90;
-/** How many days ahead the load is counted. */
-const HORIZON = 120;
-const DAYS_IN = { once: Infinity, daily: 1, weekly: 7, monthly: 30.44, yearly: 365.25 };
 const SHORTEST_MONTH = 28;
-
-const periodOf = ({ recurrence, interval }: Chore) => DAYS_IN[recurrence] * interval;
 
 const choicesFor = (chore: Chore) =>
   Math.min(
@@ -26,117 +22,91 @@ const choicesFor = (chore: Chore) =>
     Math.floor(chore.recurrence === 'monthly' ? SHORTEST_MONTH * chore.interval : periodOf(chore)),
   );
 
-const isMovable = (chore: Chore, today: Day) =>
-  chore.dueDate <= today && chore.recurrence !== 'once' && periodOf(chore) > 1 && keptWeekday(chore) === null;
-
-/** Nobody chose its day of the month: it is only the day on which the idea was added. */
-const takesNewAnchor = ({ recurrence, suggestionId, lastDoneAt }: Chore) =>
-  countsInMonths(recurrence) && suggestionId !== null && lastDoneAt === null;
-
-/** How many chores each coming day holds. Days are counted from today. */
-function createLoad(today: Day) {
-  const counts = new Array<number>(HORIZON).fill(0);
-  const calendar = counts.map((_, offset) => shiftDay(today, offset));
-  const dates = calendar.map((day) => ({ date: dayOfMonth(day), monthLength: getDaysInMonth(noonOf(day)) }));
-
-  /** The day nearest `offset` that is the anchor of its month. */
-  function nearestAnchor(offset: number, anchor: number): number {
-    const { date, monthLength } = dates[offset] ?? { date: anchor, monthLength: 31 };
-    const step = Math.min(anchor, monthLength) - date;
-    return offset + (Math.abs(step) > monthLength / 2 ? step - Math.sign(step) * monthLength : step);
-  }
-
-  /** The days on which a chore comes, if it first comes on day `first` and is ticked each time. */
-  function daysOf(chore: Chore, first: number, isMoved: boolean): number[] {
-    const isAnchored = countsInMonths(chore.recurrence);
-    const anchor = (isMoved && takesNewAnchor(chore) ? dates[first]?.date : anchorOf(chore)) ?? 1;
-    const days: number[] = [];
-    for (let day = first; day < HORIZON;) {
-      days.push(day);
-      day = Math.round(day + periodOf(chore));
-      if (isAnchored) day = nearestAnchor(day, anchor);
-    }
-    return days;
-  }
-
-  return {
-    daysOf,
-    add: (days: number[]) => days.forEach((day) => (counts[day] = (counts[day] ?? 0) + 1)),
-    /** Which of these sets of days is the emptiest on average; the first, on a tie. */
-    emptiest(choices: number[][]): number {
-      let [best, least] = [0, Infinity];
-      choices.forEach((days, index) => {
-        let sum = 0;
-        for (let at = 0; at < days.length; at++) sum += counts[days[at] ?? 0] ?? 0;
-        if (sum / days.length >= least) return;
-        best = index;
-        least = sum / days.length;
-      });
-      return best;
-    },
-  };
-}
+/** A monthly or yearly idea has a day only by chance. One that the user wrote or gave a date has it for a reason. */
+const hasFreeDay = (chore: Chore) =>
+  countsInMonths(chore.recurrence)
+    ? chore.suggestionId !== null
+    : chore.recurrence !== 'once' && periodOf(chore) > 1 && keptWeekday(chore) === null;
 
 export interface SpreadPlan {
   /** Each due chore that may move, and in how many days it is to come. */
   delays: Map<Chore, number>;
-  leaving: number;
+  leaving: Chore[];
   staying: number;
 }
 
-/** Takes the most frequent chores first, and gives each the start from which its days are emptiest. */
-export function planSpread(home: Home, today: Day): SpreadPlan {
-  const chores = liveChores(home).filter((chore) => !isFinished(chore));
-  const load = createLoad(today);
-  for (const chore of chores.filter((each) => !isMovable(each, today)))
-    load.add(load.daysOf(chore, Math.max(0, daysBetween(today, chore.dueDate)), false));
+interface Movable {
+  chore: Chore;
+  daysLate: number;
+}
 
-  // Chores of one rhythm have the same choices, which are worked out once.
-  const choicesByRhythm = new Map<string, number[][]>();
-  function choicesOf(chore: Chore): number[][] {
-    const rhythm = `${chore.recurrence} ${chore.interval} ${takesNewAnchor(chore) || anchorOf(chore)}`;
-    const choices =
-      choicesByRhythm.get(rhythm) ??
-      Array.from({ length: choicesFor(chore) }, (_, first) => load.daysOf(chore, first, true));
-    choicesByRhythm.set(rhythm, choices);
-    return choices;
+/** By rhythm, the most frequent first, and within it the latest first. */
+function groupsOf(movable: Movable[]): Movable[][] {
+  const groups = new Map<number, Movable[]>();
+  for (const each of movable.sort(
+    (a, b) => b.daysLate - a.daysLate || compareCodeUnits(a.chore.id, b.chore.id),
+  ))
+    if (!groups.get(periodOf(each.chore))?.push(each)) groups.set(periodOf(each.chore), [each]);
+  return [...groups].sort(([a], [b]) => a - b).map(([, group]) => group);
+}
+
+/**
+ * How many days a chore may choose from. One that is a whole period late has only the first eighth of it,
+ * unless the later ones of its rhythm, of which `ahead` is the share, have filled those.
+ */
+const reachOf = ({ chore, daysLate }: Movable, ahead: number) =>
+  Math.ceil(choicesFor(chore) * Math.min(1, Math.max((1 + daysLate / periodOf(chore)) ** -3, 1.5 * ahead)));
+
+/** Gives each chore the start from which its days are emptiest, and of those of one rhythm the latest the soonest. */
+export function planSpread(home: Home, today: Day): SpreadPlan {
+  const load = createLoad(today);
+  const movable: Movable[] = [];
+  let dueCount = 0;
+  for (const chore of liveChores(home).filter((each) => !isFinished(each))) {
+    const daysLate = daysBetween(dueOn(home, chore), today);
+    if (daysLate >= 0) dueCount++;
+    if (daysLate >= 0 && hasFreeDay(chore)) movable.push({ chore, daysLate });
+    else load.add(load.daysOf(chore, Math.max(0, -daysLate), anchorOf(chore)));
   }
 
   const delays = new Map<Chore, number>();
-  const movable = chores
-    .filter((chore) => isMovable(chore, today))
-    .sort(
-      (a, b) =>
-        periodOf(a) - periodOf(b) || compareCodeUnits(a.dueDate, b.dueDate) || compareCodeUnits(a.id, b.id),
-    );
-  for (const chore of movable) {
-    const choices = choicesOf(chore);
-    const delay = load.emptiest(choices);
-    load.add(choices[delay] ?? []);
-    delays.set(chore, delay);
+  for (const group of groupsOf(movable)) {
+    const choices: number[][] = [];
+    const starts = group.map((each, index) => {
+      const reach = reachOf(each, index / group.length);
+      while (choices.length < reach) choices.push(load.daysOf(each.chore, choices.length));
+      const start = load.emptiest(choices, reach);
+      load.add(choices[start] ?? []);
+      return start;
+    });
+    starts.sort((a, b) => a - b);
+    group.forEach(({ chore }, index) => delays.set(chore, starts[index] ?? 0));
   }
 
-  const leaving = [...delays.values()].filter((delay) => delay > 0).length;
-  return { delays, leaving, staying: chores.filter(({ dueDate }) => dueDate <= today).length - leaving };
+  const leaving = [...delays].flatMap(([chore, delay]) => (delay > 0 ? chore : []));
+  return { delays, leaving, staying: dueCount - leaving.length };
 }
 
 /** The plan, if it would make enough of a difference to be offered. */
 export function spreadToOffer(home: Home, today: Day): SpreadPlan | null {
-  if (liveChores(home).filter((chore) => isMovable(chore, today)).length < WORTH_SPREADING) return null;
+  const isEnough = (chores: readonly Chore[]) =>
+    chores.length >= WORTH_SPREADING.any ||
+    chores.filter(({ lastDoneAt }) => lastDoneAt === null).length >= WORTH_SPREADING.neverTicked;
+  if (!isEnough(liveChores(home).filter((chore) => dueOn(home, chore) <= today && hasFreeDay(chore))))
+    return null;
   const plan = planSpread(home, today);
-  return plan.leaving >= WORTH_SPREADING ? plan : null;
+  return isEnough(plan.leaving) ? plan : null;
 }
 
 export function spreadOut(home: Home, now: Date): Outcome {
   const today = dayOf(now);
   const chores = [...planSpread(home, today).delays].flatMap(([chore, delay]) => {
     const day = shiftDay(today, delay);
-    if (day === chore.dueDate) return [];
-    return setDate(
-      takesNewAnchor(chore) ? revise(chore, { monthDay: dayOfMonth(day) }, now) : chore,
-      day,
-      now,
-    );
+    if (day === dueOn(home, chore)) return [];
+    const anchored = countsInMonths(chore.recurrence)
+      ? revise(chore, { monthDay: dayOfMonth(day) }, now)
+      : chore;
+    return setDate(anchored, day, now);
   });
   return { changes: { chores } };
 }

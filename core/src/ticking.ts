@@ -71,10 +71,17 @@ export function untick(chore: Chore, deviceId: string | null, now: Date): Chore 
 /** A tick that was moved to yesterday has no time of its own, and carries this one. */
 export const endOfDay = (day: Day): Date => new Date(`${day}T23:59:59.999`);
 
-/** Today's tick as if it had been made yesterday. Null if that changes no date, or there is no such tick. */
-export function backdateTick(chore: Chore, now: Date): Chore | null {
-  const shown = doneOn(chore, dayOf(now)) === dayOf(now) && rulingTick(storyOf(chore));
+/** Moves today's tick to yesterday, or ticks a chore that has none as of yesterday. */
+export function doneYesterday(chore: Chore, deviceId: string, now: Date): Chore {
   const day = shiftDay(dayOf(now), -1);
-  const backdated = shown && addTick(chore, { ...shown, day, at: endOfDay(day).getTime() }, now);
-  return backdated && backdated.dueDate !== chore.dueDate ? backdated : null;
+  const todays = doneOn(chore, dayOf(now)) === dayOf(now) && rulingTick(storyOf(chore));
+  return todays
+    ? addTick(chore, { ...todays, day, at: endOfDay(day).getTime() }, now)
+    : tick(chore, deviceId, now, endOfDay(day));
+}
+
+/** The last few days on which the chore was done, the latest first. */
+export function daysDone(chore: Chore): Day[] {
+  const days = storyOf(chore).ticks.flatMap((each) => (each.isUndone ? [] : localDayOf(each)));
+  return [...new Set(days)].sort().reverse();
 }

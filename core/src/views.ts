@@ -1,13 +1,17 @@
 import type { Day } from './days';
 import { type Home, isShared, recordsOf } from './home';
+import { dueOn, pausedUntil, stateIn } from './pausing';
 import type { Chore, Room } from './records';
 import { compareCodeUnits, compareNames } from './text';
-import { choreState, type ChoreState, hasExpired, isFinished } from './ticking';
+import { type ChoreState, hasExpired, isFinished } from './ticking';
 
 export interface RoomSummary {
   room: Room;
   due: number;
   isQuiet: boolean;
+  /** The name of the chore that has been due the longest. */
+  mostOverdue?: string;
+  pausedUntil: Day | null;
 }
 
 export function findRoom(home: Home, id: string): Room | undefined {
@@ -44,22 +48,26 @@ export function liveChores(home: Home): readonly Chore[] {
 export const choresInRoom = (home: Home, roomId: string, today: Day): Chore[] =>
   liveChores(home).filter((chore) => chore.roomId === roomId && !hasExpired(chore, today));
 
-export function countDue(home: Home, day: Day): Map<string, number> {
-  const byRoom = new Map<string, number>();
+function summariesInOrder(home: Home, day: Day): RoomSummary[] {
+  const tallies = new Map<string, { due: number; since: Day; name: string }>();
   for (const chore of liveChores(home)) {
-    if (choreState(chore, day) === 'due') byRoom.set(chore.roomId, (byRoom.get(chore.roomId) ?? 0) + 1);
+    if (stateIn(home, chore, day) !== 'due') continue;
+    const [since, { name, roomId }] = [dueOn(home, chore), chore];
+    const tally = tallies.get(roomId) ?? { due: 0, since, name };
+    // Not by `compareNames`, whose language data the first screen would have to wait for.
+    if (since < tally.since || (since === tally.since && name < tally.name))
+      Object.assign(tally, { since, name });
+    tally.due++;
+    tallies.set(roomId, tally);
   }
-  return byRoom;
-}
-
-const summariesInOrder = (home: Home, day: Day): RoomSummary[] => {
-  const counts = countDue(home, day);
   return liveRooms(home).map((room) => ({
     room,
-    due: counts.get(room.id) ?? 0,
-    isQuiet: !counts.has(room.id),
+    due: tallies.get(room.id)?.due ?? 0,
+    isQuiet: !tallies.has(room.id),
+    mostOverdue: tallies.get(room.id)?.name,
+    pausedUntil: pausedUntil(home, day, room.id),
   }));
-};
+}
 
 export const summariseRoom = (home: Home, roomId: string, day: Day): RoomSummary | undefined =>
   summariesInOrder(home, day).find(({ room }) => room.id === roomId);
@@ -71,10 +79,11 @@ export const summariseRooms = (home: Home, day: Day): RoomSummary[] =>
 export const totalDue = (summaries: RoomSummary[]): number =>
   summaries.reduce((sum, { due }) => sum + due, 0);
 
-export function firstDueDate(chores: readonly Chore[]): Day | null {
+export function firstDueDate(home: Home, chores = liveChores(home)): Day | null {
   let first: Day | null = null;
   for (const chore of chores) {
-    if (!isFinished(chore) && (first === null || chore.dueDate < first)) first = chore.dueDate;
+    const day = dueOn(home, chore);
+    if (!isFinished(chore) && (first === null || day < first)) first = day;
   }
   return first;
 }
@@ -82,14 +91,14 @@ export function firstDueDate(chores: readonly Chore[]): Day | null {
 const STATE_RANK: Record<ChoreState, number> = { due: 0, upcoming: 1, done: 2 };
 
 /** Due, then upcoming, each by date and name; then done, by when they were ticked. */
-export const orderChores = (chores: readonly Chore[], today: Day): Chore[] =>
+export const orderChores = (home: Home, chores: readonly Chore[], today: Day): Chore[] =>
   chores
     .map((chore) => {
-      const state = choreState(chore, today);
+      const state = stateIn(home, chore, today);
       return {
         chore,
         rank: STATE_RANK[state],
-        when: (state === 'done' && chore.lastDoneAt) || chore.dueDate,
+        when: (state === 'done' && chore.lastDoneAt) || dueOn(home, chore),
       };
     })
     .sort(

@@ -1,9 +1,10 @@
 import { seeded } from '../../test-support/chance';
 import { aChore, homeRecords, numbered } from '../../test-support/records';
 import * as core from '../src';
-import { local, ZONES } from './support';
+import { homeOf, local, ZONES } from './support';
 
 const { merge } = core;
+const HOME = homeOf({});
 const HOUR = 3_600_000;
 const START = Date.parse('2027-01-06T10:00Z');
 
@@ -41,8 +42,8 @@ function editsOf(kind, chance, device) {
       ...fates,
       ...Array(5).fill((chore, now) => core.tick(chore, device, now)),
       (chore, now) => core.untick(chore, device, now),
-      (chore, now) => core.backdateTick(chore, now) ?? chore,
-      (chore, now) => core.postpone(chore, 'tomorrow', now) ?? chore,
+      (chore, now) => core.doneYesterday(chore, device, now),
+      (chore, now) => core.postpone(HOME, chore, 'tomorrow', now) ?? chore,
       (chore, now) => core.tombstoneOf(chore, now, ['room']),
       core.cleanedUp,
       edit(() => ({ recurrence: chance.pick(core.RECURRENCES) })),

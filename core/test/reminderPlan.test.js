@@ -36,6 +36,16 @@ test('moved time: a day that has had its reminder gets no other', () => {
   );
 });
 
+test('a clock that was a day ahead for a minute costs tomorrow no reminder', () => {
+  const logs = ['2027-01-06', '2027-01-07'].reduce(
+    (log, day) => plan({ log, now: local(day) }).log,
+    EMPTY_REMINDER_LOG,
+  );
+  expect(plan({ log: logs, now: local('2027-01-06', '10:01') }).entry.at).toEqual(
+    local('2027-01-07', '09:00'),
+  );
+});
+
 test('skipped hour: it fires once, just after', () => {
   const { entry, log } = plan({ time: '02:30', now: local('2027-03-14', '00:10') });
   expect(entry.at.toISOString()).toBe('2027-03-14T07:00:00.000Z');

@@ -1,7 +1,7 @@
 import { seeded } from '../../test-support/chance';
 import { numbered } from '../../test-support/records';
 import * as core from '../src';
-import { homeOf, local, contextAt, ZONES } from './support';
+import { homeOf, local, contextAt, named, ZONES } from './support';
 
 const TODAY = '2027-01-06';
 const SEVEN_ROOMS = ['kitchen', 'bathroom', 'bedroom', 'living', 'office', 'hallway', 'garden'];
@@ -71,36 +71,59 @@ test('each chore stays within a period and 90 days, the same every time, and the
   expect(core.spreadToOffer(apply(home, { changes }), TODAY)).toBeNull();
 });
 
-test('one-offs, every-day chores and kept weekdays stay, and only an idea never ticked takes a new anchor', () => {
+test('one-offs, every-day chores, kept weekdays and the user’s own dates stay, and any other idea takes a new anchor', () => {
   const monthly = { recurrence: 'monthly', anchorDay: 1, dueDate: '2027-01-01' };
   const late = { dueDate: '2027-01-05' };
-  const home = homeOf({
+  const ticked = { lastDoneAt: '2026-12-01T08:00:00.000Z', prevDueDate: '2026-12-01' };
+  let home = homeOf({
     Kitchen: [
       { recurrence: 'once', ...late },
       { recurrence: 'daily', ...late },
       { anchorDay: 2, ...late },
-      { ...monthly, name: 'Own' },
-      {
-        ...monthly,
-        name: 'Ticked',
-        suggestionId: 'a',
-        lastDoneAt: '2026-12-01T08:00:00.000Z',
-        prevDueDate: '2026-12-01',
-      },
+      { ...monthly, name: 'Pay the rent' },
+      { ...monthly, name: 'Renew the insurance', recurrence: 'yearly' },
+      { ...monthly, name: 'Dated', suggestionId: 'a' },
+      { ...monthly, name: 'Ticked', suggestionId: 'a', ...ticked },
       { ...monthly, name: 'Fresh', suggestionId: 'a' },
     ],
   });
+  home = apply(home, core.editChore(home, named(home.chores, 'Dated').id, late, local(TODAY)));
   const moved = core.spreadOut(home, local(TODAY)).changes.chores;
   expect(moved.map((chore) => [chore.name, chore.anchorDay, core.choreState(chore, TODAY)])).toEqual([
-    ['Own', 1, 'upcoming'],
-    ['Ticked', 1, 'upcoming'],
-    ['Fresh', core.dayOfMonth(moved[2].dueDate), 'upcoming'],
+    ['Ticked', core.dayOfMonth(moved[0].dueDate), 'upcoming'],
+    ['Fresh', core.dayOfMonth(moved[1].dueDate), 'upcoming'],
   ]);
 });
 
+test.each([1, 2])(
+  'after a holiday, recycling every %d weeks and 17 days late gets one of the first days',
+  (interval) => {
+    const lately = numbered(40).map((name, index) => ({ name, dueDate: core.shiftDay(TODAY, -(index % 8)) }));
+    const home = homeOf({ Kitchen: [...lately, { name: 'Recycling', interval, dueDate: '2026-12-20' }] });
+    const delays = [...core.planSpread(home, TODAY).delays];
+    expect(delays.find(([{ name }]) => name === 'Recycling')[1]).toBeLessThanOrEqual(1);
+    const weekly = delays
+      .filter(([chore]) => chore.interval === 1)
+      .sort(([a], [b]) => a.dueDate.localeCompare(b.dueDate));
+    expect(weekly.map(([, delay]) => delay)).toEqual(weekly.map(([, delay]) => delay).sort());
+  },
+);
+
 test.each([
-  [17, null],
-  [18, 15],
-])('with %d weekly chores due, the offer takes %s off today', (count, leaving) => {
-  expect(core.spreadToOffer(homeOf({ Kitchen: numbered(count) }), TODAY)?.leaving ?? null).toBe(leaving);
+  [17, true, null],
+  [18, true, 15],
+  [5, false, null],
+  [6, false, 5],
+])(
+  'with %d weekly chores due (ticked before: %s), the offer takes %s off today',
+  (count, wasTicked, leaving) => {
+    const lastDoneAt = wasTicked ? '2026-12-30T08:00:00.000Z' : null;
+    const home = homeOf({ Kitchen: numbered(count).map((name) => ({ name, lastDoneAt })) });
+    expect(core.spreadToOffer(home, TODAY)?.leaving.length ?? null).toBe(leaving);
+  },
+);
+
+test('a flat with twelve ideas, all due, is offered it', () => {
+  const home = homeFrom(['kitchen', 'bathroom', 'living'], TODAY, (_, index) => index < 4);
+  expect([core.liveChores(home).length, core.spreadToOffer(home, TODAY) !== null]).toEqual([12, true]);
 });

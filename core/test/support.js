@@ -21,5 +21,11 @@ export function undone(before, after, now) {
 
 export const outcomeOf = ({ facts, updatedAt, ...fields }) => fields;
 
+/** A home that holds just this chore, in a room of its own. */
+export function homeWith(chore) {
+  const home = homeOf({ Kitchen: { id: chore.roomId } });
+  return commit(home, { chores: [chore] });
+}
+
 export const named = (table, name) =>
   [...table.values()].map(({ record }) => record).find((record) => record.name === name);

@@ -5,12 +5,13 @@ import {
   choreSchema,
   choreState,
   commit,
-  countDue,
   editChore,
   orderChores,
   shiftDay,
+  summariseRooms,
   tick,
   tidyHome,
+  totalDue,
   untick,
 } from '../src';
 import ticks from './fixtures/ticks.json';
@@ -108,11 +109,11 @@ test('a ticked one-off is done until midnight, and then deleted', () => {
   let home = homeOf({ Hall: [{ name: 'Fix the bell', recurrence: 'once' }] });
   const ticked = tickOn(named(home.chores, 'Fix the bell'), '2027-01-06', '23:58');
   home = commit(home, { chores: [ticked] });
-  expect([ticked.dueDate, choreState(ticked, '2027-01-06'), countDue(home, '2027-01-07').size]).toEqual([
-    '2027-01-06',
-    'done',
-    0,
-  ]);
+  expect([
+    ticked.dueDate,
+    choreState(ticked, '2027-01-06'),
+    totalDue(summariseRooms(home, '2027-01-07')),
+  ]).toEqual(['2027-01-06', 'done', 0]);
   expect(tidyHome(home, local('2027-01-06', '23:59'))).toBe(home);
   expect(tidyHome(home, local('2027-01-07', '00:00'), [ticked.id])).toBe(home);
   expect(named(tidyHome(home, local('2027-01-07', '00:00')).chores, 'Fix the bell')).toMatchObject({
@@ -145,7 +146,7 @@ test('due come first by date and name, then upcoming, then done in the order tic
     ...['Zinc', 'éclair', 'apple', 'Shelf 10', 'Shelf 9'].map((name) => aChore({ name })),
     aChore({ name: 'Very late', dueDate: '2026-01-01' }),
   ];
-  expect(orderChores(chores, '2027-01-06').map(({ name }) => name)).toEqual([
+  expect(orderChores(homeOf({}), chores, '2027-01-06').map(({ name }) => name)).toEqual([
     'Very late',
     'apple',
     'éclair',

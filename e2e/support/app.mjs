@@ -67,6 +67,7 @@ export class App {
   }
 
   openRoom = (name) => this.tap(this.tile(name));
+  openToday = () => this.tap(this.page.getByRole('button', { name: /due today$/ }));
   openTab = (name) => this.tap(this.role('tab', name));
   refusedRows = () => this.page.getByTestId('refused');
   sheetClosed = () => expect(this.page.getByRole('dialog')).toHaveCount(0);
@@ -108,7 +109,8 @@ export class App {
     );
 
   chores = () => this.#namesByPosition(this.page.getByRole('checkbox'));
-  tiles = () => this.#namesByPosition(this.page.getByRole('button', { name: /, (\d+ due|all quiet)$/ }));
+  tiles = () =>
+    this.#namesByPosition(this.page.getByRole('button', { name: /, (\d+ due|all quiet|paused until .*)$/ }));
   expectChores = (names) => expect.poll(this.chores).toEqual(names);
   expectTiles = (names) => expect.poll(this.tiles).toEqual(names);
   expectRow = (name, details) => expect(this.row(name)).toHaveAccessibleName(`Edit ${name}, ${details}`);

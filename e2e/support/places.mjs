@@ -1,4 +1,4 @@
-const LONG_DUE = { dueDate: '2020-01-06' };
+const LONG_DUE = { dueDate: '2020-01-06', lastDoneAt: '2019-12-30T14:00:00.000Z' };
 const DONE = { dueDate: '2199-01-13', prevDueDate: '2020-01-06', lastDoneAt: '2020-01-06T14:00:00.000Z' };
 const due = (...names) => names.map((name) => ({ name, ...LONG_DUE }));
 
@@ -35,6 +35,8 @@ export const PLACES = {
   'Room menu': { path: ['Options for Attic'] },
   'Edit room': { path: ['Options for Hall', 'Edit room'] },
   'Delete room': { path: ['Options for Hall', 'Delete'] },
+  Pause: { path: ['Options for Hall', 'Pause until…'] },
+  Today: { path: ['7 chores due today'], only: /^(Kitchen|Hall|Mat|Edit Mat|Spread out|Add chore)/ },
   Room: { path: IN_KITCHEN },
   Toast: { path: [...IN_KITCHEN, 'Zinc'], only: /^Undo/ },
   'Empty room': { path: ['Shed, '] },

@@ -13,7 +13,11 @@ const dueDates = async (app) =>
 test('a long press puts a chore off, not struck, and Undo brings it back', async ({ app }) => {
   await openKitchen(app, [{ name: 'Mop', dueDate: '2027-01-03' }, 'Sweep']);
   await app.tap(app.row('Mop'), { delay: 700 });
-  for (const name of ['Tomorrow, Thu 7 Jan', 'Next week, Wed 13 Jan', 'Skip this time, Wed 13 Jan'])
+  for (const name of [
+    'Tomorrow, Thu 7 Jan',
+    'Skip this time, Wed 13 Jan',
+    'Done yesterday, next: Tue 12 Jan',
+  ])
     await expect(app.button(name)).toBeVisible();
   await app.choose('Tomorrow');
   await app.expectChores(['Sweep', 'Mop']);

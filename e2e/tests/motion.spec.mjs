@@ -63,7 +63,8 @@ test('the pen goes through each line of a long name, and the tick stays bold unt
   const strokes = app.page.getByTestId('stroke');
   const lengths = [];
   await expect(fill).toHaveCSS('background-color', KITCHEN_GREEN);
-  await film.run(480, async () => lengths.push((await strokes.first().boundingBox())?.width));
+  await film.run(32);
+  await film.run(448, async () => lengths.push((await strokes.first().boundingBox())?.width));
   expect(new Set(lengths).size).toBeGreaterThanOrEqual(10);
 
   const name = await app.page.getByText(LONG_NAME, { exact: true }).boundingBox();

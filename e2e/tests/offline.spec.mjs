@@ -165,7 +165,7 @@ test('a new build interrupts no draft and loses no unsent tick, and the next ope
   await expect(app.button('Kitchen, 2 due')).toBeVisible();
 });
 
-test('where a page may not raise a notification, the service worker does, and a click on it opens Rooms', async ({
+test('where a page may not raise a notification, the service worker does, and a click on it opens Today', async ({
   app,
   context,
 }) => {
@@ -193,7 +193,7 @@ test('where a page may not raise a notification, the service worker does, and a 
       }),
     );
   });
-  await expect(app.tile('Kitchen')).toBeVisible();
+  await expect(app.role('heading', 'Today')).toBeVisible();
   await expect.poll(shown).toEqual([]);
 });
 

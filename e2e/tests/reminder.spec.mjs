@@ -27,7 +27,7 @@ test.describe('with permission', () => {
   test('check 8: none for a day with nothing due', async ({ app }) => {
     await app.launch({ Kitchen: dueOn('2027-01-09') }, ON);
     await app.openTab('Settings');
-    await expect(app.text('Next reminder: Sat 9 Jan, 09:00 · 1 chore due today')).toBeVisible();
+    await expect(app.text('Next reminder: Sat 9 Jan, 09:00 · 1 chore due')).toBeVisible();
     await app.openTab('Rooms');
     await app.press('Options for Kitchen', 'Delete');
     await app.answer('Delete');
@@ -46,18 +46,18 @@ test.describe('with permission', () => {
     await otherTab.launch(null, { time: null });
     await otherTab.openTab('Settings');
     for (const tab of [app, otherTab])
-      await expect(tab.text('Next reminder: Thu 7 Jan, 07:30 · 2 chores due today')).toBeVisible();
+      await expect(tab.text('Next reminder: Thu 7 Jan, 07:30 · 2 chores due')).toBeVisible();
 
     await context.clock.setSystemTime(at('2027-01-07', '07:29:58'));
     for (const tab of [app, otherTab])
-      await expect(tab.text('Next reminder: Fri 8 Jan, 07:30 · 2 chores due today')).toBeVisible();
+      await expect(tab.text('Next reminder: Fri 8 Jan, 07:30 · 2 chores due')).toBeVisible();
     expect(shown).toEqual([{ title: '2 chores due today', body: 'Kitchen, Hall' }]);
 
     await app.field('Reminder time').fill('18:00');
-    await expect(app.text('Next reminder: Fri 8 Jan, 18:00 · 2 chores due today')).toBeVisible();
+    await expect(app.text('Next reminder: Fri 8 Jan, 18:00 · 2 chores due')).toBeVisible();
   });
 
-  test('it names three rooms as they were typed, and a click opens Rooms', async ({ app, context }) => {
+  test('it names three rooms as they were typed, and a click opens Today', async ({ app, context }) => {
     const shown = await catchNotifications(context);
     const rooms = ['<b>台所</b>', '%{count} $&', '🛁', 'Hall', 'Shed'];
     await app.launch(Object.fromEntries(rooms.map((name) => [name, ['Dust']])), {
@@ -71,7 +71,7 @@ test.describe('with permission', () => {
       .poll(() => shown)
       .toEqual([{ title: '5 chores due today', body: '<b>台所</b>, %{count} $&, 🛁 and 2 more' }]);
     await app.page.evaluate(() => window.lastNotification.dispatchEvent(new Event('click')));
-    await expect(app.button('%{count} $&, 1 due')).toBeVisible();
+    await expect(app.role('heading', '%{count} $&')).toBeVisible();
   });
 
   test('a day on which the page was closed at the time is not spent', async ({ app }) => {
@@ -101,7 +101,7 @@ test.describe('with permission', () => {
     await app.openRoom('Kitchen');
     await app.addChore('Mop');
     await app.press('Back', 'Remind me');
-    await expect(app.text('Next reminder: Thu 7 Jan, 09:00 · 1 chore due today')).toBeVisible();
+    await expect(app.text('Next reminder: Thu 7 Jan, 09:00 · 1 chore due')).toBeVisible();
     await app.reopen();
     await expect(app.tile('Kitchen')).toBeVisible();
     await expect(app.button('Remind me')).toHaveCount(0);
@@ -125,9 +125,12 @@ test('the offer is in plain sight above nine rooms, tells of a refusal, and foll
 }) => {
   await context.grantPermissions([]);
   await app.page.setViewportSize({ width: 360, height: 640 });
-  await app.launch(Object.fromEntries(numbered(9, 'Room').map((name) => [name, ['Dust']])), {
-    settings: { reminderOffered: false },
-  });
+  await app.launch(
+    Object.fromEntries(numbered(9, 'Room').map((name) => [name, [{ name: 'Dust', recurrence: 'daily' }]])),
+    {
+      settings: { reminderOffered: false },
+    },
+  );
   await expect(app.button('Remind me')).toBeInViewport({ ratio: 1 });
   expect((await app.centreOf(app.button('Remind me')))[1]).toBeLessThan(
     (await app.tile('Room 1').boundingBox()).y,

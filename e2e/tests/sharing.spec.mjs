@@ -39,7 +39,7 @@ test('checks 10 and 12: ticks and deletions cross to the other device, and to it
   await owner.expectChores(['Sweep']);
   await owner.press('Back');
   await owner.openTab('Settings');
-  await expect(owner.text('Next reminder: Wed 13 Jan, 09:00 · 1 chore due today')).toBeVisible();
+  await expect(owner.text('Next reminder: Wed 13 Jan, 09:00 · 1 chore due')).toBeVisible();
 
   await owner.openTab('Rooms');
   await owner.press('Options for Kitchen', 'Delete');

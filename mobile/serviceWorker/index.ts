@@ -23,13 +23,13 @@ async function page({ event }: { event: ExtendableEvent }): Promise<Response> {
 registerRoute(new NavigationRoute(page, { allowlist: [SCREEN_ADDRESS] }));
 precacheAndRoute(APP_FILES);
 
-async function openRooms() {
+async function openToday() {
   const [tab] = await self.clients.matchAll({ type: 'window' });
   tab?.postMessage('reminderOpened');
-  await (tab ? tab.focus() : self.clients.openWindow('/'));
+  await (tab ? tab.focus() : self.clients.openWindow('/today'));
 }
 
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();
-  event.waitUntil(openRooms());
+  event.waitUntil(openToday());
 });

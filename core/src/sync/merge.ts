@@ -12,7 +12,7 @@ function newest<E extends Tick | Deletion>(events: E[], keyOf: (event: E) => str
       (a, b) =>
         b.stamp - a.stamp ||
         Number(b.isUndone ?? false) - Number(a.isUndone ?? false) ||
-        compareCodeUnits(canonicalText(b), canonicalText(a)),
+        (isSameData(a, b) ? 0 : compareCodeUnits(canonicalText(b), canonicalText(a))),
     )
     .filter((event) => !seen.has(keyOf(event)) && seen.add(keyOf(event)))
     .slice(0, EVENTS_KEPT);

@@ -1,8 +1,9 @@
 import {
   type Chore,
-  choreState,
+  type ChoreState,
   type Day,
   daysBetween,
+  daysDone,
   doneOn,
   type Home,
   isFinished,
@@ -13,12 +14,14 @@ import {
   noonOf,
   type PlannedReminder,
   type Problem,
+  type RoomSummary,
   shiftDay,
 } from '@room-based-chore/core';
 import { format } from 'date-fns/format';
 import { t, type TextKey } from '.';
 
 const ROOMS_NAMED = 3;
+const DAYS_DONE_SHOWN = 4;
 const DAYS_WITH_WEEKDAY = 14;
 
 export const fullDate = (day: Day): string => format(noonOf(day), 'EEE d MMM yyyy');
@@ -59,10 +62,20 @@ export const rhythmOf = ({ recurrence, interval: count }: Pick<Chore, 'recurrenc
     ? t(`recurrence.${recurrence}`)
     : t('rhythm', { count, unit: t(`unit.${recurrence}`, { count }) });
 
-export const lateness = (chore: Chore, today: Day): string | null =>
-  choreState(chore, today) === 'due' && chore.dueDate < today
-    ? t('room.late', { count: daysBetween(chore.dueDate, today) })
-    : null;
+export const lateness = (due: Day, today: Day): string | null =>
+  due < today ? t('room.late', { count: daysBetween(due, today) }) : null;
+
+export const roomStatus = (summary: RoomSummary | undefined, today: Day): string =>
+  summary?.pausedUntil
+    ? t('pause.status', { day: dayName(summary.pausedUntil, today) })
+    : t('rooms.due', { count: summary?.due ?? 0 });
+
+export function lastDoneText(chore: Chore, today: Day): string | false {
+  const days = daysDone(chore)
+    .slice(0, DAYS_DONE_SHOWN)
+    .map((day) => dayName(day, today));
+  return days.length > 0 && t('editor.lastDone', { days: days.join(', ') });
+}
 
 function seriesOf(chore: Chore): string {
   const weekday = keptWeekday(chore);
@@ -72,10 +85,15 @@ function seriesOf(chore: Chore): string {
 }
 
 /** A row's small print: its rhythm, or for a struck row when it was done; and when it comes next. */
-export function scheduleOf(chore: Chore, today: Day): string {
-  const done = doneOn(chore, today);
+export function scheduleOf(chore: Chore, state: ChoreState, due: Day, today: Day): string {
+  const done = state === 'done' && doneOn(chore, today);
   const first = done ? t('room.wasDone', { day: dayName(done, today) }) : seriesOf(chore);
-  return chore.dueDate <= today || isFinished(chore) ? first : `${first} · ${dueText(chore.dueDate, today)}`;
+  return state === 'due' || isFinished(chore) ? first : `${first} · ${dueText(due, today)}`;
+}
+
+/** The same under a heading that gives the day, where it names its room instead. */
+export function scheduleUnderDay(chore: Chore, room: string, isDone: boolean, due: Day, today: Day): string {
+  return isFinished(chore) ? room : `${room} · ${isDone ? dueText(due, today) : seriesOf(chore)}`;
 }
 
 export function reminderText({ dueCount, roomNames }: PlannedReminder): { title: string; body: string } {

@@ -25,6 +25,7 @@ import { useSheetHistory } from './useSheetHistory';
 if (Platform.OS === 'web') enableScreens();
 
 const RoomScreen = later('RoomScreen');
+const TodayScreen = later('TodayScreen');
 const SettingsScreen = later('SettingsScreen');
 const ShareScreen = later('ShareScreen');
 const JoinScreen = later('JoinScreen');
@@ -63,7 +64,10 @@ export function AppNavigator() {
 
   useEffect(() => {
     if (!hasHome) return;
-    return reminders.onOpened(() => navigation.navigate('Tabs', { screen: 'Rooms' }, { pop: true }));
+    return reminders.onOpened(() => {
+      navigation.navigate('Tabs', { screen: 'Rooms' }, { pop: true });
+      navigation.navigate('Today');
+    });
   }, [reminders, navigation, hasHome]);
 
   return (
@@ -88,6 +92,7 @@ export function AppNavigator() {
               <>
                 <Stack.Screen name="Tabs" component={Tabs} />
                 <Stack.Screen name="Room" component={RoomScreen} />
+                <Stack.Screen name="Today" component={TodayScreen} />
                 <Stack.Screen name="Share" component={ShareScreen} />
               </>
             ) : (

@@ -8,6 +8,7 @@ const WITH_HOME: LinkingOptions<StackRoutes>['config'] = {
   screens: {
     Tabs: { initialRouteName: 'Rooms', screens: { Rooms: '', Settings: 'settings' } },
     Room: 'room/:roomId',
+    Today: 'today',
     Share: 'share',
     Join: 'join',
   },

@@ -7,6 +7,7 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
   Room: { roomId: string };
+  Today: undefined;
   Share: undefined;
   Join: undefined;
   Sheet: undefined;

@@ -5,5 +5,6 @@ export { RoomScreen } from './room/RoomScreen';
 export { AddRoomSheet } from './rooms/AddRoomSheet';
 export { RoomMenu } from './rooms/RoomMenu';
 export { SettingsScreen } from './settings/SettingsScreen';
+export { TodayScreen } from './today/TodayScreen';
 export { JoinScreen } from './sharing/JoinScreen';
 export { ShareScreen } from './sharing/ShareScreen';

@@ -19,15 +19,12 @@ export function createActions(store: AppStore, device: ClockAndIds) {
     return null;
   }
 
-  function changeChore(
-    id: string,
-    change: (chore: core.Chore, now: Date) => core.Chore | null,
-    kind?: Undoable['kind'],
-  ) {
+  function changeTicks(id: string, change: typeof core.doneYesterday, kind?: Undoable['kind']) {
     apply((home) => {
       const chore = core.findChore(home, id);
-      const changed = chore && change(chore, device.now());
-      return { changes: { chores: changed ? [changed] : [] } };
+      return {
+        changes: { chores: chore ? [change(chore, store.getState().settings.deviceId, device.now())] : [] },
+      };
     }, kind);
   }
 
@@ -44,7 +41,11 @@ export function createActions(store: AppStore, device: ClockAndIds) {
       apply((home) => core.editRoom(home, id, edited, device.now())),
     moveRoom: (id: string, direction: core.Direction) =>
       apply((home) => core.moveRoom(home, id, direction, device.now())),
-    deleteRoom: (id: string) => apply((home) => core.deleteRoom(home, id, device.now())),
+    deleteRoom: (id: string) => apply((home) => core.deleteRoom(home, id, device.now()), 'deletion'),
+    /** A room, or without one the whole home. */
+    pause: (roomId: string | undefined, until: core.Day) =>
+      apply((home) => core.pause(home, roomId, until, device.now())),
+    resume: (roomId?: string) => void apply((home) => core.resume(home, roomId, device.now())),
 
     /** Without a date, it is due on the day that it is saved. */
     addChore: ({ dueDate = core.dayOf(device.now()), ...draft }: NewChore) =>
@@ -62,13 +63,11 @@ export function createActions(store: AppStore, device: ClockAndIds) {
         apply(move, 'move')
       );
     },
-    deleteChore: (id: string) => apply((home) => core.deleteChore(home, id, device.now())),
+    deleteChore: (id: string) => apply((home) => core.deleteChore(home, id, device.now()), 'deletion'),
 
-    tick: (id: string) =>
-      changeChore(id, (chore, now) => core.tick(chore, store.getState().settings.deviceId, now), 'tick'),
-    untick: (id: string) =>
-      changeChore(id, (chore, now) => core.untick(chore, store.getState().settings.deviceId, now)),
-    doneYesterday: (id: string) => changeChore(id, core.backdateTick, 'doneYesterday'),
+    tick: (id: string) => changeTicks(id, core.tick, 'tick'),
+    untick: (id: string) => changeTicks(id, core.untick),
+    doneYesterday: (id: string) => changeTicks(id, core.doneYesterday, 'doneYesterday'),
     postpone: (id: string, kind: core.Postponement) =>
       void apply((home) => core.moveChore(home, id, { putOff: kind }, device.now()), 'move'),
     spreadOut: () => void apply((home) => core.spreadOut(home, device.now()), 'spread'),

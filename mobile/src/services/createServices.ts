@@ -15,6 +15,8 @@ import { createSync } from './sync/sync';
 interface Device extends ClockAndIds {
   storage: KeyValueStorage;
   notifier: Notifier;
+  /** Whether someone may be looking. On Android a background task also wakes the timers of a screen that nobody sees. */
+  isInFront(): boolean;
   /** Null in a build with no server address. */
   api: HouseholdsApi | null;
   serverAddress?: string | null;
@@ -39,7 +41,7 @@ export function createServices(device: Device) {
   async function workInBackground(): Promise<boolean> {
     await open();
     await sync.run();
-    await reminders.replan({ inBackground: true });
+    await reminders.replan();
     const saved = await persistence.flush();
     const { phase, reminderFailed } = store.getState();
     return saved && phase === 'ready' && !reminderFailed;
@@ -57,6 +59,7 @@ export function createServices(device: Device) {
     backups: createBackups(store, device),
     serverAddress: device.serverAddress,
     newId: device.newId,
+    isInFront: device.isInFront,
     open,
     workInBackground,
   };

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 import { serverAddress } from '@/api/address';
 import { createHouseholdsApi } from '@/api/households';
 import { createServices, type Services } from './createServices';
@@ -10,6 +11,7 @@ export function createDeviceServices(): Services {
   return createServices({
     storage: AsyncStorage,
     notifier,
+    isInFront: () => AppState.currentState !== 'background',
     api: address === null ? null : createHouseholdsApi(address),
     serverAddress: address,
     now: () => new Date(),

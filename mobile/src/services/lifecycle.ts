@@ -17,9 +17,10 @@ const HEARTBEAT_MS = 1000;
 const BEATS_BETWEEN_RETRIES = 5;
 
 /** Decides when the services run, for as long as there is a screen. Returns how to stop. */
-export function runWhileShown({ store, actions, persistence, reminders, sync }: Services): () => void {
+export function runWhileShown(services: Services): () => void {
+  const { store, actions, persistence, reminders, sync } = services;
   let isRunning = true;
-  const isInFront = () => isRunning && NativeAppState.currentState !== 'background';
+  const isInFront = () => isRunning && services.isInFront();
   const hasNews = () => isRevoking(store.getState()) || outgoing(store.getState()).sendable.length > 0;
   const polling = createPolling(
     sync.run,

@@ -1,7 +1,6 @@
 import {
   canUndo,
   type Change,
-  type Chore,
   type Day,
   EMPTY_REMINDER_LOG,
   type Home,
@@ -38,8 +37,9 @@ export interface StoredState {
 
 /** An action that the toast offers to take back. */
 export interface Undoable {
-  kind: 'tick' | 'doneYesterday' | 'move' | 'spread';
-  changes: Change<Chore>[];
+  kind: 'tick' | 'doneYesterday' | 'move' | 'spread' | 'deletion';
+  /** The first is the one that the toast names. */
+  changes: Change[];
 }
 
 export type Refusal = 'invalid' | 'full';
@@ -57,6 +57,8 @@ export interface AppState extends StoredState {
   permission: ReminderPermission;
   isAskingPermission: boolean;
   scheduled: ScheduledReminder[];
+  /** How many chores the entry counts. */
+  scheduledCount: number;
   reminderFailed: boolean;
   syncFailure: FailureKind | null;
   /** Versions that the server turned down. They are sent again once edited, refreshed or relaunched. */

@@ -3,6 +3,7 @@ import {
   commit,
   dayOf,
   findChore,
+  findRoom,
   type Home,
   initialSettings,
   isEmpty,
@@ -36,10 +37,14 @@ function withCurrentShare({ home, revocations }: AppState): Revocation[] {
   return ownerKey ? withRevocation(revocations, { ownerKey, joinCode }) : revocations;
 }
 
-const undoableOf = (kind: Undoable['kind'], home: Home, { chores = [] }: Partial<RecordSet>): Undoable => ({
+const undoableOf = (
+  kind: Undoable['kind'],
+  home: Home,
+  { rooms = [], chores = [] }: Partial<RecordSet>,
+): Undoable => ({
   kind,
-  changes: chores.flatMap((after) => {
-    const before = findChore(home, after.id);
+  changes: [...rooms, ...chores].flatMap((after) => {
+    const before = findRoom(home, after.id) ?? findChore(home, after.id);
     return before ? { before, after } : [];
   }),
 });
@@ -58,6 +63,7 @@ export function createAppStore(device: ClockAndIds) {
     permission: 'undetermined',
     isAskingPermission: false,
     scheduled: [],
+    scheduledCount: 0,
     reminderFailed: false,
     syncFailure: null,
     refused: new Map(),

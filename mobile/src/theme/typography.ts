@@ -27,6 +27,7 @@ export const type = {
   pageTitle: sized(28, 34, '700', SERIF, 1.3),
   pageHeading: sized(22, 28, '700', SERIF, 1.5),
   pageSection: sized(15, 20, '700', SERIF, 2),
+  pageStatus: sized(14, 19, '400', undefined, 1.4),
   heading: sized(20, 26, '700', undefined, 1.5),
   tileName: sized(18, 23, '700'),
   item: sized(17, 22, '500'),

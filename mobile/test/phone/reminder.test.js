@@ -3,10 +3,21 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { AndroidImportance } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { defineBackgroundWork } from '../../src/services/device/backgroundTask';
 import { createDeviceServices } from '../../src/services/deviceServices';
-import { box, button, leaveAndReturn, openApp, openSettings, press, storeHome, tap, wait } from './phone';
+import {
+  box,
+  button,
+  changeAppState,
+  leaveAndReturn,
+  openApp,
+  openSettings,
+  press,
+  storeHome,
+  tap,
+  wait,
+} from './phone';
 import { nativeModules, scheduled, system } from './system';
 
 const NOTICE = 'Notifications are off in system settings';
@@ -30,7 +41,7 @@ test('permission is asked only when it is switched on, and then there is one ent
 
   await setSwitch(true);
   expect([system.prompts, scheduled(), system.backgroundTasks.size]).toEqual([1, [tomorrows], 1]);
-  expect(screen.getByText('Next reminder: Thu 7 Jan, 09:00 · 2 chores due today')).toBeOnTheScreen();
+  expect(screen.getByText('Next reminder: Thu 7 Jan, 09:00 · 2 chores due')).toBeOnTheScreen();
   expect([...system.requests.values()][0].given.channelId).toBe('daily-reminder');
 
   await setSwitch(false);
@@ -71,7 +82,7 @@ test('ticks made just after a reminder correct the count that will repeat', asyn
 });
 
 test.each([
-  [true, 'Next reminder: Thu 7 Jan, 9:00 AM · 2 chores due today'],
+  [true, 'Next reminder: Thu 7 Jan, 9:00 AM · 2 chores due'],
   [false, NOTICE],
 ])('the offer says what came of it when the prompt is answered %s', async (answer, outcome) => {
   Object.assign(system, { answersPrompt: answer, uses24hourClock: false });
@@ -150,9 +161,23 @@ test('coming back arms the entry again, but an unrelated change does not', async
 
 async function wakeAt(time) {
   jest.setSystemTime(time);
+  AppState.currentState = 'background';
   defineBackgroundWork(createDeviceServices());
   return defineTask.mock.lastCall[1]();
 }
+
+test('a task that wakes a screen in the background leaves a late reminder alone, and coming to the front does not', async () => {
+  allow();
+  const services = await openApp(TWO_DUE, ON);
+  await changeAppState('background');
+  jest.setSystemTime(january(7, 9, 20));
+  await act(services.workInBackground);
+  await wait(3000);
+  expect(system.timesArmed).toBe(1);
+  await changeAppState('active');
+  await wait();
+  expect(system.timesArmed).toBe(2);
+});
 
 test('the background task closes up the rhythm and the count, but waits for a late delivery', async () => {
   allow();
@@ -178,7 +203,17 @@ test('loading the bundle defines the background task, with no screen', async () 
   expect(scheduled()).toEqual([tomorrows]);
 });
 
-test('tapping it opens Rooms', async () => {
+test('a tap that starts the app opens Today, once', async () => {
+  system.lastResponse = { notification: { request: { content: {} } } };
+  await openApp(TWO_DUE);
+  await wait();
+  expect([screen.getByRole('heading', { name: 'Today' }), system.lastResponse]).toEqual([
+    expect.anything(),
+    null,
+  ]);
+});
+
+test('tapping it opens Today, with Rooms beneath', async () => {
   await openApp(TWO_DUE);
   await openSettings();
   await press('Share');
@@ -188,6 +223,8 @@ test('tapping it opens Rooms', async () => {
     }),
   );
   await wait();
+  expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+  await press('Back');
   expect(button('Kitchen, 1 due')).toBeOnTheScreen();
 });
 

@@ -23,10 +23,18 @@ import { PillTabBar } from '../../src/navigation/PillTabBar';
 import { createServices } from '../../src/services/createServices';
 import { notifier } from '../../src/services/reminders/notifier';
 import { directServer } from '../support/directApi';
+import { createDeviceServices } from '../../src/services/deviceServices';
 import { box, button, changeAppState, openApp, openSettings, press, tap, wait } from './phone';
 
 const servicesWith = (api) =>
-  createServices({ storage: AsyncStorage, notifier, api, now: () => new Date(), newId: nextId });
+  createServices({
+    storage: AsyncStorage,
+    notifier,
+    api,
+    isInFront: createDeviceServices().isInFront,
+    now: () => new Date(),
+    newId: nextId,
+  });
 const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const ancestors = (element) => (element ? [element, ...ancestors(element.parent)] : []);

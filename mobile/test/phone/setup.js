@@ -73,6 +73,7 @@ require('react-native').View.prototype.getBoundingClientRect = () => ({ left: 0,
 beforeEach(async () => {
   resetSystem();
   jest.clearAllMocks();
+  require('react-native').AppState.currentState = 'active';
   require('react-native').AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
   jest.useFakeTimers({ now: new Date(2027, 0, 6, 10) });
   await require('@react-native-async-storage/async-storage').clear();

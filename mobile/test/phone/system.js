@@ -7,6 +7,7 @@ export function resetSystem() {
   Object.assign(system, {
     permission: { granted: false, canAskAgain: true, status: 'undetermined' },
     delivered: [],
+    lastResponse: null,
     uses24hourClock: true,
     answersPrompt: true,
     prompts: 0,
@@ -59,7 +60,12 @@ export const nativeModules = {
   },
   presenter: { dismissAllNotificationsAsync: async () => void (system.delivered = []) },
   handler: { handleNotificationAsync: jest.fn(async () => {}), addListener() {}, removeListeners() {} },
-  emitter: { addListener() {}, removeListeners() {} },
+  emitter: {
+    addListener() {},
+    removeListeners() {},
+    getLastNotificationResponse: () => system.lastResponse,
+    clearLastNotificationResponse: () => void (system.lastResponse = null),
+  },
 };
 
 /** The entries, each with the trigger that reached the native side. */

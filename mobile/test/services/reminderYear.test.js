@@ -5,7 +5,7 @@ import { simulateYear } from '../support/reminderYear';
 const LOG = 'core/src/reminderLog.ts';
 const PLAN = 'core/src/reminderPlan.ts';
 
-test('through random years of ticks, edits, closed weeks, phones off, flights and clock changes, every rule holds', async () => {
+test('through random years of ticks, edits, pauses, closed weeks, phones off, flights and clock changes, every rule holds', async () => {
   expect(await firstFailure(simulateYear, Number(process.env.SEEDS ?? 60))).toBeNull();
 });
 
@@ -25,6 +25,12 @@ test.each([
     to: '!time || !firstDue || firstDue > shiftDay(today, 1)',
   },
   { fault: 'an undelivered reminder was cancelled', file: PLAN, from: 'isUnattended && held', to: 'false' },
+  {
+    fault: /nothing due|count was wrong/,
+    file: 'core/src/pausing.ts',
+    from: 'pauseEnd(home, chore.roomId)',
+    to: "''",
+  },
   { fault: 'a repeat was missed', file: PLAN, from: 'staysDue(home) ?', to: 'false ?' },
   { fault: 'a repeat was missed', file: PLAN, from: 'daysPassedOver === 0', to: 'false' },
   { fault: 'a repeat was missed', file: PLAN, from: 'daysPassedOver < 7', to: 'false' },

@@ -219,7 +219,7 @@ test('a record that can’t be read stops no other, is never overwritten, and is
   const shed = { ...owner.room('Kitchen'), id: nextId(), type: 'spaceship' };
   await server.api.push(code, {
     rooms: [shed],
-    chores: [later('Mop', { recurrence: 'hourly' }), later('Dust', { name: 'Polish', roomId: shed.id })],
+    chores: [later('Mop', { interval: 99 }), later('Dust', { name: 'Polish', roomId: shed.id })],
   });
   member.actions.tick(member.chore('Mop').id);
   await member.sync.run();

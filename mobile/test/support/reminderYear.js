@@ -18,8 +18,11 @@ const TIMES = ['00:00', '00:30', '01:30', '02:30', '09:00', '18:00', '23:59'];
 const openChores = (home) =>
   [...home.chores.values()]
     .map(({ record }) => record)
-    .filter((chore) => !chore.deleted && !(chore.recurrence === 'once' && chore.lastDoneAt));
-const dueOn = (home, day) => openChores(home).filter(({ dueDate }) => dueDate <= day).length;
+    .filter((chore) => !chore.deleted && !(chore.recurrence === 'once' && chore.prevDueDate));
+const isPaused = (home, { roomId }, day) =>
+  [home.household, home.rooms.get(roomId)].some(({ record }) => record.pausedUntil > day);
+const dueOn = (home, day) =>
+  openChores(home).filter((chore) => chore.dueDate <= day && !isPaused(home, chore, day)).length;
 const offsetAt = (ms) => new Date(ms).getTimezoneOffset();
 
 /** A year in the life of one phone, in a home that is not shared. Resolves to what went wrong, or null. */
@@ -37,6 +40,7 @@ export async function simulateYear(seed) {
   let isInFlight = false;
   let clockChangedAt = -Infinity;
   let repeats = 0;
+  let isInFront = true;
 
   function onDelivery({ armedFor, title, timesCome }) {
     const day = localDay(armedFor);
@@ -53,11 +57,12 @@ export async function simulateYear(seed) {
 
   const onTime = ({ armedFor }) => usedDays.add(localDay(armedFor));
   const system = phoneSystem({ isAndroid, chance, now: () => now, onTime, onDelivery });
-  const records = homeRecords({ Kitchen: ['Mop', { name: 'Oven', recurrence: 'monthly' }] });
+  const records = homeRecords({ Kitchen: ['Mop', { name: 'Oven', recurrence: 'monthly' }], Garden: ['Mow'] });
   const device = {
     storage: fakeStorage(storedEntries(records, { reminderEnabled: true })),
     notifier: { ...fakeNotifier(), scheduler: system.scheduler },
     now: () => new Date(now),
+    isInFront: () => isInFront,
   };
   let app = await launch(device);
 
@@ -99,7 +104,9 @@ export async function simulateYear(seed) {
   async function runInBackground() {
     const { entry } = system;
     const [before, wasOnItsWay] = [entry(), entry()?.isOnItsWay];
+    isInFront = false;
     await (app = await launch(device)).workInBackground();
+    isInFront = true;
     if (wasOnItsWay && entry() !== before && now - clockChangedAt > 3 * DAY)
       faults.push('an undelivered reminder was cancelled');
     if (entry() !== before) owed = foresee();
@@ -135,6 +142,13 @@ export async function simulateYear(seed) {
       recurrence: chance.pick(['once', 'daily', 'weekly', 'monthly']),
     });
 
+  const anyPlace = () => chance.pick([undefined, ...records.rooms.map(({ id }) => id)]);
+  async function pauseAndGoAway() {
+    const days = chance.between(1, 16);
+    await open(() => app.actions.pause(anyPlace(), plusDays(localDay(now), days)));
+    if (chance.between(0, 1)) await stayClosed(days + 1);
+  }
+
   await open();
   while (now < end && faults.length === 0) {
     wait(chance.between(1, 16 * 60) * MINUTE);
@@ -148,6 +162,8 @@ export async function simulateYear(seed) {
       [16, () => open(() => app.actions.changeSettings({ reminderTime: chance.pick(TIMES) }))],
       [4, () => open(() => app.reminders.setEnabled(chance.between(0, 3) > 0))],
       [12, () => open(async () => (app = await launch(device)))],
+      [2, pauseAndGoAway],
+      [2, () => open(() => app.actions.resume(anyPlace()))],
       [4, () => stayClosed(chance.between(1, 6))],
       [1, () => stayClosed(chance.between(14, 30))],
       [2, () => changeClock(() => setTimeZone(chance.pick(ZONES)), chance.between(0, 40 * 60) * MINUTE)],

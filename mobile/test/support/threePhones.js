@@ -176,10 +176,11 @@ export async function simulateSharing(seed) {
   if (homes.some((home) => !isSameData(shown(home), shown(homes[0])))) return 'the phones disagree';
   const end = liveRecords(homes[0]);
   for (const [id, record] of undisturbed) {
-    const isAsItWouldBe = // A finished one-off would have been cleaned up too.
-      record.deleted || hasExpired(record, phones[0].app.state().today)
-        ? !end.has(id)
-        : end.has(id) && (erased.has(id) || isSameData(end.get(id), record));
+    // A finished one-off is cleaned up as soon as a phone has let go of it.
+    if (hasExpired(record, phones[0].app.state().today) && !end.has(id)) continue;
+    const isAsItWouldBe = record.deleted
+      ? !end.has(id)
+      : end.has(id) && (erased.has(id) || isSameData(end.get(id), record));
     if (!isAsItWouldBe) return 'the troubles changed the outcome';
   }
   return intentions.faultIn(homes[0], { areClocksTrue: !hasSkew, erased });

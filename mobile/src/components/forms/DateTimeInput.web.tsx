@@ -35,7 +35,9 @@ export function DateTimeInput(props: DateTimeInputProps) {
       {input}
       {shown && (
         <View aria-hidden style={[style, styles.cover]}>
-          <AppText>{shown}</AppText>
+          <AppText numberOfLines={1} style={styles.clearOfIcon}>
+            {shown}
+          </AppText>
         </View>
       )}
     </GuardedInput>
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
     fontFamily: 'System',
     fontSize: type.body.style.fontSize,
   },
+  clearOfIcon: { marginRight: type.body.style.fontSize * 1.25 },
   unseen: { color: 'transparent' },
   cover: {
     ...StyleSheet.absoluteFill,

@@ -9,7 +9,7 @@ import { FloatingButton } from '../ui/FloatingButton';
 interface Props {
   addLabel: string;
   color: string;
-  onAdd: () => void;
+  onAdd?: () => void;
 }
 
 /** The page's bottom margin. The + and the toast stand in it, so that neither ever covers a chore. */
@@ -18,7 +18,7 @@ export const PageFoot = memo(function PageFoot({ addLabel, color, onAdd }: Props
   return (
     <View style={styles.foot}>
       <LinearGradient colors={[transparentize(paper, 1), paper]} style={styles.fade} />
-      <FloatingButton label={addLabel} color={color} right={space.xs} bottom={space.xs} onPress={onAdd} />
+      {onAdd && <FloatingButton label={addLabel} color={color} onPress={onAdd} />}
     </View>
   );
 });

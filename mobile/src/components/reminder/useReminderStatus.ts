@@ -1,5 +1,5 @@
-import { instantOfTime } from '@room-based-chore/core';
-import { useAppState } from '@/context/ServicesContext';
+import { dayOf, instantOfTime } from '@room-based-chore/core';
+import { useAppState, useToday } from '@/context/ServicesContext';
 import { t } from '@/locales';
 import { dayAndTime, timeOfDay } from '@/locales/phrases';
 import { uses24HourClock } from '@/services/device/hourCycle';
@@ -10,6 +10,8 @@ export function useReminderStatus() {
   const permission = useAppState((state) => state.permission);
   const isAsking = useAppState((state) => state.isAskingPermission);
   const [next] = useAppState((state) => state.scheduled);
+  const count = useAppState((state) => state.scheduledCount);
+  const today = useToday();
   const is24Hour = uses24HourClock();
   const obstacle = reminderEnabled && !isAsking && permission !== 'granted' ? permission : null;
   return {
@@ -18,7 +20,10 @@ export function useReminderStatus() {
     obstacleText: obstacle ? t(`reminder.${obstacle}`) : undefined,
     time: timeOfDay(instantOfTime(reminderTime), is24Hour),
     nextText: next
-      ? t('reminder.next', { when: dayAndTime(next.at, is24Hour), title: next.title })
+      ? t('reminder.next', {
+          when: dayAndTime(next.at, is24Hour),
+          title: dayOf(next.at) === today ? next.title : t('reminder.dueThen', { count }),
+        })
       : t('reminder.none'),
   };
 }

@@ -50,8 +50,8 @@ export function UndoBar({ isVisible, isOnNotebook }: { isVisible: boolean; isOnN
 
 const styles = StyleSheet.create({
   lane: { alignSelf: 'stretch', pointerEvents: 'box-none' },
-  // Each ends short of the floating button.
-  onRooms: { paddingLeft: space.lg, paddingRight: space.xl + size.floatingButton + space.xs },
+  onRooms: { paddingHorizontal: space.lg },
+  // Between the spiral and the +.
   onNotebook: {
     paddingLeft: PAGE_LEFT + BINDING,
     paddingRight: PAGE_RIGHT + space.xs + size.floatingButton + space.xs,

@@ -1,8 +1,16 @@
-import { type Chore, LIMITS, liveRooms, nameKey, namesInRoom, RECURRENCES } from '@room-based-chore/core';
+import {
+  type Chore,
+  choreState,
+  isShared,
+  LIMITS,
+  liveRooms,
+  nameKey,
+  namesInRoom,
+  RECURRENCES,
+} from '@room-based-chore/core';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DateTimeInput } from '@/components/forms/DateTimeInput';
-import { Field, useInputStyle } from '@/components/forms/Field';
+import { DateField } from '@/components/forms/DateField';
 import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
 import { ToggleField } from '@/components/forms/ToggleField';
@@ -12,7 +20,7 @@ import { Button } from '@/components/ui/Button';
 import { useAppState, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
-import { problemText, weekdayName } from '@/locales/phrases';
+import { lastDoneText, problemText, sentences, weekdayName } from '@/locales/phrases';
 import { space, useTextScale } from '@/theme';
 import { postponementChoices } from './postponementChoices';
 import { useChoreForm } from './useChoreForm';
@@ -37,8 +45,6 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
   const form = useChoreForm(roomId, chore);
   const { draft, problems, change } = form;
   const firstFocus = useFirstFocus(!chore);
-  const dateError = problemText(problems.dueDate);
-  const dateStyle = useInputStyle(dateError);
   const half = { flexGrow: 1, flexShrink: 1, flexBasis: 130 * useTextScale() };
 
   const rooms = useMemo(
@@ -57,13 +63,17 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
     onSaved?.(form.id);
   }
   // What else was typed is saved with it. A chore that is put off is not followed down the page.
-  const postponing = form.preview
-    ? postponementChoices(form.preview, today, (kind) => form.save(kind) && close())
-    : [];
+  const postponing =
+    home && form.preview && choreState(form.preview, today) !== 'done'
+      ? postponementChoices(home, form.preview, today, (kind) => form.save(kind) && close())
+      : [];
   const askToDelete = ({ id, name }: Chore) =>
     ask({
       title: t('editor.deleteTitle', { name }),
-      message: t('editor.deleteMessage'),
+      message: sentences(
+        t('editor.deleteMessage'),
+        home !== null && isShared(home) && t('share.forEveryone'),
+      ),
       confirmLabel: t('common.delete'),
       onConfirm: () => actions.deleteChore(id),
     });
@@ -112,15 +122,13 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
           </View>
         )}
       </View>
-      <Field label={t('editor.nextDue')} error={dateError}>
-        <DateTimeInput
-          mode="date"
-          label={t('editor.nextDue')}
-          value={form.dueDate}
-          onChange={form.changeDate}
-          style={dateStyle}
-        />
-      </Field>
+      <DateField
+        label={t('editor.nextDue')}
+        value={form.dueDate}
+        onChange={form.changeDate}
+        error={problemText(problems.dueDate)}
+        hint={form.latest && lastDoneText(form.latest, today)}
+      />
       {postponing.length > 0 && (
         <View style={styles.choices}>
           {postponing.map(({ label, detail, onPress }) => (

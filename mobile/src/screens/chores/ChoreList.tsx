@@ -17,6 +17,7 @@ import { HeadingRow } from './HeadingRow';
 import { LinkRow } from './LinkRow';
 import type { Line, PageSource } from './page';
 import { QuietRow } from './QuietRow';
+import { RoomHeadingRow } from './RoomHeadingRow';
 import { LeavingLines } from './sink/LeavingLines';
 import { drawDistanceFor, FIRST_DRAW } from './sink/listLimits';
 import { PageContext, SlidingCell } from './sink/SlidingCell';
@@ -33,10 +34,10 @@ const typeOf = ({ kind }: Line) => kind;
 interface Props {
   source: PageSource;
   tints: Tints;
-  /** Where the + puts a new chore. */
-  roomId: string;
+  /** Where the + puts a new chore, unless the user chooses otherwise. */
+  roomId?: string;
   onOpenRoom: (roomId: string) => void;
-  renderEmpty: (refreshControl: ScrollViewProps['refreshControl']) => ReactElement;
+  renderEmpty?: (refreshControl: ScrollViewProps['refreshControl']) => ReactElement;
 }
 
 /** The lines of a notebook page, from any source, with the tick and the sink. */
@@ -53,21 +54,24 @@ export const ChoreList = memo(function ChoreList({ source, tints, roomId, onOpen
 
   const { isTaken, viewProps } = useAimedTaps(sink, scrollOffset, ({ id, x, isHeld }) => {
     const line = sink.store.getState().lines.find((each) => each.id === id);
-    if (line && 'roomId' in line) onOpenRoom(line.roomId);
-    else if (x < boxesEnd) actions.pressBox(id);
-    else if (isHeld) actions.holdRow(id);
-    else actions.pressRow(id);
+    if (line && 'room' in line) onOpenRoom(line.room.id);
+    if (line?.kind !== 'chore') return;
+    if (x < boxesEnd) actions.pressBox(line);
+    else if (isHeld) actions.holdRow(line);
+    else actions.pressRow(line);
   });
 
   const draw = useCallback(
     (line: Line) => {
       switch (line.kind) {
         case 'chore':
-          return <ChoreRow id={line.id} tints={tints} sink={sink} actions={actions} />;
+          return <ChoreRow {...line} tints={tints} sink={sink} actions={actions} />;
         case 'heading':
           return <HeadingRow title={line.title} />;
+        case 'room':
+          return <RoomHeadingRow room={line.room} onPress={() => onOpenRoom(line.room.id)} />;
         case 'link':
-          return <LinkRow title={line.title} tints={tints} onPress={() => onOpenRoom(line.roomId)} />;
+          return <LinkRow title={line.title} tints={tints} onPress={() => onOpenRoom(line.room.id)} />;
         case 'quiet':
           return <QuietRow title={line.title} detail={line.detail} tints={tints} />;
         case 'end':
@@ -78,8 +82,8 @@ export const ChoreList = memo(function ChoreList({ source, tints, roomId, onOpen
   );
   const renderItem = useCallback(({ item }: { item: Line }) => draw(item), [draw]);
   const leavingLines = useMemo(() => <LeavingLines sink={sink} draw={draw} />, [sink, draw]);
-  const addChore = useCallback(
-    () => open(<ChoreEditor roomId={roomId} onSaved={sink.reveal} />),
+  const addChore = useMemo(
+    () => (roomId ? () => open(<ChoreEditor roomId={roomId} onSaved={sink.reveal} />) : undefined),
     [open, roomId, sink],
   );
 
@@ -88,7 +92,7 @@ export const ChoreList = memo(function ChoreList({ source, tints, roomId, onOpen
     keepReadingOrder?.();
   }
 
-  if (lines.length === 0) return renderEmpty(refreshControl);
+  if (lines.length === 0) return renderEmpty?.(refreshControl);
   return (
     <PageContext value={page}>
       <View collapsable={false} style={styles.fill} {...viewProps}>

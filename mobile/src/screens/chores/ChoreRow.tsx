@@ -1,4 +1,4 @@
-import { choreState, findChore } from '@room-based-chore/core';
+import { dueOn, findChore } from '@room-based-chore/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,34 +10,42 @@ import type { TickLook } from '@/components/notebook/tickLook';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { useHome, useToday } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeContext';
 import { useJustChanged } from '@/hooks/useJustChanged';
 import { t } from '@/locales';
-import { lateness, scheduleOf } from '@/locales/phrases';
+import { lateness, scheduleOf, scheduleUnderDay } from '@/locales/phrases';
 import { space, timing, type Tints } from '@/theme';
+import type { ChoreLine } from './page';
+import { rowState } from './rowState';
 import type { Sink } from './sink/sink';
 import type { RowActions } from './useRowActions';
 
-interface Props {
-  id: string;
+interface Props extends ChoreLine {
   tints: Tints;
   sink: Sink;
   actions: RowActions;
 }
 
 /** Follows its own chore, so a tick re-renders this row and not the list. */
-export const ChoreRow = memo(function ChoreRow({ id, tints, sink, actions }: Props) {
+export const ChoreRow = memo(function ChoreRow({ tints: pageTints, sink, actions, ...line }: Props) {
+  const { id, color, roomName, isByDay } = line;
+  const { tints: roomTints } = useTheme();
   const today = useToday();
   const chore = useHome((home) => findChore(home, id));
+  const due = useHome((home) => chore && dueOn(home, chore));
+  const state = useHome((home) => chore && rowState(home, chore, today, isByDay));
   const isFresh = useStore(sink.store, ({ fresh }) => fresh.has(id));
   const hasJustSunk = useJustChanged(id, isFresh, timing.fade);
   const boxColumn = useBoxColumn();
-  if (!chore) return null;
+  if (!chore || !due || !state) return null;
 
-  const state = choreState(chore, today);
+  const tints = color ? roomTints[color] : pageTints;
   const isDone = state === 'done';
   const look: TickLook = isDone && isFresh ? 'fresh' : isDone && hasJustSunk ? 'fading' : state;
-  const late = lateness(chore, today);
-  const schedule = scheduleOf(chore, today);
+  const late = state === 'due' && lateness(due, today);
+  const schedule = roomName
+    ? scheduleUnderDay(chore, roomName, isDone, due, today)
+    : scheduleOf(chore, state, due, today);
   const details = [late, schedule, chore.note].filter(Boolean).join(' · ');
   const smallPrint = isDone ? 'faded' : 'grey';
 
@@ -48,7 +56,7 @@ export const ChoreRow = memo(function ChoreRow({ id, tints, sink, actions }: Pro
         aria-label={chore.name}
         aria-checked={isDone}
         subject={id}
-        onPress={() => actions.pressBox(id)}
+        onPress={() => actions.pressBox(line)}
         style={[styles.box, { width: boxColumn }]}
       >
         <TickBox look={look} tints={tints} />
@@ -56,8 +64,8 @@ export const ChoreRow = memo(function ChoreRow({ id, tints, sink, actions }: Pro
       <Tappable
         aria-label={t('room.edit', { name: chore.name, details })}
         subject={id}
-        onPress={() => actions.pressRow(id)}
-        onLongPress={() => actions.holdRow(id)}
+        onPress={() => actions.pressRow(line)}
+        onLongPress={() => actions.holdRow(line)}
         style={styles.text}
       >
         <StruckName name={chore.name} look={look} tints={tints} />

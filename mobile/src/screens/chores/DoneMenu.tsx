@@ -1,22 +1,11 @@
-import {
-  backdateTick,
-  type Chore,
-  type Day,
-  dayOf,
-  endOfDay,
-  isFinished,
-  noonOf,
-  tick,
-  untick,
-} from '@room-based-chore/core';
+import { type Chore, type Day, dayOf, doneOn, endOfDay, isFinished } from '@room-based-chore/core';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
-import type { IconName } from '@/components/ui/Icon';
-import { useAppState, useServices, useToday } from '@/context/ServicesContext';
-import { useSheets } from '@/context/SheetContext';
+import { useAppState, useToday } from '@/context/ServicesContext';
 import { t } from '@/locales';
-import { dayName, dueText, timeOfDay } from '@/locales/phrases';
+import { dayName, timeOfDay } from '@/locales/phrases';
 import { uses24HourClock } from '@/services/device/hourCycle';
 import { useOpenChore } from './useOpenChore';
+import { useTickChoices } from './useTickChoices';
 
 function whenDone({ lastDoneAt, lastDoneBy }: Chore, deviceId: string, today: Day): string | false {
   if (lastDoneAt === null) return false;
@@ -30,39 +19,17 @@ function whenDone({ lastDoneAt, lastDoneBy }: Chore, deviceId: string, today: Da
 }
 
 export function DoneMenu({ chore, onDoneAgain }: { chore: Chore; onDoneAgain: () => void }) {
-  const { actions } = useServices();
-  const { closeThen } = useSheets();
   const today = useToday();
   const deviceId = useAppState(({ settings }) => settings.deviceId);
   useOpenChore(chore.id);
 
-  // Each choice is tried out, to say the date that it leads to.
-  const now = noonOf(today);
-  const choice = (icon: IconName, label: string, day: Day, act: () => void) => ({
-    icon,
-    label,
-    detail: dueText(day, today),
-    onPress: closeThen(act),
-  });
-  const notDone = choice('arrow-undo-outline', t('room.notDone'), untick(chore, deviceId, now).dueDate, () =>
-    actions.untick(chore.id),
-  );
-  const doneAgain = choice(
-    'checkmark-done-outline',
-    t('room.doneAgain'),
-    tick(chore, deviceId, now).dueDate,
-    onDoneAgain,
-  );
-  const earlierDate = backdateTick(chore, now)?.dueDate;
-  const yesterday = earlierDate
-    ? [choice('moon-outline', t('room.doneYesterday'), earlierDate, () => actions.doneYesterday(chore.id))]
-    : [];
-
+  const { notDone, doneYesterday, doneAgain } = useTickChoices(chore, onDoneAgain);
+  const yesterday = doneOn(chore, today) === today ? [doneYesterday] : [];
   return (
     <MenuSheet
       title={chore.name}
       note={whenDone(chore, deviceId, today)}
-      actions={isFinished(chore) ? [notDone] : [notDone, ...yesterday, doneAgain]}
+      actions={[notDone, ...yesterday, ...(isFinished(chore) ? [] : [doneAgain])]}
     />
   );
 }

@@ -1,15 +1,23 @@
-import type { Chore } from '@room-based-chore/core';
+import { type Chore, stateIn } from '@room-based-chore/core';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
-import { useServices, useToday } from '@/context/ServicesContext';
+import { useAppState, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { postponementChoices } from './postponementChoices';
+import { useTickChoices } from './useTickChoices';
 
+/** What holding a chore that is not struck offers. */
 export function PostponeMenu({ chore }: { chore: Chore }) {
   const { actions } = useServices();
   const { close } = useSheets();
-  const choices = postponementChoices(chore, useToday(), (kind) => {
+  const home = useAppState((state) => state.home);
+  const today = useToday();
+  const tickChoices = useTickChoices(chore);
+  if (!home) return null;
+
+  const choices = postponementChoices(home, chore, today, (kind) => {
     close();
     actions.postpone(chore.id, kind);
   });
-  return <MenuSheet title={chore.name} actions={choices} />;
+  const isDue = stateIn(home, chore, today) === 'due';
+  return <MenuSheet title={chore.name} actions={isDue ? [...choices, tickChoices.doneYesterday] : choices} />;
 }

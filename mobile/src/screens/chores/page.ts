@@ -1,22 +1,43 @@
-import type { Chore, Day, Home, RoomColor } from '@room-based-chore/core';
+import type { Day, Home, Room, RoomColor } from '@room-based-chore/core';
+import { t } from '@/locales';
+import { dayName } from '@/locales/phrases';
 
-/** One line of a notebook page. A chore's line has the chore's id. */
-export type Line = { id: string } & (
-  | { kind: 'chore' }
-  | { kind: 'heading'; title: string; color?: RoomColor }
-  | { kind: 'link'; title: string; roomId: string }
-  | { kind: 'quiet'; title: string; detail?: string }
+export interface ChoreLine {
+  id: string;
+  kind: 'chore';
+  /** On a page that goes by days, only today's ticks are struck, and a heading gives the date. */
+  isByDay?: boolean;
+  /** For a chore away from its room's own page. */
+  color?: RoomColor;
+  roomName?: string;
+}
+
+/** One line of a notebook page. */
+export type Line =
+  | ChoreLine
+  | { id: string; kind: 'heading'; title: string }
+  | { id: string; kind: 'room'; room: Room }
+  | { id: string; kind: 'link'; room: Room; title: string }
+  | { id: string; kind: 'quiet'; title: string; detail?: string }
   /** The blank paper after the last line. */
-  | { kind: 'end' }
-);
+  | { id: string; kind: 'end' };
 
 /** Where a list gets its lines from, in their true order. With none, the list shows its empty state. */
 export type PageSource = (home: Home, today: Day) => Line[];
-
-export const choreLine = ({ id }: Chore): Line => ({ id, kind: 'chore' });
 
 /** A heading with its lines, or nothing if there are none. */
 export const section = (heading: Line, lines: Line[]): Line[] =>
   lines.length > 0 ? [heading, ...lines] : [];
 
-export const canBeTapped = ({ kind }: Line): boolean => kind === 'chore' || kind === 'link';
+/** What stands in for the due chores when there are none. A pause is not the same as being done. */
+export const quietLine = (
+  allDone: string,
+  pausedUntil: Day | null,
+  nextUp: Day | null,
+  today: Day,
+): Line => ({
+  id: 'quiet',
+  kind: 'quiet',
+  title: pausedUntil ? t('pause.title', { day: dayName(pausedUntil, today) }) : allDone,
+  detail: nextUp && nextUp !== pausedUntil ? t('room.nextUp', { day: dayName(nextUp, today) }) : undefined,
+});

@@ -1,4 +1,4 @@
-import { type Chore, type Day, type Postponement, postponements } from '@room-based-chore/core';
+import { type Chore, type Day, type Home, type Postponement, postponements } from '@room-based-chore/core';
 import { t } from '@/locales';
 import { shortDate } from '@/locales/phrases';
 
@@ -8,8 +8,13 @@ const ICONS = {
   skip: 'play-skip-forward-outline',
 } as const;
 
-export const postponementChoices = (chore: Chore, today: Day, choose: (kind: Postponement) => void) =>
-  postponements(chore, today).map(({ kind, day }) => ({
+export const postponementChoices = (
+  home: Home,
+  chore: Chore,
+  today: Day,
+  choose: (kind: Postponement) => void,
+) =>
+  postponements(home, chore, today).map(({ kind, day }) => ({
     icon: ICONS[kind],
     label: t(`postpone.${kind}`),
     detail: shortDate(day, today),

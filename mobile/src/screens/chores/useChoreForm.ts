@@ -41,6 +41,7 @@ export function useChoreForm(roomId: string, chore?: Chore) {
     ...form,
     id,
     dueDate,
+    latest,
     /** The chore as saving would leave it. */
     preview,
     weekday: (preview && keptWeekday(preview)) ?? weekdayOf(isWhole ? dueDate : today),

@@ -1,4 +1,4 @@
-import { type Chore, choreState, findChore } from '@room-based-chore/core';
+import { type Chore, findChore } from '@room-based-chore/core';
 import { useMemo } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
@@ -6,7 +6,9 @@ import { t } from '@/locales';
 import { confirmTick } from '@/services/device/feedback';
 import { ChoreEditor } from './ChoreEditor';
 import { DoneMenu } from './DoneMenu';
+import type { ChoreLine } from './page';
 import { PostponeMenu } from './PostponeMenu';
+import { rowState } from './rowState';
 import type { Sink } from './sink/sink';
 
 export function useRowActions({ reveal }: Sink) {
@@ -14,11 +16,13 @@ export function useRowActions({ reveal }: Sink) {
   const { open } = useSheets();
 
   return useMemo(() => {
-    const onChore = (act: (chore: Chore, isDone: boolean) => void) => (id: string) => {
-      const { home, today } = store.getState();
-      const chore = home && findChore(home, id);
-      if (chore) act(chore, choreState(chore, today) === 'done');
-    };
+    const onChore =
+      (act: (chore: Chore, isDone: boolean) => void) =>
+      ({ id, isByDay }: ChoreLine) => {
+        const { home, today } = store.getState();
+        const chore = home && findChore(home, id);
+        if (chore) act(chore, rowState(home, chore, today, isByDay) === 'done');
+      };
     function tick(chore: Chore) {
       actions.tick(chore.id);
       confirmTick(t('room.tickedAloud', { name: chore.name }));

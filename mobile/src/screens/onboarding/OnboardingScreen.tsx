@@ -7,13 +7,12 @@ import { useAppState, useServices } from '@/context/ServicesContext';
 import { useRestore } from '@/hooks/useRestore';
 import { t } from '@/locales';
 import type { ScreenProps } from '@/navigation/routes';
+import { isRevoking } from '@/services/sync/revocations';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const { actions } = useServices();
   const { restore, error } = useRestore();
-  const isRevoking = useAppState(
-    ({ revocations, syncFailure }) => syncFailure !== null && revocations.length > 0,
-  );
+  const isStopping = useAppState((state) => state.syncFailure !== null && isRevoking(state));
   return (
     <Page centered>
       <Card>
@@ -24,7 +23,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
           <Remark text={error} isError />
         </EmptyState>
       </Card>
-      <Remark text={isRevoking && t('share.revoking')} />
+      <Remark text={isStopping && t('share.revoking')} />
     </Page>
   );
 }

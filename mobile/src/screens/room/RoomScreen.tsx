@@ -1,7 +1,8 @@
-import { findRoom } from '@room-based-chore/core';
+import { findRoom, knownIcon, summariseRoom } from '@room-based-chore/core';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useMemo } from 'react';
 import { Notebook } from '@/components/notebook/Notebook';
+import { PageTitle } from '@/components/notebook/PageTitle';
 import { RefreshButton } from '@/components/RefreshButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { TopBar } from '@/components/ui/TopBar';
@@ -9,13 +10,13 @@ import { useHome } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { useTheme } from '@/context/ThemeContext';
 import { t } from '@/locales';
+import { roomStatus } from '@/locales/phrases';
 import type { ScreenProps } from '@/navigation/routes';
 import { WHITE } from '@/theme';
 import { ChoreList } from '../chores/ChoreList';
 import { SuggestionsSheet } from '../suggestions/SuggestionsSheet';
 import { EmptyRoom } from './EmptyRoom';
 import { roomPage } from './roomPage';
-import { RoomTitle } from './RoomTitle';
 
 export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
   const { roomId } = route.params;
@@ -23,7 +24,7 @@ export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
   const theme = useTheme();
   const room = useHome((home) => findRoom(home, roomId));
   const source = useMemo(() => roomPage(roomId), [roomId]);
-  // The next room takes this one's place, so that Back still leads to Rooms.
+  // The next room takes this one's place, so that Back still leads to where the first was opened from.
   const openRoom = useCallback((id: string) => navigation.replace('Room', { roomId: id }), [navigation]);
 
   // Someone else in the household deleted it.
@@ -48,7 +49,12 @@ export function RoomScreen({ route, navigation }: ScreenProps<'Room'>) {
   return (
     <Notebook tints={tints} topBar={topBar}>
       <StatusBar style="light" />
-      <RoomTitle room={room} tints={tints} />
+      <PageTitle
+        icon={knownIcon(room.icon)}
+        title={room.name}
+        tints={tints}
+        status={(home, today) => roomStatus(summariseRoom(home, roomId, today), today)}
+      />
       <ChoreList
         key={roomId}
         source={source}

@@ -1,31 +1,36 @@
 import {
   choresInRoom,
   type ChoreState,
-  choreState,
   firstDueDate,
   nextDueRoom,
   orderChores,
+  pausedUntil,
+  stateIn,
 } from '@room-based-chore/core';
 import { t } from '@/locales';
-import { dayName } from '@/locales/phrases';
-import { choreLine, type Line, type PageSource, section } from '../chores/page';
+import { type Line, type PageSource, quietLine, section } from '../chores/page';
 
 /** What is due, or else "All done here" and the way on; then what is coming, and what is done. */
 export const roomPage =
   (roomId: string): PageSource =>
   (home, today) => {
-    const chores = orderChores(choresInRoom(home, roomId, today), today);
+    const chores = orderChores(home, choresInRoom(home, roomId, today), today);
     const linesThatAre = (state: ChoreState) =>
-      chores.filter((chore) => choreState(chore, today) === state).map(choreLine);
+      chores
+        .filter((chore) => stateIn(home, chore, today) === state)
+        .map(({ id }): Line => ({ id, kind: 'chore' }));
 
     function quietLines(): Line[] {
-      const nextUp = firstDueDate(chores);
-      const detail = nextUp ? t('room.nextUp', { day: dayName(nextUp, today) }) : undefined;
-      const quiet: Line = { id: 'quiet', kind: 'quiet', title: t('room.quiet'), detail };
+      const quiet = quietLine(
+        t('room.quiet'),
+        pausedUntil(home, today, roomId),
+        firstDueDate(home, chores),
+        today,
+      );
       const next = nextDueRoom(home, roomId, today);
       if (!next) return [quiet];
       const title = t('room.nextRoom', { name: next.room.name, status: t('rooms.due', { count: next.due }) });
-      return [quiet, { id: 'next', kind: 'link', title, roomId: next.room.id }];
+      return [quiet, { id: 'next', kind: 'link', title, room: next.room }];
     }
 
     const due = linesThatAre('due');

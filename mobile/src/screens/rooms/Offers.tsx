@@ -3,19 +3,19 @@ import { useMemo } from 'react';
 import { Offer } from '@/components/ui/Offer';
 import { Remark } from '@/components/ui/Remark';
 import { useAppState, useServices } from '@/context/ServicesContext';
-import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
 import { homeSummary } from '@/locales/phrases';
 import { isStorageAtRisk } from '@/services/device/installation';
 import { InstallHint } from './InstallHint';
 import { ReminderOffer } from './ReminderOffer';
+import { useAskToSpread } from './useAskToSpread';
 
 const DAYS_DISMISSED = 7;
 
 /** One offer at a time, the most pressing first. */
 export function Offers({ home, today }: { home: Home; today: string }) {
   const { actions } = useServices();
-  const { ask } = useSheets();
+  const askToSpread = useAskToSpread();
   const dismissedOn = useAppState(({ settings }) => settings.spreadDismissedOn);
   const isDismissed = dismissedOn !== undefined && Math.abs(daysBetween(dismissedOn, today)) < DAYS_DISMISSED;
   const spread = useMemo(() => (isDismissed ? null : spreadToOffer(home, today)), [isDismissed, home, today]);
@@ -27,25 +27,16 @@ export function Offers({ home, today }: { home: Home; today: string }) {
   }
   if (!spread) return !isHintSeen && isStorageAtRisk() ? <InstallHint /> : <ReminderOffer />;
 
-  const { leaving, staying } = spread;
-  const askToSpread = () =>
-    ask({
-      title: t('spread.question', { leaving }),
-      message: t('spread.explanation', { staying }),
-      confirmLabel: t('spread.action'),
-      isHarmless: true,
-      onConfirm: actions.spreadOut,
-    });
   return (
     <Offer
       title={t('spread.offerTitle')}
-      accept={{ label: t('spread.action'), onPress: askToSpread }}
+      accept={{ label: t('spread.action'), onPress: () => askToSpread(spread) }}
       dismiss={{
         label: t('common.notNow'),
         onPress: () => actions.changeSettings({ spreadDismissedOn: today }),
       }}
     >
-      <Remark text={t('spread.offerMessage', { staying })} />
+      <Remark text={t('spread.offerMessage', { staying: spread.staying })} />
     </Offer>
   );
 }

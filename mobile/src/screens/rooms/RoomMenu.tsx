@@ -1,15 +1,24 @@
-import { choresInRoom, type Direction, neighbourOf, type Room, summariseRooms } from '@room-based-chore/core';
+import {
+  choresInRoom,
+  type Direction,
+  isShared,
+  neighbourOf,
+  type Room,
+  summariseRooms,
+} from '@room-based-chore/core';
 import { useState } from 'react';
 import { type MenuAction, MenuSheet } from '@/components/sheets/MenuSheet';
 import { useAppState, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
+import { sentences } from '@/locales/phrases';
 import { EditRoomSheet } from './EditRoomSheet';
+import { PauseSheet } from './PauseSheet';
 
 /** It stays open while the room is moved, and says where the room now stands. */
 export function RoomMenu({ room }: { room: Room }) {
   const { actions } = useServices();
-  const { open, ask } = useSheets();
+  const { open, ask, closeThen } = useSheets();
   const home = useAppState((state) => state.home);
   const today = useToday();
   const [hasMoved, setMoved] = useState(false);
@@ -30,10 +39,18 @@ export function RoomMenu({ room }: { room: Room }) {
     },
   });
 
+  const pauseOrResume: MenuAction =
+    (room.pausedUntil ?? '') > today
+      ? { icon: 'play-outline', label: t('pause.resume'), onPress: closeThen(() => actions.resume(room.id)) }
+      : { icon: 'pause-outline', label: t('pause.room'), onPress: () => open(<PauseSheet room={room} />) };
+
   const askToDelete = () =>
     ask({
       title: t('rooms.deleteTitle', { name: room.name }),
-      message: t('rooms.deleteMessage', { count: choresInRoom(home, room.id, today).length }),
+      message: sentences(
+        t('rooms.deleteMessage', { count: choresInRoom(home, room.id, today).length }),
+        isShared(home) && t('share.forEveryone'),
+      ),
       confirmLabel: t('common.delete'),
       onConfirm: () => actions.deleteRoom(room.id),
     });
@@ -51,6 +68,7 @@ export function RoomMenu({ room }: { room: Room }) {
           label: t('rooms.edit'),
           onPress: () => open(<EditRoomSheet room={room} />),
         },
+        pauseOrResume,
         { icon: 'trash-outline', label: t('common.delete'), onPress: askToDelete, destructive: true },
       ]}
     />

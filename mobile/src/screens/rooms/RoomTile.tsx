@@ -1,24 +1,34 @@
 import { knownIcon, type Room, type RoomSummary } from '@room-based-chore/core';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Tappable } from '@/components/ui/Tappable';
 import { useTheme } from '@/context/ThemeContext';
 import { t } from '@/locales';
-import { radius, shadow, space, WHITE } from '@/theme';
+import { radius, shadow, space, useTextScale, WHITE } from '@/theme';
 
-interface Props extends RoomSummary {
+const CAPTION_LINE = 19;
+
+interface Props extends Omit<RoomSummary, 'due' | 'pausedUntil'> {
+  status: string;
   onOpen: (room: Room) => void;
   onOptions: (room: Room) => void;
 }
 
-export const RoomTile = memo(function RoomTile({ room, due, isQuiet, onOpen, onOptions }: Props) {
+export const RoomTile = memo(function RoomTile({
+  room,
+  status,
+  mostOverdue,
+  isQuiet,
+  onOpen,
+  onOptions,
+}: Props) {
   const { colors, tints } = useTheme();
   const { tile, accent, wash, faint } = tints[room.color];
   const icon = knownIcon(room.icon);
-  const status = t('rooms.due', { count: due });
+  const lineHeight = CAPTION_LINE * useTextScale();
   const textColor = isQuiet ? colors.grey : WHITE;
 
   return (
@@ -28,7 +38,7 @@ export const RoomTile = memo(function RoomTile({ room, due, isQuiet, onOpen, onO
         onPress={() => onOpen(room)}
         onLongPress={() => onOptions(room)}
         style={[
-          styles.tile,
+          tileShape,
           isQuiet
             ? { backgroundColor: faint, borderColor: colors.border }
             : [shadow.raised, { backgroundColor: tile, borderColor: tile }],
@@ -46,8 +56,17 @@ export const RoomTile = memo(function RoomTile({ room, due, isQuiet, onOpen, onO
           <AppText variant="caption" color={textColor}>
             {status}
           </AppText>
+          {mostOverdue && <View style={{ height: lineHeight }} />}
         </View>
       </Tappable>
+      {/* Outside the button, whose name must hold all of its text. */}
+      {mostOverdue && (
+        <View style={styles.chore}>
+          <AppText variant="caption" color={textColor} numberOfLines={1}>
+            {mostOverdue}
+          </AppText>
+        </View>
+      )}
       <IconButton
         icon="ellipsis-horizontal"
         size={18}
@@ -60,16 +79,18 @@ export const RoomTile = memo(function RoomTile({ room, due, isQuiet, onOpen, onO
   );
 });
 
+export const tileShape: ViewStyle = {
+  flexGrow: 1,
+  minHeight: 148,
+  justifyContent: 'space-between',
+  gap: space.xs,
+  padding: space.md - 1,
+  borderRadius: radius.card,
+  borderWidth: 1,
+};
+
 const styles = StyleSheet.create({
   slot: { flexGrow: 1 },
-  tile: {
-    flexGrow: 1,
-    minHeight: 140,
-    justifyContent: 'space-between',
-    gap: space.sm,
-    padding: space.md - 1,
-    borderRadius: radius.card,
-    borderWidth: 1,
-  },
+  chore: { position: 'absolute', left: space.md, right: space.md, bottom: space.md, pointerEvents: 'none' },
   options: { position: 'absolute', top: space.xxs, right: space.xxs },
 });

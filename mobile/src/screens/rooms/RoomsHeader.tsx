@@ -8,6 +8,7 @@ import { useAppState, useHome, useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { t } from '@/locales';
 import { space } from '@/theme';
+import { TodayButton } from './TodayButton';
 
 /** `dueCount` is null in a home with no rooms. */
 export function RoomsHeader({ dueCount, children }: { dueCount: number | null; children: ReactNode }) {
@@ -23,10 +24,10 @@ export function RoomsHeader({ dueCount, children }: { dueCount: number | null; c
           <AppText variant="screenTitle" role="heading">
             {name}
           </AppText>
-          {dueCount !== null && <AppText tone="grey">{t('rooms.dueToday', { count: dueCount })}</AppText>}
         </View>
         <RefreshButton color={colors.grey} />
       </View>
+      {dueCount !== null && <TodayButton dueCount={dueCount} />}
       <LostSharingNotice />
       {setAside > 0 && (
         <Notice

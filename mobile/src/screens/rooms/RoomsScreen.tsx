@@ -7,14 +7,14 @@ import { Backdrop } from '@/components/ui/Backdrop';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FloatingButton } from '@/components/ui/FloatingButton';
 import { useSheets } from '@/context/SheetContext';
-import { useTheme } from '@/context/ThemeContext';
 import { useHomeWhileFocused } from '@/hooks/useHomeWhileFocused';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { t } from '@/locales';
+import { roomStatus } from '@/locales/phrases';
 import { size, space, useTextScale } from '@/theme';
 import { later } from '../later';
+import { AddRoomTile } from './AddRoomTile';
 import { Offers } from './Offers';
 import { RoomsHeader } from './RoomsHeader';
 import { RoomTile } from './RoomTile';
@@ -22,13 +22,13 @@ import { RoomTile } from './RoomTile';
 const AddRoomSheet = later('AddRoomSheet');
 const RoomMenu = later('RoomMenu');
 
+const ADD_ROOM = 'add' as const;
 const HALF_GAP = space.xxs + 3;
 const ONE_COLUMN_FROM_SCALE = 1.4;
 
 export function RoomsScreen() {
   const navigation = useNavigation();
   const { open } = useSheets();
-  const { brand } = useTheme();
   const { home, today } = useHomeWhileFocused();
   const refreshControl = usePullToRefresh();
   const aboveTabBar = useSafeAreaInsets().bottom + size.tabBar + space.md;
@@ -48,20 +48,21 @@ export function RoomsScreen() {
     <Backdrop>
       <FlatList
         key={columns}
-        data={tiles}
+        data={tiles.length > 0 ? [...tiles, ADD_ROOM] : []}
         numColumns={columns}
         initialNumToRender={6}
-        keyExtractor={({ room }) => room.id}
+        keyExtractor={(tile) => (tile === ADD_ROOM ? tile : tile.room.id)}
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-            <RoomTile {...item} onOpen={openRoom} onOptions={openMenu} />
+            {item !== ADD_ROOM ? (
+              <RoomTile {...item} status={roomStatus(item, today)} onOpen={openRoom} onOptions={openMenu} />
+            ) : (
+              <AddRoomTile onPress={addRoom} />
+            )}
           </View>
         )}
         refreshControl={refreshControl}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: aboveTabBar + size.floatingButton + space.xs },
-        ]}
+        contentContainerStyle={[styles.content, { paddingBottom: aboveTabBar }]}
         ListHeaderComponent={
           <RoomsHeader dueCount={tiles.length > 0 ? totalDue(tiles) : null}>
             <Offers home={home} today={today} />
@@ -75,15 +76,6 @@ export function RoomsScreen() {
           </Card>
         }
       />
-      {tiles.length > 0 && (
-        <FloatingButton
-          label={t('rooms.add')}
-          color={brand.accent}
-          right={space.xl}
-          bottom={aboveTabBar}
-          onPress={addRoom}
-        />
-      )}
     </Backdrop>
   );
 }

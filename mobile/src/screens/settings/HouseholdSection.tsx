@@ -8,6 +8,7 @@ import { useBusy } from '@/hooks/useBusy';
 import { t } from '@/locales';
 import { sentences, unsentWarning } from '@/locales/phrases';
 import { HouseholdNameRow } from './HouseholdNameRow';
+import { PauseRow } from './PauseRow';
 import { SyncStatus } from './SyncStatus';
 
 export function HouseholdSection() {
@@ -42,6 +43,7 @@ export function HouseholdSection() {
   return (
     <Section title={t('settings.household')} footer={<SyncStatus />}>
       <HouseholdNameRow />
+      <PauseRow />
       <ActionRow
         icon="people-outline"
         color={PALETTE.purple}

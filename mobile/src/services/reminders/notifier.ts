@@ -88,7 +88,13 @@ export const notifier: Notifier = {
   },
 
   onOpened(listener) {
-    const subscription = Notifications.addNotificationResponseReceivedListener(listener);
+    function noteOpened() {
+      Notifications.clearLastNotificationResponse();
+      listener();
+    }
+    // The tap that started the app came before anything could listen.
+    if (Notifications.getLastNotificationResponse()) noteOpened();
+    const subscription = Notifications.addNotificationResponseReceivedListener(noteOpened);
     return () => subscription.remove();
   },
 

@@ -11,12 +11,11 @@ const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(
 export function createReminders(
   store: AppStore,
   notifier: Notifier,
-  device: ClockAndIds,
+  device: ClockAndIds & { isInFront(): boolean },
   flush: () => Promise<unknown>,
 ) {
   const { scheduler } = notifier;
   let mustRearm = true;
-  let isUnattended = false;
 
   async function applyPlan() {
     const permission = await notifier.getPermission();
@@ -31,7 +30,7 @@ export function createReminders(
       time: settings.reminderEnabled && permission === 'granted' ? settings.reminderTime : null,
       log: mayHaveCome ? reminderLog : { ...reminderLog, planned: null },
       pending: mayHaveCome ? pending : undefined,
-      isUnattended,
+      isUnattended: !notifier.deliver && !device.isInFront(),
       now,
     });
 
@@ -46,20 +45,16 @@ export function createReminders(
       const { title, body } = reminderText(entry);
       if (mustRearm || !isSame({ at, repeat, title, body }, pending))
         await scheduler.schedule(at, title, body, repeat);
+      store.setStatus({ scheduledCount: entry.dueCount });
     }
     mustRearm = false;
     store.setStatus({ permission, scheduled: await scheduler.getScheduled(), reminderFailed: false });
   }
 
-  const applyInTurn = oneAtATime(async () => {
+  const replan = oneAtATime(async () => {
     if (store.getState().phase !== 'ready') return;
     await applyPlan().catch(() => store.setStatus({ reminderFailed: true }));
   });
-
-  function replan({ inBackground = false } = {}) {
-    isUnattended = inBackground;
-    return applyInTurn();
-  }
 
   async function askPermission() {
     store.setStatus({ isAskingPermission: true });

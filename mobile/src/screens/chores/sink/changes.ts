@@ -24,9 +24,9 @@ export function changesBetween(before: AppState, after: AppState): ChoreChanges 
     // Being sent, or read again from storage, changes nothing in a chore.
     if (isSameData(old, chore) && oldBox === box) continue;
     changes.changed.push(id);
-    if (old && oldBox !== box) changes.flipped.push(id);
-    if (old && box === 'ticked' && (chore?.lastDoneAt ?? '') > (old.lastDoneAt ?? ''))
-      changes.ticked.push(id);
+    const isTicked = old && box === 'ticked' && (chore?.lastDoneAt ?? '') > (old.lastDoneAt ?? '');
+    if (isTicked) changes.ticked.push(id);
+    if (isTicked || (old && oldBox !== box)) changes.flipped.push(id);
   }
   return changes;
 }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { timing } from '@/theme/timing';
-import { canBeTapped, type Line } from '../page';
+import type { Line } from '../page';
 import { createAim, type Places } from './aim';
 import type { ChoreChanges } from './changes';
 import { SPARE_ROWS } from './listLimits';
@@ -29,6 +29,8 @@ interface SinkState {
   /** The lines that are showing that a tap was refused. */
   refused: ReadonlySet<string>;
 }
+
+const canBeTapped = (line: Line) => line.kind === 'chore' || 'room' in line;
 
 const isSameOrder = (a: Line[], b: Line[]) =>
   a.length === b.length && a.every(({ id }, index) => id === b[index]?.id);
@@ -147,7 +149,7 @@ export function createSink(readPage: () => Line[], list: SinkList) {
         heldHeights: new Map([...heldHeights, ...near.map(([{ id }, { height }]) => [id, height] as const)]),
       }));
       // A large page is sorted halfway through the hold, in neither the tick's frame nor the slide's.
-      if (ticksInSight.length > 0) after('wait', timing.hold / 2, proceed);
+      if (ticked.length > 0) after('wait', timing.hold / 2, proceed);
       else proceed();
     },
 

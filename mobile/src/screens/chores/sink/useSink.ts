@@ -48,7 +48,10 @@ export function useSink(source: PageSource) {
   useLayoutEffect(() => {
     const unsubscribe = store.subscribe((state, previous) => {
       const changes = changesBetween(previous, state);
-      const isPageAsItWas = state.today === previous.today && state.home?.rooms === previous.home?.rooms;
+      const isPageAsItWas =
+        state.today === previous.today &&
+        state.home?.rooms === previous.home?.rooms &&
+        state.home?.household === previous.home?.household;
       if (changes.changed.length > 0 || !isPageAsItWas) sink.follow(changes);
     });
     return () => {
