@@ -16,7 +16,11 @@ if (!Object.hasOwn(RELEASE, platform)) refuse('Name the platform: npm run build:
 if (address && !/^https:\/\//i.test(address)) refuse('EXPO_PUBLIC_API_URL must start with https://.');
 
 ensureInstalled();
-const options = { cwd: inRoot('mobile'), env: { EXPO_NO_TELEMETRY: EXPO_ENV.EXPO_NO_TELEMETRY } };
+// With CI set, Expo keeps Metro's cache, and the last build's address with it.
+const options = {
+  cwd: inRoot('mobile'),
+  env: { CI: undefined, EXPO_NO_TELEMETRY: EXPO_ENV.EXPO_NO_TELEMETRY },
+};
 // Expo reuses a native project, and Gradle a bundle, whatever APP_ID and the address have become since.
 node([EXPO, 'prebuild', '--clean', '--platform', platform], options);
 node([EXPO, `run:${platform}`, ...RELEASE[platform], '--device'], options);

@@ -2,20 +2,11 @@ const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 const { existsSync } = require('node:fs');
 const { dirname, join } = require('node:path');
-const { createServer } = require('node:net');
 const { setTimeout: sleep } = require('node:timers/promises');
 const { MongoClient } = require('mongoose').mongo;
-const { removeFolder, scratchFolder } = require('./server');
+const { freePort, removeFolder, scratchFolder } = require('./server');
 
 const MONGOD = process.env.MONGOD;
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** A one-node replica set on loopback, which can be stopped and started again on the same data. */
 async function startMongo() {

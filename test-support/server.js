@@ -1,6 +1,7 @@
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 const { mkdtempSync, rmSync } = require('node:fs');
+const { createServer } = require('node:net');
 const { tmpdir } = require('node:os');
 const { join } = require('node:path');
 
@@ -9,6 +10,14 @@ const NO_LIMITS = { REQUESTS_PER_MINUTE: '1000000000', SHARES_PER_HOUR: '1000000
 
 const scratchFolder = () => mkdtempSync(join(tmpdir(), 'room-based-chore-'));
 const removeFolder = (folder) => rmSync(folder, { recursive: true, force: true });
+
+async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
 
 /** Starts the built server on a free loopback port. Rejects with its output if it exits instead. */
 async function startServer(env = {}, [command, ...args] = BUILT_SERVER) {
@@ -45,4 +54,4 @@ async function startServer(env = {}, [command, ...args] = BUILT_SERVER) {
   return { url, pid: child.pid, output: () => output, stop };
 }
 
-module.exports = { NO_LIMITS, scratchFolder, removeFolder, startServer };
+module.exports = { NO_LIMITS, freePort, scratchFolder, removeFolder, startServer };

@@ -154,9 +154,9 @@ export function moveChore(
   return postponed ? { changes: { chores: [postponed] } } : outcome;
 }
 
-export function deleteChore(home: Home, id: string, now: Date): Outcome {
+export function deleteChore(home: Home, id: string, by: string, now: Date): Outcome {
   const chore = findChore(home, id);
-  return { changes: { chores: chore ? [tombstoneOf(chore, now)] : [] } };
+  return { changes: { chores: chore ? [tombstoneOf(chore, now, { by })] : [] } };
 }
 
 /** The `nameKey` of each chore in a room. */

@@ -1,4 +1,5 @@
 export * from './addresses';
+export * from './bringingBack';
 export * from './choreEdits';
 export * from './days';
 export * from './dueDates';

@@ -4,6 +4,7 @@ import type { RecordSet } from './sync/wire';
 export type ProblemKind =
   | 'emptyName'
   | 'tooLong'
+  | 'wasCut'
   | 'impossibleDate'
   | 'notAhead'
   | 'tooManyRooms'

@@ -43,14 +43,14 @@ export function editRoom(home: Home, id: string, edited: Partial<RoomDraft>, now
   }));
 }
 
-export function deleteRoom(home: Home, id: string, now: Date): Outcome {
+export function deleteRoom(home: Home, id: string, by: string, now: Date): Outcome {
   const room = findRoom(home, id);
   const chores = liveChores(home).filter((chore) => chore.roomId === id);
   return {
     changes: {
-      rooms: room ? [tombstoneOf(room, now)] : [],
+      rooms: room ? [tombstoneOf(room, now, { by })] : [],
       // One that someone else has moved out meanwhile stays where it went.
-      chores: chores.map((chore) => tombstoneOf(chore, now, ['room'])),
+      chores: chores.map((chore) => tombstoneOf(chore, now, { by, yieldsTo: ['room'] })),
     },
   };
 }

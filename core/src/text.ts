@@ -11,6 +11,9 @@ export const compareCodeUnits = (a: string, b: string): number => (a < b ? -1 : 
 export const fitsLength = (text: string, most: number): boolean =>
   text.length <= most || (text.length <= most * 2 && [...text].length <= most);
 
+export const cutToLength = (text: string, most: number): string =>
+  fitsLength(text, most) ? text : [...text].slice(0, most).join('').trimEnd();
+
 // U+2800 is the blank in Braille.
 const SOMETHING_VISIBLE = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
 

@@ -9,7 +9,7 @@ import { hasExpired } from './ticking';
 
 /** The clean-up of a one-off yields to whatever could make it unfinished again. */
 export const cleanedUp = (chore: Chore, now: Date): Chore =>
-  tombstoneOf(chore, now, ['rhythm', 'date', 'ticks']);
+  tombstoneOf(chore, now, { yieldsTo: ['rhythm', 'date', 'ticks'] });
 
 /** One that is still to be sent waits for that. */
 function buryOldTombstones(home: Home, now: Date): Home {

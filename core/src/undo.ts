@@ -1,7 +1,8 @@
 import type { Home } from './home';
 import type { Outcome } from './outcome';
 import { type Chore, type HomeRecord, isChore, isDeleted, isRoom } from './records';
-import { PART_NAMES, PARTS } from './sync/facts';
+import { isSameData } from './sync/canonical';
+import { type Deletion, PART_NAMES, PARTS } from './sync/facts';
 import { addTick, LONG_AGO, revise, revive } from './sync/revise';
 import { rulingTick, stampOf, storyOf } from './sync/story';
 import { pinDate, withoutTicks } from './ticking';
@@ -34,9 +35,9 @@ function undoChange<T extends HomeRecord>(change: Change<T>, current: T, now: Da
   ).flatMap((part) => PARTS[part].map((field) => [field, (before.values as Record<string, unknown>)[field]]));
   const record = revise(current, Object.fromEntries(fields) as Partial<T>, now);
 
-  if (after.deletions[0]?.stamp !== before.deletions[0]?.stamp) {
-    const isOwn = ({ stamp, isUndone }: { stamp: number; isUndone?: boolean }) =>
-      stamp === after.deletions[0]?.stamp && !isUndone;
+  const [deletion] = after.deletions;
+  if (deletion && deletion.stamp !== before.deletions[0]?.stamp) {
+    const isOwn = (other: Deletion) => isSameData(other, deletion);
     return latest.deletions.some(isOwn) ? revive(record, now, isOwn) : record;
   }
   return isChore(record) ? (undoTick(change as Change<Chore>, record, now) as T) : record;

@@ -92,7 +92,7 @@ describe('rooms', () => {
 
   test('deleting one deletes its chores, and a chore without a room is not counted', () => {
     const home = homeOf({ Kitchen: ['Mop', 'Sweep'], Hall: ['Dust'] });
-    const { changes } = core.deleteRoom(home, named(home.rooms, 'Kitchen').id, now);
+    const { changes } = core.deleteRoom(home, named(home.rooms, 'Kitchen').id, 'device', now);
     expect(changes.chores.map(({ deleted }) => deleted)).toEqual([true, true]);
     expect(core.liveChores(core.commit(home, { rooms: changes.rooms })).map(({ name }) => name)).toEqual([
       'Dust',

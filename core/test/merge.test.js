@@ -44,7 +44,7 @@ function editsOf(kind, chance, device) {
       (chore, now) => core.untick(chore, device, now),
       (chore, now) => core.doneYesterday(chore, device, now),
       (chore, now) => core.postpone(HOME, chore, 'tomorrow', now) ?? chore,
-      (chore, now) => core.tombstoneOf(chore, now, ['room']),
+      (chore, now) => core.tombstoneOf(chore, now, { by: device, yieldsTo: ['room'] }),
       core.cleanedUp,
       edit(() => ({ recurrence: chance.pick(core.RECURRENCES) })),
       edit(() => ({ interval: chance.between(1, 3) })),

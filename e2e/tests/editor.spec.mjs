@@ -122,6 +122,16 @@ test.describe('in a small home', () => {
     await expect(app.text('Enter a name.')).toBeInViewport({ ratio: 1 });
   });
 
+  test('Save stays above a keyboard that covers the page, as Safari’s does', async ({ app }) => {
+    await app.press('Add chore');
+    await app.page.evaluate(() => {
+      Object.defineProperty(visualViewport, 'height', { value: 480 });
+      visualViewport.dispatchEvent(new Event('resize'));
+    });
+    await expect.poll(async () => (await app.centreOf(app.button('Save')))[1]).toBeLessThan(455);
+    await expect(app.field('Name')).toBeInViewport({ ratio: 1 });
+  });
+
   test('Escape asks before dropping typed text', async ({ app }) => {
     await app.press('Add chore');
     await app.field('Name').fill('Half a tho');

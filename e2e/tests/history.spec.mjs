@@ -93,11 +93,27 @@ test.describe('the invitation’s link', () => {
     guest.page.on('request', (request) => requests.push(request.url().split('#')[0]));
     await guest.page.goto(link);
     await expect(guest.field('Join code')).toHaveValue(code);
+    await guest.page.reload();
+    await expect(guest.field('Join code')).toHaveValue(code);
+    await expect(guest.page.getByText('If you have the app installed')).toBeVisible();
     expect(requests.join()).not.toContain(code);
     await guest.press('Join');
     await expect(guest.tile('Kitchen')).toBeVisible();
     await expect(guest.page).toHaveURL(`${guest.url}/`);
+
+    await guest.page.goto(link);
+    await expect(guest.tile('Kitchen')).toBeVisible();
+    await expect(guest.field('Join code')).toHaveCount(0);
   });
+});
+
+test('a mistyped address leads into the app, and a program is still told that it is wrong', async ({
+  app,
+}) => {
+  await app.launch(HOME);
+  await app.page.goto(`${app.url}/setings`);
+  await expect(app.tile('Kitchen')).toBeVisible();
+  expect((await fetch(`${app.url}/setings`)).status).toBe(404);
 });
 
 test('after a home is replaced from deep in Settings, Rooms is the last stop', async ({ app, newApp }) => {

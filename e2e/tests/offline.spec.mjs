@@ -127,7 +127,7 @@ function laterBuild() {
     if (/\.(br|gz)$/.test(name)) rmSync(path);
     if (!/\.(js|html)$/.test(name)) continue;
     const text = rehash(readFileSync(path, 'utf8')).replace(/<title>.*<\/title>/, '<title>Later</title>');
-    writeFileSync(path, text.replace(/(index\.html",revision:")/, '$1later'));
+    writeFileSync(path, text.replace(/(revision:")/g, '$1later'));
     renameSync(path, rehash(path));
   }
   return join(folder, 'server.cjs');
@@ -163,6 +163,57 @@ test('a new build interrupts no draft and loses no unsent tick, and the next ope
   await app.reopen();
   await expect(app.page).toHaveTitle('Later');
   await expect(app.button('Kitchen, 2 due')).toBeVisible();
+});
+
+async function expectWorking(app) {
+  await app.reopen();
+  await app.openRoom('Kitchen');
+  await app.edit('Mop');
+  await expect(app.field('Name')).toHaveValue('Mop');
+}
+
+test('with the connection cut at each request of an update in turn, the app opens, and ends on the new release', async ({
+  newApp,
+}) => {
+  test.slow();
+  const [present, later] = [await deploy(), await deploy(laterBuild())];
+  for (let requests = 0, isWhole = false; !isWhole; requests++) {
+    Object.assign(proxy, { target: present.url, requestsLeft: Infinity });
+    const app = await newApp({ url: proxy.url });
+    await app.launch(HOME);
+    await controlled(app);
+
+    Object.assign(proxy, { target: later.url, requestsLeft: requests });
+    await expectWorking(app);
+    await expect(app.page).toHaveTitle('Room Based Chore');
+    await expect
+      .poll(() => app.page.evaluate(async () => (await navigator.serviceWorker.ready).installing))
+      .toBeNull();
+    isWhole = proxy.requestsLeft >= 0;
+    proxy.requestsLeft = 0;
+    await expectWorking(app);
+
+    proxy.requestsLeft = Infinity;
+    await expect(async () => {
+      await app.reopen();
+      await app.page.waitForTimeout(700);
+      expect(await app.page.title()).toBe('Later');
+    }).toPass({ intervals: [0] });
+    proxy.requestsLeft = 0;
+    await expectWorking(app);
+    await app.page.context().close();
+  }
+});
+
+test('an opening never waits for a server that hangs, at any address', async ({ newApp, context }) => {
+  await deploy();
+  const app = await newApp({ context, url: proxy.url });
+  await app.launch(HOME);
+  await controlled(app);
+  Object.assign(proxy, { requestsLeft: 0, hangs: true });
+  await expectWorking(app);
+  await app.page.goto(`${proxy.url}/setings`);
+  await expect(app.tile('Kitchen')).toBeVisible();
 });
 
 test('where a page may not raise a notification, the service worker does, and a click on it opens Today', async ({

@@ -1,27 +1,20 @@
 import { clientsClaim } from 'workbox-core';
-import { matchPrecache, type PrecacheEntry, precacheAndRoute } from 'workbox-precaching';
+import { createHandlerBoundToURL, type PrecacheEntry, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { NetworkOnly } from 'workbox-strategies';
-import { SCREEN_ADDRESS } from '../../core/src/addresses';
+import { SERVER_ADDRESS } from '../../core/src/addresses';
 
 declare const self: ServiceWorkerGlobalScope;
-/** Filled in by the build. */
+/** Workbox's manifest, filled in by the build. */
 declare const APP_FILES: PrecacheEntry[];
 
-// An open tab has loaded all of its code, so taking over at once changes nothing until the next opening.
-void self.skipWaiting();
+precacheAndRoute(APP_FILES);
+registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [SERVER_ADDRESS] }));
 clientsClaim();
 
-const freshPage = new NetworkOnly({ networkTimeoutSeconds: 1.5 });
-
-/** The newest page if the server answers promptly, and otherwise the stored one. It isn't told the screen. */
-async function page({ event }: { event: ExtendableEvent }): Promise<Response> {
-  const fresh = await freshPage.handle({ event, request: '/' }).catch(() => undefined);
-  return (fresh?.ok && !fresh.redirected ? fresh : await matchPrecache('/index.html')) ?? Response.error();
-}
-
-registerRoute(new NavigationRoute(page, { allowlist: [SCREEN_ADDRESS] }));
-precacheAndRoute(APP_FILES);
+// Taking over drops the earlier release's files, so it waits for the page to say that it has all that it needs.
+self.addEventListener('message', ({ data }) => {
+  if ((data as { type?: string } | null)?.type === 'SKIP_WAITING') void self.skipWaiting();
+});
 
 async function openToday() {
   const [tab] = await self.clients.matchAll({ type: 'window' });

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
@@ -30,25 +29,23 @@ export function exportApp(platform, folder, ...flags) {
   });
 }
 
-/** Gives the service worker the list of files to keep. A file whose name lacks a hash is given one. */
+/** Workbox lists the files to keep. A revision is given even to those with a hash in their name, which does no harm. */
 async function buildServiceWorker(folder) {
-  const files = readdirSync(folder, { recursive: true })
-    .filter((name) => /\.(js|ttf|html|png|ico|webmanifest)$/.test(name))
-    .map((name) => ({
-      url: `/${name.replaceAll('\\', '/')}`,
-      revision: /[.-][0-9a-f]{32}[.@]/.test(name)
-        ? null
-        : createHash('md5')
-            .update(readFileSync(join(folder, name)))
-            .digest('hex'),
-    }));
-  const { build } = await import('esbuild');
+  const [{ getManifest }, { build }] = await Promise.all([import('workbox-build'), import('esbuild')]);
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: folder,
+    globPatterns: ['**/*.{js,ttf,html,png,ico,webmanifest}'],
+    // Expo puts the fonts under a folder named node_modules, which Workbox would pass over.
+    globIgnores: [],
+    modifyURLPrefix: { '': '/' },
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
   await build({
     entryPoints: [inRoot('mobile/serviceWorker/index.ts')],
     outfile: join(folder, 'sw.js'),
     bundle: true,
     minify: true,
-    define: { APP_FILES: JSON.stringify(files), 'process.env.NODE_ENV': '"production"' },
+    define: { APP_FILES: JSON.stringify(manifestEntries), 'process.env.NODE_ENV': '"production"' },
   });
 }
 

@@ -50,6 +50,7 @@ const tickSchema = z.tuple([
 /** It yields to a change that is later than those in `unless`. */
 export const deletionSchema = z.object({
   stamp,
+  by: z.optional(deviceSchema),
   unless: z.optional(stamps),
   isUndone: z.optional(z.boolean()),
 });

@@ -22,7 +22,7 @@ function newest<E extends Tick | Deletion>(events: E[], keyOf: (event: E) => str
 export const newestTicks = (ticks: Tick[]) => newest(ticks, ({ by, due }) => `${due} ${by}`);
 
 export const newestDeletions = (deletions: Deletion[]) =>
-  newest(deletions, ({ stamp, unless }) => canonicalText([stamp, unless]));
+  newest(deletions, ({ stamp, by, unless }) => canonicalText([stamp, by, unless]));
 
 const compareOrigins = (a: Story, b: Story) => a.since - b.since || a.rank - b.rank;
 

@@ -46,11 +46,15 @@ export function takeBackTicks(chore: Chore, isMeant: (tick: Tick) => boolean, no
 }
 
 /** It stands against every change that didn't know of it, but for one to a part that it `yieldsTo`. */
-export function tombstoneOf<T extends HomeRecord>(record: T, now: Date, yieldsTo: Part[] = []): T {
+export function tombstoneOf<T extends HomeRecord>(
+  record: T,
+  now: Date,
+  { by, yieldsTo = [] }: { by?: string; yieldsTo?: Part[] } = {},
+): T {
   const story = storyOf(record);
   const stamp = stampAfter(story.deletions[0]?.stamp ?? story.since, now);
   const seen = Object.fromEntries(yieldsTo.map((part) => [part, stampOf(story, part)]));
-  const deletion = { stamp, unless: yieldsTo.length > 0 ? seen : undefined };
+  const deletion = { stamp, by, unless: yieldsTo.length > 0 ? seen : undefined };
   return rewrite(story, { deletions: newestDeletions([deletion, ...story.deletions]) }, now);
 }
 

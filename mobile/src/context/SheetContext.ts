@@ -12,7 +12,7 @@ export interface Question {
   isHarmless?: boolean;
   onConfirm?: () => void;
   /** A way through that loses less than confirming would. */
-  alternative?: { label: string; onPress: () => void };
+  alternative?: { label: string; onPress: () => void; destructive?: boolean };
 }
 
 interface SheetState {

@@ -1,33 +1,49 @@
-import { dayOf, hasAnythingToLose, isShared, queuedEntries } from '@room-based-chore/core';
+import { dayOf, hasAnythingToLose } from '@room-based-chore/core';
 import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
-import { fullDate, replacementText, sentences } from '@/locales/phrases';
+import { contentsText, fullDate, replacementText, sentences } from '@/locales/phrases';
 import type { Backup, BackupProblem } from '@/services/backup/backupFile';
 import { pickBackup } from '@/services/backup/pickBackup';
 
-/** Picks a backup, says what it holds, and restores it. */
+/** Picks a backup, says what restoring it would do, and does that. */
 export function useRestore() {
   const { store, backups } = useServices();
   const { ask } = useSheets();
-  const [problem, setProblem] = useState<BackupProblem | null>(null);
+  const [problem, setProblem] = useState<BackupProblem | 'noRoom' | 'nothingDeleted' | null>(null);
+  const [busy, setBusy] = useState(false);
 
-  function offer(backup: Backup) {
-    const { home } = store.getState();
-    if (!home || !hasAnythingToLose(home)) return backups.restore(backup);
-    const question = replacementText(home, backup.home, queuedEntries(home).length);
+  async function offer(backup: Backup) {
+    const plan = await backups.plan(backup);
+    const onConfirm = () =>
+      void backups.restore(backup, plan).then((isDone) => isDone || setProblem('noRoom'));
     const savedOn = t('backup.savedOn', { date: fullDate(dayOf(new Date(backup.savedAt))) });
-    const message = sentences(savedOn, question.message, isShared(backup.home) && t('backup.catchesUp'));
-    ask({ ...question, message, onConfirm: () => backups.restore(backup) });
+    const { home } = store.getState();
+
+    if (plan.kind === 'bringBack') {
+      if (plan.rooms + plan.chores === 0) return setProblem('nothingDeleted');
+      return ask({
+        title: t('backup.bringBackTitle', { contents: contentsText(plan.rooms, plan.chores) }),
+        message: sentences(savedOn, t('backup.bringBackMessage')),
+        confirmLabel: t('backup.bringBack'),
+        isHarmless: true,
+        onConfirm,
+      });
+    }
+    if (!home || !hasAnythingToLose(home)) return onConfirm();
+    const question = replacementText(home, plan.home, plan.unsent);
+    ask({ ...question, message: sentences(savedOn, question.message, plan.sharingText), onConfirm });
   }
 
   async function restore() {
     setProblem(null);
     const picked = await pickBackup();
-    if (typeof picked === 'string') setProblem(picked);
-    else if (picked) offer(picked);
+    if (typeof picked === 'string') return setProblem(picked);
+    if (!picked) return;
+    setBusy(true);
+    await offer(picked).finally(() => setBusy(false));
   }
 
-  return { restore: () => void restore(), error: problem ? t(`backup.problem.${problem}`) : undefined };
+  return { restore: () => void restore(), busy, error: problem ? t(`backup.problem.${problem}`) : undefined };
 }

@@ -141,6 +141,7 @@ export const en = {
   problem: {
     emptyName: 'Enter a name.',
     tooLong: 'That is too long. Use at most %{limit} characters.',
+    wasCut: 'A name has at most %{limit} characters, so the rest was left off.',
     impossibleDate: 'Enter a real date, from %{firstYear} to %{lastYear}.',
     notAhead: 'Choose a day after today.',
     tooManyRooms: 'A home holds at most %{limit} rooms. Delete one to add another.',
@@ -187,6 +188,9 @@ export const en = {
     delete: 'Delete household',
     deleteTitle: 'Delete “%{name}”?',
     deleteMessage: 'Every room and chore on this device will be erased. This can’t be undone.',
+    deleteOrRemove:
+      'Delete also stops your sharing, and the others keep their own copies. Remove from this device lets them carry on, but your ownership then lives on only in a backup or on another device.',
+    remove: 'Remove from this device',
   },
   share: {
     title: 'Share',
@@ -197,13 +201,13 @@ export const en = {
     copy: 'Copy invitation',
     copied: 'Invitation copied',
     notSent: 'That didn’t work. Select the code and copy it instead.',
-    invitation: 'Join “%{name}” in Room Based Chore: %{link}\nJoin code: %{code}',
+    invitation:
+      'Join “%{name}” in Room Based Chore: %{link}\nIf you have the app already, open it, choose “Join a household” and paste this message.\nJoin code: %{code}',
     forEveryone: 'It goes for everyone in the household.',
     stop: 'Stop sharing',
     stopTitle: 'Stop sharing?',
     stopsSharing: 'This stops your sharing: the code stops working and the server’s copy is deleted.',
     keepCopies: 'Everyone keeps their own copy, though one whose app has been closed may be behind.',
-    othersKeepCopies: 'The others keep their own copies.',
     offline: 'Connect to share',
     tooLarge: 'This household is too large to share.',
     turnedDown: 'The server turned this household down. It may need updating.',
@@ -246,6 +250,8 @@ export const en = {
     badLength: 'A join code has 8 letters and digits, and never I, L, O, 0 or 1.',
     notFound: 'Code not found',
     offline: "You're offline",
+    inTheApp:
+      'This joins in the browser. If you have the app installed, open it instead, choose “Join a household” and enter this code.',
     againTitle: 'Join “%{name}” again?',
     againMessage: {
       one: 'This device has a change to 1 item that the others don’t have. Replace drops it.',
@@ -259,6 +265,7 @@ export const en = {
     summary: '“%{name}” (%{rooms}, %{chores})',
     rooms: { one: '1 room', other: '%{count} rooms' },
     chores: { one: '1 chore', other: '%{count} chores' },
+    contents: '%{rooms} and %{chores}',
     replaceTitle: 'Replace “%{name}”?',
     replaceMessage: 'On this device, %{current} will be replaced by %{next}. This can’t be undone.',
     replace: 'Replace',
@@ -277,9 +284,20 @@ export const en = {
     notSaved: 'The backup could not be saved.',
     savedOn: 'The backup is from %{date}.',
     restored: 'Restored %{home} from a backup.',
-    catchesUp: 'It is shared, and will catch up with the others.',
+    savedToFolder: 'The backup is in the folder that you chose.',
+    code: {
+      live: 'It is shared, and will catch up with the others.',
+      dead: 'Its join code no longer works, so it is not shared.',
+      unknown: 'It was shared, but the server could not be asked whether its code still works.',
+    },
+    bringBackTitle: 'Bring back %{contents}?',
+    bringBackMessage: 'What has been deleted since comes back for everyone. Nothing else changes.',
+    bringBack: 'Bring back',
+    broughtBack: 'Brought back %{contents} from a backup.',
     problem: {
       unreadable: 'That file could not be opened.',
+      noRoom: 'This device’s storage has no room for that home. Nothing has been changed.',
+      nothingDeleted: 'That backup is of this household, and nothing in it has been deleted since.',
       tooLarge: 'That file is over 20 MB, which is too large to be a backup.',
       foreign: 'That file is not a backup from this app.',
       cutOff: 'That backup is cut off or broken. Try another copy of it.',

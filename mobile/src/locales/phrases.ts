@@ -119,6 +119,12 @@ export const sentences = (...parts: (string | false | undefined)[]): string =>
 export const unsentWarning = (count: number): string | false =>
   count > 0 && t('share.wouldGoUnsent', { count });
 
+/** Such as "1 room and 3 chores", leaving out what there is none of. */
+export function contentsText(roomCount: number, choreCount: number): string {
+  const [rooms, chores] = [t('home.rooms', { count: roomCount }), t('home.chores', { count: choreCount })];
+  return roomCount === 0 ? chores : choreCount === 0 ? rooms : t('home.contents', { rooms, chores });
+}
+
 export const homeSummary = (home: Home): string =>
   t('home.summary', {
     name: home.household.record.name,

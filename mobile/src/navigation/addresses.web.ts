@@ -20,7 +20,10 @@ const WITHOUT_HOME: LinkingOptions<StackRoutes>['config'] = {
 };
 
 const { location, history } = window;
-let linkedCode = location.hash.slice(1);
+// The navigator drops the fragment from the address, so the tab keeps the code for a reload.
+const LINKED_CODE = 'linkedCode';
+if (location.pathname.startsWith('/join') && location.hash)
+  sessionStorage.setItem(LINKED_CODE, location.hash.slice(1));
 
 // A reload closes the sheet, so its entry goes. An address opened afresh gets Rooms beneath it, for Back.
 if (location.search === WITH_SHEET && history.state) history.back();
@@ -47,9 +50,17 @@ export function resetAddress(): void {
 }
 
 export function watchLinkedCode(listener: (code: string) => void): () => void {
-  const onChange = ({ newURL }: HashChangeEvent) => listener(new URL(newURL).hash.slice(1));
+  function onChange({ newURL }: HashChangeEvent) {
+    const code = new URL(newURL).hash.slice(1);
+    if (!code) return;
+    sessionStorage.setItem(LINKED_CODE, code);
+    listener(code);
+  }
+  const linkedCode = sessionStorage.getItem(LINKED_CODE);
   if (linkedCode) listener(linkedCode);
-  linkedCode = '';
   window.addEventListener('hashchange', onChange);
-  return () => window.removeEventListener('hashchange', onChange);
+  return () => {
+    sessionStorage.removeItem(LINKED_CODE);
+    window.removeEventListener('hashchange', onChange);
+  };
 }

@@ -17,8 +17,11 @@ export function useLaterParts(): void {
     let timer: ReturnType<typeof setTimeout>;
     const load = () =>
       import('./laterParts')
-        .then((parts) => loaded.setState(parts, true))
-        .then(prepareNetwork)
+        .then(async (parts) => {
+          loaded.setState(parts, true);
+          await prepareNetwork();
+          parts.keepAppOffline();
+        })
         .catch(() => (timer = setTimeout(load, RETRY_MS)));
     const cancel = afterPaint(() => void load());
     return () => {
@@ -29,7 +32,7 @@ export function useLaterParts(): void {
 }
 
 /** Draws nothing until its part has come. `React.lazy` would hold back even a loaded one for 300 ms. */
-export function later<Name extends keyof Parts>(name: Name) {
+export function later<Name extends Exclude<keyof Parts, 'keepAppOffline'>>(name: Name) {
   return function Later(props: ComponentProps<Parts[Name]>) {
     const Part = useStore(loaded)?.[name] as ComponentType<object> | undefined;
     return Part ? <Part {...(props as object)} /> : null;

@@ -1,6 +1,7 @@
 // What the first screen doesn't need. On the web this is a script of its own, with the libraries that only it uses.
 export { SheetHost } from '@/components/sheets/SheetHost';
 export { UndoToast } from '@/components/toast/UndoToast';
+export { keepAppOffline } from '@/services/device/releases';
 export { RoomScreen } from './room/RoomScreen';
 export { AddRoomSheet } from './rooms/AddRoomSheet';
 export { RoomMenu } from './rooms/RoomMenu';

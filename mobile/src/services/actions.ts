@@ -8,6 +8,7 @@ type NewChore = Omit<core.ChoreDraft, 'dueDate'> & Partial<Pick<core.Chore, 'id'
 /** What a tap can do to the home. `core` works out the changed records, and they are committed here. */
 export function createActions(store: AppStore, device: ClockAndIds) {
   const context = (): core.EditContext => ({ now: device.now(), newId: device.newId });
+  const deviceId = () => store.getState().settings.deviceId;
 
   /** Returns null once the edit is committed, or else why it was refused. With a `kind`, Undo is offered. */
   function apply(edit: (home: core.Home) => core.Outcome, kind?: Undoable['kind']): core.Problems | null {
@@ -23,7 +24,7 @@ export function createActions(store: AppStore, device: ClockAndIds) {
     apply((home) => {
       const chore = core.findChore(home, id);
       return {
-        changes: { chores: chore ? [change(chore, store.getState().settings.deviceId, device.now())] : [] },
+        changes: { chores: chore ? [change(chore, deviceId(), device.now())] : [] },
       };
     }, kind);
   }
@@ -32,7 +33,8 @@ export function createActions(store: AppStore, device: ClockAndIds) {
     startHome() {
       if (!store.getState().home) store.replaceHome(core.startHome(t('home.defaultName'), context()));
     },
-    deleteHousehold: store.eraseHome,
+    deleteHousehold: () => store.eraseHome(),
+    removeFromDevice: () => store.eraseHome({ leavesShare: true }),
     renameHousehold: (name: string) => apply((home) => core.renameHousehold(home, name, device.now())),
 
     addRoom: (id: string, draft: core.RoomDraft) =>
@@ -41,7 +43,8 @@ export function createActions(store: AppStore, device: ClockAndIds) {
       apply((home) => core.editRoom(home, id, edited, device.now())),
     moveRoom: (id: string, direction: core.Direction) =>
       apply((home) => core.moveRoom(home, id, direction, device.now())),
-    deleteRoom: (id: string) => apply((home) => core.deleteRoom(home, id, device.now()), 'deletion'),
+    deleteRoom: (id: string) =>
+      apply((home) => core.deleteRoom(home, id, deviceId(), device.now()), 'deletion'),
     /** A room, or without one the whole home. */
     pause: (roomId: string | undefined, until: core.Day) =>
       apply((home) => core.pause(home, roomId, until, device.now())),
@@ -63,7 +66,8 @@ export function createActions(store: AppStore, device: ClockAndIds) {
         apply(move, 'move')
       );
     },
-    deleteChore: (id: string) => apply((home) => core.deleteChore(home, id, device.now()), 'deletion'),
+    deleteChore: (id: string) =>
+      apply((home) => core.deleteChore(home, id, deviceId(), device.now()), 'deletion'),
 
     tick: (id: string) => changeTicks(id, core.tick, 'tick'),
     untick: (id: string) => changeTicks(id, core.untick),
@@ -95,7 +99,7 @@ export function createActions(store: AppStore, device: ClockAndIds) {
     },
 
     changeSettings: store.changeSettings,
-    dismissRestored: () => store.setStatus({ isJustRestored: false }),
+    dismissRestoreNews: () => store.setStatus({ restoreNews: null }),
     dismissSetAside: () => store.setStatus({ setAside: { ...store.getState().setAside, unseen: 0 } }),
   };
 }

@@ -28,9 +28,9 @@ export function createServices(device: Device) {
   const persistence = createPersistence(store, device.storage, device);
   const actions = createActions(store, device);
   const reminders = createReminders(store, device.notifier, device, persistence.flush);
-  const sync = createSync(store, device.api, device);
+  const sync = createSync(store, device.api, device, persistence.flush);
   const sharing = createSharing(store, device.api, device, sync, persistence);
-  const { join } = createJoining(store, device.api, device, sharing);
+  const { join } = createJoining(store, device.api, device, sharing, persistence);
 
   async function open() {
     await persistence.open();
@@ -56,7 +56,10 @@ export function createServices(device: Device) {
     sharing,
     join,
     prepareNetwork: loadHttp,
-    backups: createBackups(store, device),
+    backups: createBackups(
+      { store, api: device.api, sharing, persistence, setReminder: reminders.setEnabled },
+      device,
+    ),
     serverAddress: device.serverAddress,
     newId: device.newId,
     isInFront: device.isInFront,

@@ -2,8 +2,8 @@ import { dayOf } from '@room-based-chore/core';
 import { AppState as NativeAppState } from 'react-native';
 import type { Services } from './createServices';
 import { setBackgroundWork } from './device/backgroundTask';
-import { keepAppOffline, keepStorage } from './device/installation';
-import { watchOtherWindows } from './device/otherWindows';
+import { keepStorage } from './device/installation';
+import { HAS_OTHER_WINDOWS, watchOtherWindows } from './device/otherWindows';
 import { followTimeZone } from './device/timeZone';
 import { outgoing } from './sync/outgoing';
 import { createPolling } from './sync/polling';
@@ -38,6 +38,9 @@ export function runWhileShown(services: Services): () => void {
     if (hasNews()) void polling.syncNow();
   }
 
+  /** What the clock does to a home must not be worked out from a copy that another window has overtaken. */
+  const readWhatWasMissed = async () => HAS_OTHER_WINDOWS && persistence.reread();
+
   async function comeToFront() {
     await followTimeZone(persistence.flush);
     if (!isRunning) return;
@@ -52,7 +55,7 @@ export function runWhileShown(services: Services): () => void {
     const { today, scheduled, saveFailed, reminderFailed } = store.getState();
     const now = new Date();
     const isRetryBeat = ++beats % BEATS_BETWEEN_RETRIES === 0;
-    if (dayOf(now) !== today) actions.catchUpWithClock();
+    if (dayOf(now) !== today) void readWhatWasMissed().then(actions.catchUpWithClock);
     if (scheduled.some(({ at }) => at <= now) || (reminderFailed && isRetryBeat)) void reminders.replan();
     if (saveFailed && isRetryBeat) void persistence.flush();
   }
@@ -66,19 +69,18 @@ export function runWhileShown(services: Services): () => void {
   });
 
   const appStateChanges = NativeAppState.addEventListener('change', (status) => {
-    if (status === 'active') void comeToFront();
+    if (status === 'active') void readWhatWasMissed().then(comeToFront);
     if (status !== 'background') return;
     polling.pause();
     void persistence.flush();
     if (afterChange) followChanges();
   });
 
-  const stopWatchingWindows = watchOtherWindows(persistence.noticeOutsideWrite);
+  const stopWatchingWindows = watchOtherWindows(() => void persistence.reread());
   const stopWatchingPermission = reminders.onPermissionChange(() => void reminders.replan());
   const beating = setInterval(heartbeat, HEARTBEAT_MS);
   setBackgroundWork(store.getState().settings.reminderEnabled);
   void comeToFront();
-  keepAppOffline();
   if (store.getState().home) keepStorage();
 
   return () => {

@@ -50,8 +50,8 @@ export interface AppState extends StoredState {
   lastAction: Undoable | null;
   /** The chore whose editor or menu is open. */
   openChoreId: string | null;
-  /** Rooms says what a restore brought, until that is dismissed. */
-  isJustRestored: boolean;
+  /** What a restore did, until that is dismissed. */
+  restoreNews: string | null;
   saveFailed: boolean;
   setAside: { total: number; unseen: number };
   permission: ReminderPermission;

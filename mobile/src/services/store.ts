@@ -49,6 +49,8 @@ const undoableOf = (
   }),
 });
 
+export const newSlot = (device: ClockAndIds): string => device.newId().slice(-8);
+
 /** The app's state, and every kind of write to it. */
 export function createAppStore(device: ClockAndIds) {
   const { getState, getInitialState, subscribe, setState } = createStore<AppState>(() => ({
@@ -57,7 +59,7 @@ export function createAppStore(device: ClockAndIds) {
     today: dayOf(device.now()),
     lastAction: null,
     openChoreId: null,
-    isJustRestored: false,
+    restoreNews: null,
     saveFailed: false,
     setAside: { total: 0, unseen: 0 },
     permission: 'undetermined',
@@ -97,26 +99,29 @@ export function createAppStore(device: ClockAndIds) {
     },
 
     /** Starts, joins or restores a home. The share of the one that it replaces ends, unless it is the same. */
-    replaceHome: (home: Home) =>
+    replaceHome: (home: Home, slot = newSlot(device)) =>
       setState((state) => ({
         home,
-        slot: device.newId().slice(-8),
+        slot,
         lastAction: null,
-        isJustRestored: false,
+        restoreNews: null,
         revocations:
           home.membership.ownerKey === state.home?.membership.ownerKey
             ? state.revocations
             : withCurrentShare(state),
       })),
 
-    eraseHome: () =>
+    /** Its share ends with it, unless that is left running. Then no code or key stays that isn't still needed. */
+    eraseHome: ({ leavesShare = false } = {}) =>
       setState((state) => ({
         home: null,
         slot: null,
         lastAction: null,
         settings: initialSettings(device.newId()),
         setAside: { total: 0, unseen: 0 },
-        revocations: withCurrentShare(state),
+        revocations: leavesShare
+          ? state.revocations.filter(({ stoppedAt }) => !stoppedAt)
+          : withCurrentShare(state),
       })),
 
     /** Leaves, or for the owner stops sharing. The local copy stays whole. */

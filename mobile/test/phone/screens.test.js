@@ -12,7 +12,7 @@ import {
   Share,
 } from 'react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { nextId } from '../../../test-support/records';
@@ -140,18 +140,51 @@ test('sharing sends an invitation through the share sheet, and pulling down sync
   expect(changes).toHaveBeenCalledTimes(1);
 });
 
-test('a backup goes out through the share sheet, and comes back through the document picker', async () => {
+test('a backup goes to the share sheet or, on Android, a folder, and comes back through the document picker', async () => {
+  const isAndroid = Platform.OS === 'android';
+  const folder = new Directory(Paths.document, 'picked');
+  folder.create({ idempotent: true });
+  jest
+    .spyOn(Directory, 'pickDirectoryAsync')
+    .mockRejectedValueOnce({ code: 'ERR_PICKER_CANCELLED' })
+    .mockResolvedValueOnce(folder);
   await openApp({ Kitchen: ['Mop'] });
   await openSettings();
-  await press('Save a backup', 'Delete household', 'Delete');
-  const [[uri]] = shareAsync.mock.calls;
+  await press('Save a backup');
+  expect(screen.queryByText(/could not be saved|in the folder/)).toBeNull();
+  await press('Save a backup');
+  expect(screen.queryAllByText(/in the folder/)).toHaveLength(Number(isAndroid));
+  await press('Delete household', 'Delete');
+  const uri = isAndroid ? folder.list()[0].uri : shareAsync.mock.lastCall[0];
   expect(uri).toMatch(/chores-2027-01-06\.json$/);
 
   getDocumentAsync
     .mockResolvedValueOnce({ canceled: true, assets: null })
     .mockResolvedValueOnce({ assets: [{ uri }] });
   await press('Restore a backup', 'Restore a backup');
-  expect([button('Kitchen, 1 due'), new File(uri).exists]).toEqual([expect.anything(), false]);
+  // Android reads the user's own file, which must stay; iOS reads a copy, which must not.
+  expect([button('Kitchen, 1 due'), new File(uri).exists]).toEqual([expect.anything(), isAndroid]);
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: !isAndroid });
+});
+
+test('a video is refused by its size, unread', async () => {
+  const video = new File(Paths.document, 'film.mp4');
+  video.write('…');
+  const reading = jest.spyOn(File.prototype, 'text');
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: video.uri, size: 900_000_000 }] });
+  await openApp();
+  await press('Restore a backup');
+  expect([screen.getByText(/over 20 MB/), reading.mock.calls]).toEqual([expect.anything(), []]);
+});
+
+test('a change is pushed straight away, and not at the next poll', async () => {
+  const { api } = directServer(Date.now);
+  const { sharing } = await openApp({ Kitchen: ['Mop'] }, { services: servicesWith(api) });
+  await act(sharing.share);
+  await press(/^Kitchen,/);
+  const pushes = jest.spyOn(api, 'push');
+  await tap(box('Mop'), 200);
+  expect(pushes.mock.calls).toMatchObject([[expect.any(String), { chores: [{ dueDate: '2027-01-13' }] }]]);
 });
 
 test('the tab bar emits tabPress, and obeys a listener that prevents it', () => {

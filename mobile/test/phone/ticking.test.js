@@ -57,6 +57,16 @@ test('a tick draws its own row again and no other', async () => {
   expect(new Set(describeRow.mock.calls.map(([chore]) => chore.name))).toEqual(new Set(['Chore 3']));
 });
 
+test('with the app left open, a chore is back at midnight', async () => {
+  await openKitchen([{ name: 'Wipe', recurrence: 'daily' }]);
+  await tap(box('Wipe'), 6000);
+  jest.setSystemTime(new Date(2027, 0, 6, 23, 59, 58));
+  await wait(1000);
+  expect(box('Wipe')).toBeChecked();
+  await wait(2500);
+  expect(box('Wipe')).not.toBeChecked();
+});
+
 test('the room goes quiet, and the chore is back on returning the next day', async () => {
   await openKitchen([{ name: 'Wipe', recurrence: 'daily' }]);
   await tap(box('Wipe'), 1600);

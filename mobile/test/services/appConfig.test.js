@@ -81,6 +81,13 @@ describe('building for a phone', () => {
     ]);
   });
 
+  test('CI is not passed on, since Expo would then keep the last build’s address', () => {
+    expect(build('android', { CI: 'true' })).toMatchObject({
+      status: 0,
+      stdout: expect.not.stringContaining('CI='),
+    });
+  });
+
   test('an address that a release build could not call is refused first', () => {
     expect(build('ios', { EXPO_PUBLIC_API_URL: 'http://chores.example' })).toMatchObject({
       status: 1,

@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { isShared } from '@room-based-chore/core';
+import { nextId, numbered } from '../../../test-support/records';
 import { readBackup, writeBackup } from '../../src/services/backup/backupFile';
 import { directServer } from '../support/directApi';
-import { asSeen } from '../support/fakeDevice';
+import { asSeen, settle } from '../support/fakeDevice';
 import { addChore, choreNames, householdOn, phoneOn, syncAll } from '../support/household';
 import { DAY } from '../support/localClock';
 
@@ -46,6 +48,12 @@ describe('a shared home', () => {
   const clock = () => new Date(now++);
   const backupOf = (phone) => readBackup(phone.backups.make().text);
 
+  async function restoreOn(phone, backup) {
+    const plan = await phone.backups.plan(backup);
+    return (await phone.backups.restore(backup, plan)) && plan;
+  }
+  const codeOf = (phone) => phone.state().home.membership.joinCode;
+
   beforeEach(async () => {
     now = Date.parse('2027-01-06T10:00Z');
     server = directServer(() => now++);
@@ -65,7 +73,7 @@ describe('a shared home', () => {
     await server.purge();
 
     const fresh = await phoneOn(server.api, clock);
-    fresh.backups.restore(backup);
+    await restoreOn(fresh, backup);
     await syncAll(fresh, member);
     for (const phone of [fresh, member])
       expect([choreNames(phone), phone.chore('Mop').note, phone.chore('Sweep').dueDate]).toEqual([
@@ -77,15 +85,115 @@ describe('a shared home', () => {
 
   test('restored over itself stays shared, and its owner stays the owner', async () => {
     for (const backup of [backupOf(owner), backupOf(member)]) {
-      owner.backups.restore(backup);
+      await restoreOn(owner, backup);
       await owner.sync.run();
       expect([server.store.shares.size, owner.state().home.membership.role]).toEqual([1, 'owner']);
     }
   });
 
   test('is taken off the server when its owner restores another home', async () => {
-    owner.backups.restore(backupOf(await phoneOn(server.api, clock, { Shed: [] })));
+    await restoreOn(owner, backupOf(await phoneOn(server.api, clock, { Shed: [] })));
     await owner.sync.run();
     expect(server.store.shares.size).toBe(0);
+  });
+
+  test.each(['restore', 'clear'])(
+    'goes on when its owner changes phones, and first does the %s',
+    async (first) => {
+      const backup = backupOf(owner);
+      member.actions.tick(member.chore('Mop').id);
+      await member.sync.run();
+      const fresh = await phoneOn(server.api, clock);
+      const steps = [
+        () => restoreOn(fresh, backup),
+        () => (owner.actions.removeFromDevice(), owner.sync.run()),
+      ];
+      for (const step of first === 'restore' ? steps : steps.reverse()) await step();
+      fresh.actions.tick(fresh.chore('Dust').id);
+      await syncAll(owner, fresh, member).then(settle);
+      expect([fresh.chore('Mop').dueDate, member.chore('Dust').dueDate]).toEqual([
+        '2027-01-13',
+        '2027-01-13',
+      ]);
+      expect([fresh.state().home.membership.role, owner.storage.data.size]).toEqual(['owner', 0]);
+    },
+  );
+
+  test.each([0, 40])(
+    'gets back a room deleted %d days ago, for everyone, and work done since stands',
+    async (days) => {
+      addChore(owner, 'Kitchen', 'Bell');
+      owner.actions.editChore(owner.chore('Bell').id, { recurrence: 'once' });
+      await syncAll(owner, member);
+      const backup = backupOf(owner);
+      member.actions.tick(member.chore('Bell').id);
+      member.actions.addRoom(nextId(), { name: 'Hall', type: 'custom', color: '#2F7A4B', icon: 'home' });
+      member.actions.editChore(member.chore('Mop').id, { roomId: member.room('Hall').id, note: 'Hot' });
+      now += DAY;
+      member.actions.catchUpWithClock();
+      member.actions.expireUndo(member.state().lastAction);
+      member.actions.catchUpWithClock();
+      member.actions.deleteRoom(member.room('Kitchen').id);
+      await syncAll(member, owner);
+      now += days * DAY;
+      await server.purge();
+      for (const phone of [owner, member]) phone.actions.catchUpWithClock();
+
+      expect(await restoreOn(owner, backup)).toEqual({ kind: 'bringBack', rooms: 1, chores: 2 });
+      await syncAll(owner, member);
+      for (const phone of [owner, member])
+        expect([choreNames(phone), phone.chore('Mop').note]).toEqual([['Dust', 'Mop', 'Sweep'], 'Hot']);
+      expect(owner.state().restoreNews).toBe('Brought back 1 room and 2 chores from a backup.');
+    },
+  );
+
+  test('that was stopped and shared again goes on under its present code', async () => {
+    const backup = backupOf(owner);
+    owner.sharing.disconnect();
+    await owner.sharing.share();
+    const code = codeOf(owner);
+    await restoreOn(owner, backup).then(owner.sync.run);
+    expect([codeOf(owner), ...server.store.shares.keys()]).toEqual([code, code]);
+  });
+
+  test('whose code is dead is restored with no promise of catching up', async () => {
+    const backup = backupOf(owner);
+    owner.sharing.disconnect();
+    await owner.sync.run();
+    for (const phone of [await phoneOn(server.api, clock), owner]) {
+      await restoreOn(phone, backup).then(phone.sync.run);
+      expect([isShared(phone.state().home), phone.state().restoreNews]).toEqual([
+        false,
+        expect.stringContaining('no longer works'),
+      ]);
+    }
+  });
+
+  test.each([true, false])('brings the reminder’s switch: %s', async (isOn) => {
+    await owner.reminders.setEnabled(isOn);
+    const fresh = await phoneOn(server.api, clock, { Shed: ['Tidy'] });
+    await fresh.reminders.setEnabled(!isOn);
+    await restoreOn(fresh, backupOf(owner)).then(settle);
+    expect(fresh.state().scheduled).toHaveLength(Number(isOn));
+  });
+
+  test('stays, with its share, when its replacement doesn’t fit', async () => {
+    const other = await householdOn(server.api, clock, { Shed: numbered(50) });
+    const [before, { multiSet }] = [new Map(owner.storage.data), owner.storage];
+    owner.storage.multiSet = async (pairs) => {
+      for (const pair of pairs) {
+        if (owner.storage.data.size > 40) throw new Error('The disk is full.');
+        await multiSet([pair]);
+      }
+    };
+    expect([await owner.join(other.code, 'replace'), await restoreOn(owner, backupOf(other.member))]).toEqual(
+      ['noRoom', false],
+    );
+    await owner.sync.run();
+    expect([owner.storage.data, server.store.shares.size, owner.state().restoreNews]).toEqual([
+      before,
+      2,
+      null,
+    ]);
   });
 });

@@ -102,7 +102,8 @@ test.each([1, 2])('a home of format %d whose head is gone or damaged keeps its c
 test('a window that meets a later format stops writing', async () => {
   const storage = aStoredHome();
   const app = await launch({ storage });
-  app.persistence.noticeOutsideWrite('rbc/head', '{"format":99,"slot":7}');
+  storage.data.set('rbc/head', '{"format":99,"slot":7}');
+  await app.persistence.reread();
   app.actions.tick(app.chore('Mop').id);
   await settle();
   expect([app.state().phase, storage.written]).toEqual(['tooNew', []]);
@@ -147,7 +148,7 @@ describe('killed at every write', () => {
       storage.writesLeft = writes;
       await act(app, server);
       await settle();
-      isFinished = !app.state().saveFailed;
+      isFinished = storage.writesLeft >= 0;
       expect(writes > 0 || !isFinished).toBe(true);
 
       const left = fakeStorage(storage.data);
@@ -229,6 +230,22 @@ describe('killed at every write', () => {
         },
       ),
   );
+});
+
+test('an owner who is stopped at any write of joining another home still has a home that is shared', async () => {
+  for (let writes = 0, isFinished = false; !isFinished; writes++) {
+    const [{ api, store }, storage] = [directServer(Date.now), aStoredHome()];
+    const app = await launch({ storage, api });
+    await app.sharing.share().then(app.sync.run).then(settle);
+    const other = await api.share(nextId(), homeRecords({ Garden: ['Mow'] }));
+    storage.writesLeft = writes;
+    await app.join(other.joinCode, 'replace').then(settle);
+    isFinished = storage.writesLeft >= 0;
+    const reopened = await launch({ storage: fakeStorage(storage.data), api });
+    await reopened.sync.run();
+    const { joinCode } = reopened.state().home.membership;
+    expect(new Set(store.shares.keys())).toEqual(new Set([joinCode, other.joinCode]));
+  }
 });
 
 describe('a full disk', () => {

@@ -43,7 +43,13 @@ export function createIntentions(home) {
     });
   liveRecords(home).forEach(tell);
 
-  function note(before, after) {
+  /** Takes the phone's state before and after one action. */
+  function note({ home: before, lastAction: undoable }, { home: after, lastAction }) {
+    const [had, has] = [allRecords(before), allRecords(after)];
+    for (const [id, story] of undoable && !lastAction ? stories : [])
+      if (had.get(id) !== has.get(id))
+        story.deletions = story.deletions.filter(({ action }) => action !== undoable);
+
     const [was, is] = [liveRecords(before), liveRecords(after)];
     for (const [id, record] of is) {
       if (!stories.has(id)) tell(record);
@@ -60,7 +66,7 @@ export function createIntentions(home) {
       if (is.has(id)) continue;
       const withRoom = 'roomId' in record && !is.has(record.roomId);
       const choresSeen = [...was.values()].filter(({ roomId }) => roomId === id).map((chore) => chore.id);
-      stories.get(id).deletions.push({ withRoom, choresSeen });
+      stories.get(id).deletions.push({ withRoom, choresSeen, action: lastAction });
     }
   }
 

@@ -97,9 +97,9 @@ export async function simulateSharing(seed) {
   }
 
   function edit(phone, chore) {
-    const before = phone.app.state().home;
+    const before = phone.app.state();
     randomEdit(chance, phone.app, chore);
-    intentions.note(before, phone.app.state().home);
+    intentions.note(before, phone.app.state());
     // Skewed clocks make equal stamps; true ones must give a last change.
     if (!hasSkew) now += 10;
   }

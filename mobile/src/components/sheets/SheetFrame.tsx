@@ -54,7 +54,7 @@ export function SheetFrame({
       {holdsList ? children : <FormScroll refusals={refusals}>{children}</FormScroll>}
       <View style={styles.foot}>
         <Remark text={error} isError />
-        {alternative && <Button {...alternative} />}
+        {alternative && <Button {...alternative} kind={alternative.destructive ? 'soft' : 'filled'} />}
         <View style={styles.buttons}>
           <Button {...cancel} kind="soft" style={styles.button} />
           {confirm && <Button {...confirm} style={styles.button} />}

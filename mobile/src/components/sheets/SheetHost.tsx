@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,6 +9,7 @@ import { t } from '@/locales';
 import { radius, size, space, timing } from '@/theme';
 import { GuardedPressable } from '../taps/GuardedPressable';
 import { IsLiveContext } from '../taps/useTap';
+import { KeyboardRoom } from '../ui/KeyboardRoom';
 import { guardEscapeKey } from './escapeKey';
 import { QuestionSheet } from './QuestionSheet';
 
@@ -50,11 +51,7 @@ export function SheetHost() {
       statusBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={[styles.stage, { paddingTop: insets.top + space.xl }]}
-      >
+      <KeyboardRoom pointerEvents="box-none" style={[styles.stage, { paddingTop: insets.top + space.xl }]}>
         <View
           aria-hidden={!isOpen}
           // Flattened, it would not be its content's parent, and VoiceOver's escape would never reach it.
@@ -75,7 +72,7 @@ export function SheetHost() {
             </IsLiveContext>
           )}
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </Modal>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme';
 import { Backdrop } from './Backdrop';
+import { KeyboardRoom } from './KeyboardRoom';
 
 interface Props {
   children: ReactNode;
@@ -17,7 +18,7 @@ export function Page({ children, topBar, centered, clearance = 0 }: Props) {
   return (
     <Backdrop>
       {topBar}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardRoom style={styles.fill}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
@@ -28,7 +29,7 @@ export function Page({ children, topBar, centered, clearance = 0 }: Props) {
         >
           {children}
         </ScrollView>
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </Backdrop>
   );
 }

@@ -21,7 +21,8 @@ export function Tappable({ role = 'button', style, disabled, ...rest }: Tappable
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: size.touch, minHeight: size.touch },
+  // In WebKit, a long press would otherwise select the text.
+  target: { minWidth: size.touch, minHeight: size.touch, userSelect: 'none' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

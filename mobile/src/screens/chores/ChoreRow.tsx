@@ -99,7 +99,6 @@ const styles = StyleSheet.create({
     gap: 1,
     paddingVertical: space.xs + 2,
     paddingRight: space.xs,
-    userSelect: 'none',
   },
   note: { fontStyle: 'italic' },
 });

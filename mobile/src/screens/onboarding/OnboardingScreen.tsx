@@ -11,7 +11,7 @@ import { isRevoking } from '@/services/sync/revocations';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const { actions } = useServices();
-  const { restore, error } = useRestore();
+  const { restore, busy, error } = useRestore();
   const isStopping = useAppState((state) => state.syncFailure !== null && isRevoking(state));
   return (
     <Page centered>
@@ -19,7 +19,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
         <EmptyState icon="home-outline" title={t('onboarding.title')} message={t('onboarding.message')}>
           <Button label={t('onboarding.start')} onPress={actions.startHome} />
           <Button label={t('join.title')} kind="soft" onPress={() => navigation.navigate('Join')} />
-          <Button label={t('backup.restore')} kind="plain" onPress={restore} />
+          <Button label={t('backup.restore')} kind="plain" busy={busy} onPress={restore} />
           <Remark text={error} isError />
         </EmptyState>
       </Card>

@@ -1,10 +1,10 @@
 import { daysBetween, type Home, spreadToOffer } from '@room-based-chore/core';
 import { useMemo } from 'react';
+import { RestoreNews } from '@/components/RestoreNews';
 import { Offer } from '@/components/ui/Offer';
 import { Remark } from '@/components/ui/Remark';
 import { useAppState, useServices } from '@/context/ServicesContext';
 import { t } from '@/locales';
-import { homeSummary } from '@/locales/phrases';
 import { isStorageAtRisk } from '@/services/device/installation';
 import { InstallHint } from './InstallHint';
 import { ReminderOffer } from './ReminderOffer';
@@ -20,11 +20,7 @@ export function Offers({ home, today }: { home: Home; today: string }) {
   const isDismissed = dismissedOn !== undefined && Math.abs(daysBetween(dismissedOn, today)) < DAYS_DISMISSED;
   const spread = useMemo(() => (isDismissed ? null : spreadToOffer(home, today)), [isDismissed, home, today]);
   const isHintSeen = useAppState(({ settings }) => settings.installHintSeen);
-  const isJustRestored = useAppState((state) => state.isJustRestored);
-  if (isJustRestored) {
-    const dismiss = { label: t('common.dismiss'), onPress: actions.dismissRestored };
-    return <Offer title={t('backup.restored', { home: homeSummary(home) })} isOutcome dismiss={dismiss} />;
-  }
+  if (useAppState((state) => state.restoreNews)) return <RestoreNews />;
   if (!spread) return !isHintSeen && isStorageAtRisk() ? <InstallHint /> : <ReminderOffer />;
 
   return (

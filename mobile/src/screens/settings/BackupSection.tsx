@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ActionRow } from '@/components/settings/Row';
 import { Section } from '@/components/settings/Section';
 import { Remark } from '@/components/ui/Remark';
-import { useHome, useServices } from '@/context/ServicesContext';
+import { useAppState, useHome, useServices } from '@/context/ServicesContext';
 import { useRestore } from '@/hooks/useRestore';
 import { t } from '@/locales';
 import { sentences } from '@/locales/phrases';
@@ -11,19 +11,25 @@ import { handOverFile } from '@/services/device/files';
 
 export function BackupSection() {
   const { backups } = useServices();
-  const { restore, error } = useRestore();
+  const { restore, busy, error } = useRestore();
   const hasCode = useHome((home) => home.membership.joinCode !== null);
-  const [saveFailed, setSaveFailed] = useState(false);
+  const news = useAppState((state) => state.restoreNews);
+  const [saving, setSaving] = useState<'savedToFolder' | 'notSaved' | null>(null);
 
   function save() {
     const file = backups.make();
-    setSaveFailed(false);
-    if (file) handOverFile(file.name, file.text).catch(() => setSaveFailed(true));
+    setSaving(null);
+    if (!file) return;
+    handOverFile(file.name, file.text).then(
+      (isInFolder) => isInFolder && setSaving('savedToFolder'),
+      () => setSaving('notSaved'),
+    );
   }
 
   const footer = (
     <>
-      <Remark text={error ?? (saveFailed && t('backup.notSaved'))} isError />
+      <Remark text={error ?? (saving === 'notSaved' && t('backup.notSaved'))} isError />
+      <Remark text={saving === 'savedToFolder' ? t('backup.savedToFolder') : (news ?? false)} />
       <Remark text={sentences(t('backup.note'), hasCode && t('backup.holdsCode'))} />
     </>
   );
@@ -34,6 +40,7 @@ export function BackupSection() {
         icon="folder-open-outline"
         color={PALETTE.mustard}
         label={t('backup.restore')}
+        busy={busy}
         onPress={restore}
       />
     </Section>

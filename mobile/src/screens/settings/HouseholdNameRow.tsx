@@ -1,4 +1,4 @@
-import type { Problem } from '@room-based-chore/core';
+import { cutToLength, LIMITS, type Problem, tidyName } from '@room-based-chore/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextField } from '@/components/forms/TextField';
@@ -7,17 +7,36 @@ import { t } from '@/locales';
 import { problemText } from '@/locales/phrases';
 import { space } from '@/theme';
 
-/** Saves as it is typed. Text that can't be a name leaves the name that there was before the typing began. */
+interface Typing {
+  text: string;
+  /** What was saved for that text. If the name is anything else, someone else has changed it since. */
+  saved: string;
+  nameBefore: string;
+  problem?: Problem;
+}
+
+/** Saves as it is typed, so the field shows what is saved. An empty field keeps the name that there was. */
 export function HouseholdNameRow() {
   const { actions } = useServices();
   const name = useHome((home) => home.household.record.name) ?? '';
-  const [typing, setTyping] = useState<{ text: string; nameBefore: string; problem?: Problem } | null>(null);
+  const [lastTyping, setTyping] = useState<Typing | null>(null);
+  const typing = lastTyping?.saved === name ? lastTyping : null;
 
-  function change(text: string) {
+  function change(typed: string) {
     const nameBefore = typing?.nameBefore ?? name;
-    const problem = actions.renameHousehold(text)?.name;
-    if (problem) actions.renameHousehold(nameBefore);
-    setTyping({ text, nameBefore, problem });
+    const whole = tidyName(typed);
+    const fitting = cutToLength(whole, LIMITS.householdName);
+    const saved = fitting || nameBefore;
+    actions.renameHousehold(saved);
+    if (fitting === whole)
+      setTyping({ text: typed, saved, nameBefore, problem: whole ? undefined : { kind: 'emptyName' } });
+    else
+      setTyping({
+        text: fitting,
+        saved,
+        nameBefore,
+        problem: { kind: 'wasCut', limit: LIMITS.householdName },
+      });
   }
 
   return (
@@ -26,7 +45,7 @@ export function HouseholdNameRow() {
         label={t('settings.householdName')}
         value={typing?.text ?? name}
         onChangeText={change}
-        onBlur={() => typing?.problem ?? setTyping(null)}
+        onBlur={() => setTyping(typing?.problem?.kind === 'wasCut' ? { ...typing, nameBefore: name } : null)}
         returnKeyType="done"
         error={problemText(typing?.problem)}
       />

@@ -19,6 +19,7 @@ export function HouseholdSection() {
   const name = useHome((home) => home.household.record.name) ?? '';
   const isMember = useHome((home) => home.membership.role === 'member');
   const isShared = useIsShared();
+  const ownsShare = useHome(({ membership }) => membership.role === 'owner' && membership.joinCode !== null);
 
   const askToLeave = (unsent: number) =>
     ask({
@@ -28,16 +29,19 @@ export function HouseholdSection() {
       onConfirm: sharing.disconnect,
     });
 
-  const askToDelete = () =>
+  const askToDelete = (unsent: number) =>
     ask({
       title: t('settings.deleteTitle', { name }),
       message: sentences(
         t('settings.deleteMessage'),
-        isShared && t('share.stopsSharing'),
-        isShared && t('share.othersKeepCopies'),
+        ownsShare && t('settings.deleteOrRemove'),
+        unsentWarning(unsent),
       ),
       confirmLabel: t('common.delete'),
       onConfirm: actions.deleteHousehold,
+      alternative: ownsShare
+        ? { label: t('settings.remove'), onPress: actions.removeFromDevice, destructive: true }
+        : undefined,
     });
 
   return (
@@ -71,7 +75,8 @@ export function HouseholdSection() {
           color={PALETTE.red}
           label={t('settings.delete')}
           destructive
-          onPress={askToDelete}
+          busy={busy}
+          onPress={() => run(sharing.sendWhatIsLeft, askToDelete)}
         />
       )}
     </Section>

@@ -1,26 +1,40 @@
-import { cleanJoinCode } from '@room-based-chore/core';
+import { cleanJoinCode, isShared } from '@room-based-chore/core';
 import { useEffect, useState } from 'react';
 import { TextField } from '@/components/forms/TextField';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Remark } from '@/components/ui/Remark';
 import { useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { useBusy } from '@/hooks/useBusy';
 import { t } from '@/locales';
 import { endsOwnShare, replacementText, sentences } from '@/locales/phrases';
 import { watchLinkedCode } from '@/navigation/addresses';
+import type { ScreenProps } from '@/navigation/routes';
 import type { JoinChoice, JoinFailure, Replacement } from '@/services/sync/joining';
 import { joinFailureText } from './failureText';
 import { SharingPage } from './SharingPage';
 
-export function JoinScreen() {
-  const { join } = useServices();
+export function JoinScreen({ navigation }: ScreenProps<'Join'>) {
+  const { store, join } = useServices();
+  const [isFromLink, setFromLink] = useState(false);
   const { ask } = useSheets();
   const { busy, run } = useBusy();
   const [code, setCode] = useState('');
   const [failure, setFailure] = useState<JoinFailure | null>(null);
 
-  useEffect(() => watchLinkedCode((linked) => setCode(cleanJoinCode(linked))), []);
+  useEffect(
+    () =>
+      watchLinkedCode((linked) => {
+        const { home } = store.getState();
+        // Someone who follows their own household's invitation is there already.
+        if (home && isShared(home) && home.membership.joinCode === cleanJoinCode(linked))
+          return navigation.popToTop();
+        setCode(cleanJoinCode(linked));
+        setFromLink(true);
+      }),
+    [store, navigation],
+  );
 
   function askToReplace({ current, joined, unsent, keepable }: Replacement) {
     const question = { ...replacementText(current, joined, unsent), onConfirm: () => submit('replace') };
@@ -60,6 +74,7 @@ export function JoinScreen() {
         error={joinFailureText(failure)}
       />
       <Button label={t('join.submit')} busy={busy} onPress={() => submit()} />
+      <Remark text={isFromLink && t('join.inTheApp')} />
     </SharingPage>
   );
 }

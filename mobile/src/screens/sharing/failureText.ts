@@ -15,6 +15,7 @@ const JOINING: Partial<Record<JoinFailure, TextKey>> = {
   rate_limited: 'share.tooManyTries',
   oldServer: 'share.oldServer',
   malformed: 'join.badLength',
+  noRoom: 'backup.problem.noRoom',
   ownCode: 'join.ownCode',
 };
 

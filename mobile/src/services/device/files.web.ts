@@ -2,10 +2,11 @@ import type { PickedFile } from './files';
 
 const TIME_TO_DOWNLOAD_MS = 60_000;
 
-export async function handOverFile(name: string, text: string): Promise<void> {
+export async function handOverFile(name: string, text: string): Promise<boolean> {
   const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), TIME_TO_DOWNLOAD_MS);
+  return false;
 }
 
 /** Unlike `File.text`, a reader follows a byte order mark. */

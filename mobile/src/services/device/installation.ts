@@ -1,6 +1,4 @@
-/** A phone's app is installed already, and the system keeps its code and its storage. */
-export function keepAppOffline(): void {}
-
+/** A phone keeps an app's storage unasked. */
 export function keepStorage(): void {}
 
 export const isStorageAtRisk = (): boolean => false;

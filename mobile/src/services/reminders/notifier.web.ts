@@ -7,7 +7,7 @@ const openedListeners = new Set<() => void>();
 let lastShown: Notification | undefined;
 
 // Browsers offer notifications to HTTPS and localhost pages only.
-const isOffered = window.isSecureContext && 'Notification' in window;
+const isOffered = window.isSecureContext && 'Notification' in window && 'locks' in navigator;
 
 async function getPermission(): Promise<ReminderPermission> {
   if (!isOffered) return 'denied';
@@ -32,7 +32,7 @@ async function show(title: string, options: NotificationOptions) {
     };
   } catch (refusal) {
     // A phone's browser shows only what comes through a service worker.
-    const registration = await navigator.serviceWorker.getRegistration();
+    const registration = await navigator.serviceWorker?.getRegistration();
     if (!registration) throw refusal;
     await registration.showNotification(title, options);
   }
@@ -61,9 +61,11 @@ async function deliver(entry: ScheduledReminder, now: Date): Promise<boolean> {
 function onPermissionChange(listener: () => void) {
   const listening = new AbortController();
   if (isOffered) {
-    void navigator.permissions
-      .query({ name: 'notifications' })
-      .then((status) => status.addEventListener('change', listener, { signal: listening.signal }));
+    // Some versions of Safari can't be asked. Permission is then read again when the app comes to the front.
+    navigator.permissions
+      ?.query({ name: 'notifications' })
+      .then((status) => status.addEventListener('change', listener, { signal: listening.signal }))
+      .catch(() => undefined);
   }
   return () => listening.abort();
 }

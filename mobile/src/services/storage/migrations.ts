@@ -17,7 +17,7 @@ const MIGRATIONS: Migration[] = [
   (name, value, now) => (name === 'membership' ? { mark: '', ...value } : withChangeAsFacts(value, now)),
 ];
 
-export const isLaterHead = (json: string | null | undefined): boolean =>
+const isLaterHead = (json: string | null | undefined): boolean =>
   (parseEntry(json, z.pick(anyHeadSchema, { format: true }))?.format ?? 0) > FORMAT_VERSION;
 
 /** Storage as it would be in today's format. Unreadable entries are carried over as they are. */

@@ -1,12 +1,13 @@
+import type { Home } from '@room-based-chore/core';
 import { oneAtATime } from '../oneAtATime';
 import type { ClockAndIds } from '../state';
-import type { AppStore } from '../store';
+import { type AppStore, newSlot } from '../store';
 import { decodeStored } from './decode';
 import { KEYS, type KeyValueStorage } from './format';
-import { isLaterHead, LaterFormatError, migrate } from './migrations';
-import { type Entries, readEntries, sameEntries } from './readEntries';
+import { LaterFormatError, migrate } from './migrations';
+import { readEntries, sameEntries } from './readEntries';
 import { createWriteQueue } from './writeQueue';
-import { leftoverSteps, mendingSteps, migrationSteps, stepsBetween } from './writeSteps';
+import { leftoverSteps, mendingSteps, migrationSteps, stepsBetween, trialSteps } from './writeSteps';
 
 export type Persistence = ReturnType<typeof createPersistence>;
 
@@ -15,13 +16,11 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, dev
   const queue = createWriteQueue(storage, (saveFailed) => store.setStatus({ saveFailed }));
   let isLoading = false;
   let localChanges = 0;
-  let lastRead: Entries | null = null;
 
   store.subscribe((state, previous) => {
     const steps = isLoading || state.phase !== 'ready' ? [] : stepsBetween(previous, state);
     if (steps.length === 0) return;
     localChanges++;
-    lastRead = null;
     // On a full disk, writes for a home that is being deleted must not block its deletion.
     if (previous.home && !state.home) queue.clear();
     queue.add(steps);
@@ -69,6 +68,7 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, dev
     store.setStatus({ phase: 'tooNew' });
   }
 
+  /** Takes in what other windows have written. */
   const reread = oneAtATime(async () => {
     if (store.getState().phase !== 'ready' || !(await queue.flush())) return;
     const changesBefore = localChanges;
@@ -78,17 +78,24 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, dev
     );
     if (!read) return;
     if (localChanges !== changesBefore || !queue.isIdle()) return void reread();
-    lastRead = read.entries;
     queue.add(read.migration);
     load(read.stored);
   });
 
-  /** Another window wrote `key` (null: anything). One read covers a burst of its writes. */
-  function noticeOutsideWrite(key: string | null, value: string | null) {
-    if (key === KEYS.head && isLaterHead(value)) return stopWriting();
-    const alreadyRead = key !== null && lastRead !== null && (lastRead.get(key) ?? null) === value;
-    if (!alreadyRead && (key ?? KEYS.all).startsWith(KEYS.all)) void reread();
+  /** Resolves to false, with nothing changed, if storage has no room for it beside the present home. */
+  async function replaceHome(home: Home): Promise<boolean> {
+    const slot = newSlot(device);
+    const { trial, retreat } = trialSteps(store.getState().slot, slot, home);
+    await queue.flush();
+    try {
+      for (const step of trial) await step(storage);
+    } catch {
+      for (const step of retreat) await step(storage).catch(() => undefined);
+      return false;
+    }
+    store.replaceHome(home, slot);
+    return true;
   }
 
-  return { open, flush: queue.flush, reread, noticeOutsideWrite };
+  return { open, flush: queue.flush, reread, replaceHome };
 }

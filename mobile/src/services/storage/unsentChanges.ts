@@ -53,7 +53,7 @@ function withStep(from: core.HomeRecord, previous: core.HomeRecord, next: core.H
   // A tombstone's cause was kept in this field.
   const cause = core.isChore(next) && next.suggestionId;
   if (cause === 'deleted:cleanUp') return core.cleanedUp(record as core.Chore, now);
-  return core.tombstoneOf(record, now, cause === 'deleted:withRoom' ? ['room'] : []);
+  return core.tombstoneOf(record, now, { yieldsTo: cause === 'deleted:withRoom' ? ['room'] : [] });
 }
 
 /**

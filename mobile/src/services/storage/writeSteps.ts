@@ -123,6 +123,27 @@ function householdSteps(previous: StoredState, next: StoredState): Step[] {
   ];
 }
 
+/** Room for the little else that a replacement writes: settings, a revocation and the head. */
+const ROOM_TO_SPARE = ' '.repeat(2000);
+
+/** Writes a home where it would go, to learn whether it fits before anything depends on that. */
+export function trialSteps(previousSlot: string | null, slot: string, home: Home) {
+  const keys = homeKeys(slot);
+  const spare = `${keys.all}spare`;
+  return {
+    trial: [
+      ...set(headFor(previousSlot)),
+      ...set(
+        ...changedRecords(slot, undefined, home),
+        [keys.membership, home.membership],
+        [spare, ROOM_TO_SPARE],
+      ),
+      ...remove([spare]),
+    ],
+    retreat: [removeWhere((key) => key.startsWith(keys.all)), ...remove(previousSlot ? [] : [KEYS.head])],
+  };
+}
+
 /** The head says that the migration is done, so it goes last. */
 export function migrationSteps(stored: Entries, migrated: Entries): Step[] {
   if (stored === migrated) return [];

@@ -13,10 +13,11 @@ import { type FailureKind, failureKind } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
 import { t } from '@/locales';
 import type { ClockAndIds } from '../state';
+import type { Persistence } from '../storage/persistence';
 import type { AppStore } from '../store';
 import type { Sharing } from './sharing';
 
-export type JoinFailure = FailureKind | 'notSetUp' | 'malformed' | 'ownCode';
+export type JoinFailure = FailureKind | 'notSetUp' | 'malformed' | 'ownCode' | 'noRoom';
 
 /** What joining would do, for the user to agree to. */
 export interface Replacement {
@@ -40,6 +41,7 @@ export function createJoining(
   api: HouseholdsApi | null,
   device: ClockAndIds,
   sharing: Sharing,
+  persistence: Persistence,
 ) {
   /** A share that was lost may be back, and resuming it keeps what was done meanwhile. */
   async function resume(own: Home): Promise<JoinFailure> {
@@ -68,8 +70,9 @@ export function createJoining(
     const mustAsk = current && (merged ? keepable > 0 || isShared(current) : hasAnythingToLose(current));
     if (mustAsk && !choice)
       return { current, joined: joinFrom(), keepable, unsent: await sharing.sendWhatIsLeft() };
-    store.replaceHome(choice === 'keep' && merged ? merged : joinFrom());
-    return null;
+    return (await persistence.replaceHome(choice === 'keep' && merged ? merged : joinFrom()))
+      ? null
+      : 'noRoom';
   }
 
   return { join };

@@ -12,7 +12,7 @@ export const isRevoking = ({ revocations }: AppState): boolean =>
   revocations.some(({ stoppedAt }) => !stoppedAt);
 
 /** Takes stopped shares off the server, and again at each opening, since a restored backup would bring them back. */
-export function createRevoking(store: AppStore, device: ClockAndIds) {
+export function createRevoking(store: AppStore, device: ClockAndIds, flush: () => Promise<unknown>) {
   let repeats = true;
 
   async function revoke(api: HouseholdsApi, { ownerKey, ...known }: Revocation): Promise<string> {
@@ -25,10 +25,12 @@ export function createRevoking(store: AppStore, device: ClockAndIds) {
     return joinCode;
   }
 
-  function forgetOld(all: Revocation[]): Revocation[] {
+  /** The home's own share is among them only if the app was stopped before its end or its replacement was stored. */
+  function stillWanted(all: Revocation[]): Revocation[] {
     const oldest = new Date(device.now().getTime() - MEMORY_MS).toISOString();
+    const ownKey = store.getState().home?.membership.ownerKey;
     const kept = all.filter(({ stoppedAt }) => stoppedAt && stoppedAt > oldest).slice(-MOST_REMEMBERED);
-    const rest = all.filter((each) => !each.stoppedAt || kept.includes(each));
+    const rest = all.filter((each) => each.ownerKey !== ownKey && (!each.stoppedAt || kept.includes(each)));
     return rest.length < all.length ? rest : all;
   }
 
@@ -36,7 +38,9 @@ export function createRevoking(store: AppStore, device: ClockAndIds) {
     repeatOnce: () => void (repeats = true),
 
     async send(api: HouseholdsApi): Promise<void> {
-      store.updateRevocations(forgetOld);
+      // What takes a share's place is stored before the share goes.
+      if (isRevoking(store.getState())) await flush();
+      store.updateRevocations(stillWanted);
       for (const revocation of store.getState().revocations) {
         if (revocation.stoppedAt && !repeats) continue;
         const joinCode = await revoke(api, revocation);

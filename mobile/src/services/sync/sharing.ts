@@ -4,10 +4,8 @@ import type { HouseholdsApi } from '@/api/households';
 import type { ClockAndIds } from '../state';
 import type { Persistence } from '../storage/persistence';
 import type { AppStore } from '../store';
+import { unlessSlow } from '../unlessSlow';
 import type { Sync } from './sync';
-
-/** How long someone who is leaving waits for their last changes to go. */
-const LAST_SYNC_MS = 3000;
 
 export type ShareFailure = FailureKind | 'notSetUp' | 'notSaved';
 
@@ -71,12 +69,7 @@ export function createSharing(
 
     /** Syncs for a moment, and resolves to how many changes the others would still miss. */
     async sendWhatIsLeft(): Promise<number> {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      await Promise.race([
-        sync.refresh(),
-        new Promise((resolve) => (timer = setTimeout(resolve, LAST_SYNC_MS))),
-      ]);
-      clearTimeout(timer);
+      if (store.getState().home?.membership.joinCode) await unlessSlow(sync.refresh());
       return queuedEntries(store.getState().home).length;
     },
   };

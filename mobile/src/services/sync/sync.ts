@@ -7,8 +7,13 @@ import type { AppStore } from '../store';
 import { createRevoking } from './revocations';
 import { isStillInShare, syncHome } from './syncHome';
 
-export function createSync(store: AppStore, api: HouseholdsApi | null, device: ClockAndIds) {
-  const revoking = createRevoking(store, device);
+export function createSync(
+  store: AppStore,
+  api: HouseholdsApi | null,
+  device: ClockAndIds,
+  flush: () => Promise<unknown>,
+) {
+  const revoking = createRevoking(store, device, flush);
   let isFirstRound = true;
 
   async function syncIfShared(server: HouseholdsApi) {
