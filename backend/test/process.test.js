@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { tick } from '@room-based-chore/core';
@@ -8,7 +8,7 @@ import { apiCalls } from '../../test-support/apiCalls';
 import { startMongo } from '../../test-support/mongo';
 import { aChore, numbered } from '../../test-support/records';
 import { removeFolder, scratchFolder, startServer } from '../../test-support/server';
-import { describeWithMongo, failure, later, shareHome, sortedIds } from './support';
+import { describeWithMongo, failure, shareHome, sortedIds } from './support';
 
 let DATA_DIR;
 let running = [];
@@ -129,6 +129,18 @@ test('a household’s size on disk doesn’t grow with its ticks', async () => {
     return size;
   }
   expect(await sizeAfter(0, 30)).toBe(await sizeAfter(30, 335));
+});
+
+test('a crash prints its stack and exits with 1, where a bad setting gets one line', async () => {
+  const crash = join(DATA_DIR, 'crash.cjs');
+  writeFileSync(
+    crash,
+    "require('worker_threads').parentPort?.on('message', function faulty() { null.boom; });",
+  );
+  const server = await start({ NODE_OPTIONS: `--require ${crash}` });
+  expect(await server.stop()).toBe(1);
+  expect(server.output()).toMatch(/TypeError.*\n\s+at .*faulty/);
+  await expect(start({ PORT: 'x' })).rejects.toThrow(/^Exit 1: PORT [^\n]*\n$/);
 });
 
 test('health fails once the database can’t be written', async () => {

@@ -8,6 +8,7 @@ const SEVEN_ROOMS = ['kitchen', 'bathroom', 'bedroom', 'living', 'office', 'hall
 
 const apply = (home, { changes }) => core.commit(home, changes);
 const spread = (home, day) => apply(home, core.spreadOut(home, local(day)));
+const offerFor = (home, day) => (core.isWorthSpreading(home, day) ? core.planSpread(home, day) : null);
 const dueOn = (home, day) => core.liveChores(home).filter(({ dueDate }) => dueDate <= day);
 
 function homeFrom(types, day, isPicked = () => true) {
@@ -67,8 +68,8 @@ test('each chore stays within a period and 90 days, the same every time, and the
   }
   const shuffled = { ...home, chores: new Map([...home.chores].reverse()) };
   expect(core.spreadOut(shuffled, local(TODAY)).changes).toEqual(changes);
-  expect(dueOn(apply(home, { changes }), TODAY)).toHaveLength(core.spreadToOffer(home, TODAY).staying);
-  expect(core.spreadToOffer(apply(home, { changes }), TODAY)).toBeNull();
+  expect(dueOn(apply(home, { changes }), TODAY)).toHaveLength(offerFor(home, TODAY).staying);
+  expect(offerFor(apply(home, { changes }), TODAY)).toBeNull();
 });
 
 test('one-offs, every-day chores, kept weekdays and the user’s own dates stay, and any other idea takes a new anchor', () => {
@@ -119,11 +120,11 @@ test.each([
   (count, wasTicked, leaving) => {
     const lastDoneAt = wasTicked ? '2026-12-30T08:00:00.000Z' : null;
     const home = homeOf({ Kitchen: numbered(count).map((name) => ({ name, lastDoneAt })) });
-    expect(core.spreadToOffer(home, TODAY)?.leaving.length ?? null).toBe(leaving);
+    expect(offerFor(home, TODAY)?.leaving.length ?? null).toBe(leaving);
   },
 );
 
 test('a flat with twelve ideas, all due, is offered it', () => {
   const home = homeFrom(['kitchen', 'bathroom', 'living'], TODAY, (_, index) => index < 4);
-  expect([core.liveChores(home).length, core.spreadToOffer(home, TODAY) !== null]).toEqual([12, true]);
+  expect([core.liveChores(home).length, offerFor(home, TODAY) !== null]).toEqual([12, true]);
 });

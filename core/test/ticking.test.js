@@ -115,7 +115,7 @@ test('a ticked one-off is done until midnight, and then deleted', () => {
     totalDue(summariseRooms(home, '2027-01-07')),
   ]).toEqual(['2027-01-06', 'done', 0]);
   expect(tidyHome(home, local('2027-01-06', '23:59'))).toBe(home);
-  expect(tidyHome(home, local('2027-01-07', '00:00'), [ticked.id])).toBe(home);
+  expect(tidyHome(home, local('2027-01-07', '00:00'), '', [ticked.id])).toBe(home);
   expect(named(tidyHome(home, local('2027-01-07', '00:00')).chores, 'Fix the bell')).toMatchObject({
     deleted: true,
   });

@@ -254,6 +254,12 @@ test.describe('in Safari on an iPhone', () => {
       'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15 Version/18.0 Safari/604.1',
   });
 
+  test('on a small phone, Add room is in sight in a new home', async ({ app }) => {
+    await app.page.setViewportSize({ width: 320, height: 568 });
+    await app.launch({});
+    await expect(app.button('Add room')).toBeInViewport({ ratio: 1 });
+  });
+
   test('Rooms says once how to keep the home, and no reminder is offered', async ({ app, context }) => {
     await context.addInitScript(() => delete window.Notification);
     await app.launch(HOME, { settings: { reminderOffered: false } });

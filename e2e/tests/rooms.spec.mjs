@@ -149,6 +149,13 @@ test('the household is renamed as it is typed, and a bad name changes nothing', 
   await expect(app.role('heading', shown)).toBeVisible();
 });
 
+test('on a small phone a tile’s name breaks inside no word', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.launch({ Conservatory: [], 'Downstairs bathroom': [] });
+  const linesOf = async (name) => Math.round((await app.text(name).boundingBox()).height / 23);
+  expect([await linesOf('Conservatory'), await linesOf('Downstairs bathroom')]).toEqual([1, 2]);
+});
+
 test('the name field follows a partner’s rename, even while it is focused', async ({ app }) => {
   await app.launch({ Kitchen: [] });
   const [code, api] = [await app.share(), apiCalls(app.url)];

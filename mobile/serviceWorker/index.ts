@@ -1,7 +1,7 @@
 import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, type PrecacheEntry, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { SERVER_ADDRESS } from '../../core/src/addresses';
+import { SERVER_ADDRESS } from '../../core/src/sync/addresses';
 
 declare const self: ServiceWorkerGlobalScope;
 /** Workbox's manifest, filled in by the build. */

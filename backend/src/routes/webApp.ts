@@ -1,6 +1,8 @@
-import { HAS_CONTENT_HASH, SCREEN_ADDRESS, SERVER_ADDRESS } from '@room-based-chore/core';
+import { SCREEN_ADDRESS, SERVER_ADDRESS } from '@room-based-chore/core';
 import type { RequestHandler } from 'express';
 import staticCompressed from 'express-static-gzip';
+
+const HAS_CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 
 const screensOpenTheApp: RequestHandler = (request, _response, next) => {
   if (SCREEN_ADDRESS.test(request.url)) request.url = '/index.html';

@@ -1,4 +1,4 @@
-import { compareCodeUnits } from '../text';
+import { compareCodeUnits } from '../records/text';
 
 const sortKeys = (_key: string, value: unknown) =>
   value && typeof value === 'object' && !Array.isArray(value)

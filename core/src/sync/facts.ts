@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
-import { daySchema, deviceSchema, intSchema } from '../fields';
+import { daySchema, deviceSchema, intSchema } from '../records/fields';
+import { LIMITS } from '../records/limits';
+import { fitsLength } from '../records/text';
 
 /** The fields that change together. A new field of a record needs its schema, and a line here. */
 export const PARTS = {
@@ -25,27 +27,46 @@ export type Part = keyof typeof PARTS;
 export const PART_NAMES = Object.keys(PARTS) as Part[];
 /** How many ticks a record keeps, and how many deletions. */
 export const EVENTS_KEPT = 6;
+const FIRST_STAMP = Date.parse('0000-01-01T00:00:00.000Z');
 export const LAST_STAMP = Date.parse('9999-12-31T23:59:59.999Z');
 
 /** Milliseconds since 1970. */
-const stamp = intSchema(Date.parse('0000-01-01T00:00:00.000Z'), LAST_STAMP);
+const stamp = intSchema(FIRST_STAMP, LAST_STAMP);
 const stamps = z.object(
   Object.fromEntries(PART_NAMES.map((part) => [part, z.optional(stamp)])) as Record<
     Part,
     z.ZodMiniOptional<typeof stamp>
   >,
 );
-const events = <T>(event: z.ZodMiniType<T>) => z.optional(z.array(event).check(z.maxLength(EVENTS_KEPT)));
 
-/** A list and not an object, since a home holds thousands. `Tick` names its items. */
-const tickSchema = z.tuple([
-  deviceSchema,
-  daySchema,
-  daySchema,
-  stamp,
-  z.optional(stamp),
-  z.optional(z.boolean()),
-]);
+/** A list and not an object, since a home holds thousands. */
+type StoredTick = [
+  by: string | null,
+  due: string,
+  day: string,
+  at: number,
+  stamp?: number,
+  isUndone?: boolean,
+];
+
+const isStamp = (value: unknown) =>
+  Number.isInteger(value) && Number(value) >= FIRST_STAMP && Number(value) <= LAST_STAMP;
+const isDay = (value: unknown) => typeof value === 'string' && z.regexes.date.test(value);
+
+function isStoredTick(value: unknown): boolean {
+  if (!Array.isArray(value) || value.length > 6) return false;
+  const [by, due, day, at, made = at, isUndone = false] = value as unknown[];
+  const isDevice = by === null || (typeof by === 'string' && fitsLength(by, LIMITS.deviceId));
+  return (
+    isDevice && isDay(due) && isDay(day) && isStamp(at) && isStamp(made) && typeof isUndone === 'boolean'
+  );
+}
+
+// One check for them all: a schema for each item would be half the cost of opening a well-used home.
+const ticksSchema = z.custom<StoredTick[]>(
+  (ticks) => Array.isArray(ticks) && ticks.length <= EVENTS_KEPT && ticks.every(isStoredTick),
+  'must be a list of at most six ticks',
+);
 
 /** It yields to a change that is later than those in `unless`. */
 export const deletionSchema = z.object({
@@ -77,8 +98,8 @@ export const factsSchema = z.extend(scheduleSchema, {
   rank: z.int(),
   /** For each part that has changed since. */
   stamps,
-  ticks: events(tickSchema),
-  deletions: events(deletionSchema),
+  ticks: z.optional(ticksSchema),
+  deletions: z.optional(z.array(deletionSchema).check(z.maxLength(EVENTS_KEPT))),
 });
 
 export type Facts = z.infer<typeof factsSchema>;
@@ -95,8 +116,6 @@ export interface Tick {
   stamp: number;
   isUndone?: boolean;
 }
-
-type StoredTick = z.infer<typeof tickSchema>;
 
 export const readTick = ([by, due, day, at, stamp = at, isUndone]: StoredTick): Tick => ({
   by,

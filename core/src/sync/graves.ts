@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import type { HomeRecord } from '../records';
+import type { HomeRecord } from '../records/records';
 import { deletionSchema } from './facts';
 import { newestDeletions } from './merge';
 import { recordOf, storyOf } from './story';

@@ -1,5 +1,5 @@
-import type { HomeRecord } from '../records';
-import { compareCodeUnits } from '../text';
+import type { HomeRecord } from '../records/records';
+import { compareCodeUnits } from '../records/text';
 import { canonicalText, isSameData } from './canonical';
 import { type Deletion, EVENTS_KEPT, PART_NAMES, PARTS, type Tick } from './facts';
 import { isWhole, recordOf, type Story, storyOf } from './story';

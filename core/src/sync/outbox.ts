@@ -1,5 +1,6 @@
-import { allEntries, type Home, isShared, type LocalRecord } from '../home';
-import { type HomeRecord, isChore, isDeleted, isRoom } from '../records';
+import { allEntries, type Home, isShared } from '../home/home';
+import type { LocalRecord } from '../home/table';
+import { type HomeRecord, isChore, isDeleted, isRoom } from '../records/records';
 import type { RecordSet } from './wire';
 
 /** Rooms come before their chores and go after them, so that no part of a change leaves a chore roomless. */

@@ -1,4 +1,4 @@
-import type { Chore, HomeRecord } from '../records';
+import type { Chore, HomeRecord } from '../records/records';
 import { type Deletion, LAST_STAMP, type Part, PART_NAMES, PARTS, type Schedule, type Tick } from './facts';
 import { newestDeletions, newestTicks } from './merge';
 import { recordOf, stampOf, type Story, storyOf } from './story';

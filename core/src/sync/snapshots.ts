@@ -1,6 +1,6 @@
-import { allEntries, emptyHome, type Home, resolveRecords, withMembership } from '../home';
-import type { Household } from '../records';
-import { reviveOccupiedRooms } from '../roomless';
+import { allEntries, emptyHome, type Home, resolveRecords, withMembership } from '../home/home';
+import { reviveOccupiedRooms } from '../home/roomless';
+import type { Household } from '../records/records';
 import { isSameData } from './canonical';
 import { mergeWithGrave } from './graves';
 import { merge } from './merge';

@@ -1,6 +1,6 @@
-import { dayOfMonth, laterDay, weekdayOf } from '../days';
-import { countsInMonths, nextDueDate, seriesDayOf } from '../dueDates';
-import { type Chore, type HomeRecord, isChore, isDeleted, isRoom } from '../records';
+import { dayOfMonth, laterDay, weekdayOf } from '../dates/days';
+import { countsInMonths, nextDueDate, seriesDayOf } from '../dates/dueDates';
+import { type Chore, type HomeRecord, isChore, isDeleted, isRoom } from '../records/records';
 import { canonicalText, hashOf } from './canonical';
 import { type Deletion, type Facts, type Part, readTick, type Schedule, type Tick, writeTick } from './facts';
 

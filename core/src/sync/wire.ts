@@ -1,5 +1,4 @@
 import * as z from 'zod/mini';
-import { joinCodeSchema } from '../joinCode';
 import {
   type Chore,
   choreSchema,
@@ -8,7 +7,8 @@ import {
   householdSchema,
   type Room,
   roomSchema,
-} from '../records';
+} from '../records/records';
+import { joinCodeSchema } from './joinCode';
 
 export const OWNER_KEY_HEADER = 'X-Owner-Key';
 

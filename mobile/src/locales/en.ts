@@ -33,11 +33,10 @@ export const en = {
     tile: '%{name}, %{status}',
     options: 'Options for %{name}',
     edit: 'Edit room',
-    place: 'Room %{place} of %{total}.',
+    place: 'Room %{place} of %{total}. Due rooms come first.',
     moveUp: 'Move up',
     moveDown: 'Move down',
-    orderAmongDue: 'Rooms with chores due come first. This one moves among them.',
-    orderAmongQuiet: 'Rooms with chores due come first. This one moves among the quiet ones.',
+
     deleteTitle: 'Delete “%{name}”?',
     deleteMessage: {
       zero: 'It has no chores.',
@@ -273,7 +272,7 @@ export const en = {
   install: {
     title: 'Add this to your Home Screen',
     message:
-      'Safari erases a site’s storage after a week without a visit, unless it is there. Tap Share, then Add to Home Screen (on a Mac, File, then Add to Dock). It starts empty, so bring this home with a backup from Settings.',
+      'Otherwise Safari erases it after a week away. Tap Share, then Add to Home Screen, and bring this home across with a backup from Settings.',
   },
   backup: {
     section: 'Backup',

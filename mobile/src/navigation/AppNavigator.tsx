@@ -3,10 +3,11 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type NavigationContainerRef,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { IsLiveContext } from '@/components/taps/useTap';
@@ -49,6 +50,17 @@ function Tabs() {
   );
 }
 
+/** It follows the screen by itself, so that opening one doesn't draw the whole navigator a second time. */
+function Toast({ navigation }: { navigation: NavigationContainerRef<StackRoutes> }) {
+  const showsTabBar = useSyncExternalStore(
+    useCallback((onChange: () => void) => navigation.addListener('state', onChange), [navigation]),
+    () =>
+      !navigation.isReady() ||
+      navigation.getRootState()?.routes.filter(({ name }) => name !== 'Sheet').length === 1,
+  );
+  return <UndoToast aboveTabBar={showsTabBar} />;
+}
+
 export function AppNavigator() {
   const slot = useAppState((state) => state.slot);
   const hasHome = slot !== null;
@@ -56,9 +68,7 @@ export function AppNavigator() {
   const { reminders } = useServices();
   const { isDark } = useTheme();
   const navigation = useNavigationContainerRef<StackRoutes>();
-  const [showsTabBar, setShowsTabBar] = useState(true);
-  const noteScreen = () =>
-    setShowsTabBar(navigation.getRootState()?.routes.filter(({ name }) => name !== 'Sheet').length === 1);
+
   useSheetHistory(navigation);
   useLaterParts();
 
@@ -77,8 +87,6 @@ export function AppNavigator() {
         linking={linking}
         theme={isDark ? DarkTheme : DefaultTheme}
         documentTitle={{ enabled: false }}
-        onReady={noteScreen}
-        onStateChange={noteScreen}
       >
         <Stack.Navigator
           screenOptions={NO_HEADER}
@@ -103,7 +111,7 @@ export function AppNavigator() {
           </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>
-      <UndoToast aboveTabBar={showsTabBar} />
+      <Toast navigation={navigation} />
     </>
   );
 }

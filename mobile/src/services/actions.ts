@@ -93,9 +93,7 @@ export function createActions(store: AppStore, device: ClockAndIds) {
         (id) => id ?? [],
       );
       store.setStatus({ today: core.dayOf(now) });
-      store.updateHome((home) =>
-        core.withStandInRooms(core.tidyHome(home, now, inUse), t('rooms.recovered')),
-      );
+      store.updateHome((home) => core.tidyHome(home, now, t('rooms.recovered'), inUse));
     },
 
     changeSettings: store.changeSettings,

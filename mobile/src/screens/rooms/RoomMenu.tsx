@@ -26,7 +26,6 @@ export function RoomMenu({ room }: { room: Room }) {
 
   const tiles = summariseRooms(home, today);
   const index = tiles.findIndex((tile) => tile.room.id === room.id);
-  const order = tiles[index]?.isQuiet ? 'rooms.orderAmongQuiet' : 'rooms.orderAmongDue';
 
   const move = (label: string, direction: Direction): MenuAction => ({
     icon: direction < 0 ? 'arrow-up-outline' : 'arrow-down-outline',
@@ -58,7 +57,7 @@ export function RoomMenu({ room }: { room: Room }) {
   return (
     <MenuSheet
       title={room.name}
-      note={`${t('rooms.place', { place: index + 1, total: tiles.length })}\n${t(order)}`}
+      note={t('rooms.place', { place: index + 1, total: tiles.length })}
       closeLabel={hasMoved ? t('common.done') : undefined}
       actions={[
         move(t('rooms.moveUp'), -1),

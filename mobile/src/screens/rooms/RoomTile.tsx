@@ -7,12 +7,24 @@ import { IconSquare } from '@/components/ui/IconSquare';
 import { Tappable } from '@/components/ui/Tappable';
 import { useTheme } from '@/context/ThemeContext';
 import { t } from '@/locales';
-import { radius, shadow, space, useTextScale, WHITE } from '@/theme';
+import { radius, shadow, space, type, useTextScale, WHITE } from '@/theme';
 
 const CAPTION_LINE = 19;
+const NAME_SIZE = 18;
+const SMALLEST_NAME = 12;
+/** A bold letter's width on average, with some to spare, in parts of the font's size. */
+const LETTER_WIDTH = 0.6;
+
+/** Makes a name smaller where its longest word would otherwise break. */
+function fitting(name: string, width: number, textScale: number) {
+  const letters = Math.max(...name.split(/[\s-]/).map(({ length }) => length));
+  const shrink = Math.max(width / (letters * LETTER_WIDTH), SMALLEST_NAME) / (NAME_SIZE * textScale);
+  return shrink < 1 && { fontSize: type.tileName.style.fontSize * shrink };
+}
 
 interface Props extends Omit<RoomSummary, 'due' | 'pausedUntil'> {
   status: string;
+  width: number;
   onOpen: (room: Room) => void;
   onOptions: (room: Room) => void;
 }
@@ -20,6 +32,7 @@ interface Props extends Omit<RoomSummary, 'due' | 'pausedUntil'> {
 export const RoomTile = memo(function RoomTile({
   room,
   status,
+  width,
   mostOverdue,
   isQuiet,
   onOpen,
@@ -28,7 +41,7 @@ export const RoomTile = memo(function RoomTile({
   const { colors, tints } = useTheme();
   const { tile, accent, wash, faint } = tints[room.color];
   const icon = knownIcon(room.icon);
-  const lineHeight = CAPTION_LINE * useTextScale();
+  const textScale = useTextScale();
   const textColor = isQuiet ? colors.grey : WHITE;
 
   return (
@@ -50,13 +63,17 @@ export const RoomTile = memo(function RoomTile({
           <IconSquare icon={icon} side={44} color={WHITE} background="rgba(255, 255, 255, 0.2)" />
         )}
         <View>
-          <AppText variant="tileName" color={textColor}>
+          <AppText
+            variant="tileName"
+            color={textColor}
+            style={fitting(room.name, width - 2 * space.md, textScale)}
+          >
             {room.name}
           </AppText>
           <AppText variant="caption" color={textColor}>
             {status}
           </AppText>
-          {mostOverdue && <View style={{ height: lineHeight }} />}
+          {mostOverdue && <View style={{ height: CAPTION_LINE * textScale }} />}
         </View>
       </Tappable>
       {/* Outside the button, whose name must hold all of its text. */}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type Room, summariseRooms, totalDue } from '@room-based-chore/core';
 import { useCallback } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/ui/Backdrop';
 import { Button } from '@/components/ui/Button';
@@ -33,6 +33,9 @@ export function RoomsScreen() {
   const refreshControl = usePullToRefresh();
   const aboveTabBar = useSafeAreaInsets().bottom + size.tabBar + space.md;
   const columns = useTextScale() < ONE_COLUMN_FROM_SCALE ? 2 : 1;
+  const tileWidth =
+    (Math.min(useWindowDimensions().width, size.column) - 2 * space.lg + 2 * HALF_GAP) / columns -
+    2 * HALF_GAP;
 
   const openRoom = useCallback(
     (room: Room) => navigation.navigate('Room', { roomId: room.id }),
@@ -55,7 +58,13 @@ export function RoomsScreen() {
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: `${100 / columns}%` }]}>
             {item !== ADD_ROOM ? (
-              <RoomTile {...item} status={roomStatus(item, today)} onOpen={openRoom} onOptions={openMenu} />
+              <RoomTile
+                {...item}
+                width={tileWidth}
+                status={roomStatus(item, today)}
+                onOpen={openRoom}
+                onOptions={openMenu}
+              />
             ) : (
               <AddRoomTile onPress={addRoom} />
             )}

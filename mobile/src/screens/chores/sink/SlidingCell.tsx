@@ -1,7 +1,8 @@
-import { createContext, type Ref } from 'react';
+import { createContext, memo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type View, type ViewProps, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { Rule } from '@/components/notebook/Rule';
+import { slideFrom } from '@/components/notebook/slide';
 import { MotionView, play } from '@/components/ui/motion';
 import { useRequired } from '@/context/required';
 import { useReducedMotion, useTheme } from '@/context/ThemeContext';
@@ -13,14 +14,28 @@ export const PageContext = createContext<{ sink: Sink; tints: Tints } | null>(nu
 
 const by = (x: number) => ({ transform: `translateX(${x}px)` });
 
-const SLIDE = play({ to: { transform: 'translateY(0px)' } }, timing.sink, { easing: 'ease-in-out' });
 const FADE_IN = play({ from: { opacity: 0 }, '40%': { opacity: 0 }, to: { opacity: 1 } }, timing.sink);
 const FLASH = play({ from: { opacity: 0.22 }, to: { opacity: 0 } }, timing.shake, { easing: 'ease-in' });
 const SHAKE = play({ '20%': by(-6), '45%': by(6), '70%': by(-3), to: by(0) }, timing.shake);
 
-/** The offset is a plain style, so that it is in place in the very frame that moves the layout. */
-const slideFrom = (origin: number | undefined, top: number) =>
-  origin !== undefined && origin !== top && [{ transform: [{ translateY: origin - top }] }, SLIDE];
+/** Apart from its cell, so that a slide draws neither it nor the row in it again. */
+const Paper = memo(function Paper({
+  color,
+  flash,
+  children,
+}: {
+  color?: string;
+  flash: string | false;
+  children: ReactNode;
+}) {
+  const shakes = !useReducedMotion() && flash;
+  return (
+    <MotionView style={[styles.paper, { backgroundColor: color }, shakes && SHAKE]}>
+      {children}
+      {flash && <MotionView testID="refused" style={[styles.flash, { backgroundColor: flash }, FLASH]} />}
+    </MotionView>
+  );
+});
 
 interface Props extends Omit<ViewProps, 'style'> {
   ref: Ref<View>;
@@ -52,21 +67,20 @@ export function SlidingCell({ index, style, children, ...rest }: Props) {
       <MotionView
         {...rest}
         {...readingOrderProps(index, id)}
-        style={[style, layer, { height }, isNew ? FADE_IN : slideFrom(origin, top)]}
+        style={[style, layer, { height }, isNew ? FADE_IN : slideFrom((origin ?? top) - top)]}
       >
-        <MotionView
-          style={[styles.paper, !isEnd && { backgroundColor: paper }, isRefused && !reducedMotion && SHAKE]}
-        >
-          {children}
-          {isRefused && (
-            <MotionView testID="refused" style={[styles.flash, { backgroundColor: tints.accent }, FLASH]} />
-          )}
-        </MotionView>
+        <Paper color={isEnd ? undefined : paper} flash={isRefused && tints.accent}>
+          {/* The list adds an empty separator, in a new array each time. */}
+          {Array.isArray(children) ? children[0] : children}
+        </Paper>
       </MotionView>
       {index > 0 && (
-        <MotionView aria-hidden style={[styles.rule, { top: top - 1 }, slideFrom(ruleOrigin, top)]}>
-          <Rule color={tints.sheerRule} goesOn={isEnd} />
-        </MotionView>
+        <Rule
+          top={top - 1}
+          color={tints.sheerRule}
+          goesOn={isEnd}
+          offset={ruleOrigin === undefined ? 0 : ruleOrigin - top}
+        />
       )}
     </>
   );
@@ -79,5 +93,4 @@ const styles = StyleSheet.create({
   // It keeps to its cell's height while the sink holds that.
   paper: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
   flash: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  rule: { position: 'absolute', left: 0, right: 0, zIndex: 3, pointerEvents: 'none' },
 });

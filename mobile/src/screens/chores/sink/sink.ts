@@ -1,3 +1,4 @@
+import { isSameData } from '@room-based-chore/core';
 import { createStore } from 'zustand/vanilla';
 import { timing } from '@/theme/timing';
 import type { Line } from '../page';
@@ -40,10 +41,15 @@ const isSameOrder = (a: Line[], b: Line[]) =>
  * change they hold still for as long as `pace` says, and then all slide at once.
  */
 export function createSink(readPage: () => Line[], list: SinkList) {
-  const read = () => {
-    const lines = readPage();
+  /** A line that is as it was keeps its identity, so that the list need not draw it again. */
+  function read(known: Line[] = []) {
+    const byId = new Map(known.map((line) => [line.id, line]));
+    const lines = readPage().map((line) => {
+      const old = byId.get(line.id);
+      return old && isSameData(old, line) ? old : line;
+    });
     return lines.length > 0 ? [...lines, END] : lines;
-  };
+  }
   const store = createStore<SinkState>(() => ({
     lines: read(),
     slide: null,
@@ -86,7 +92,7 @@ export function createSink(readPage: () => Line[], list: SinkList) {
   function proceed() {
     if (store.getState().slide) return;
     if (!pending) return revealIfAsked();
-    const target = (pending.target ??= read());
+    const target = (pending.target ??= read(store.getState().lines));
     const isAnythingDue = !target.some(({ kind }) => kind === 'quiet');
     const wait = Math.max(pace.timeLeft(isAnythingDue), stillUntil - performance.now());
     if (wait > 0) return after('wait', wait, proceed);

@@ -1,6 +1,6 @@
+import type { Chore } from '../records/records';
 import { type Day, dayOfMonth, daysInMonthOf, shiftDay } from './days';
 import { monthsIn, periodOf } from './dueDates';
-import type { Chore } from './records';
 
 /** How many days ahead the load is counted. */
 const HORIZON = 120;

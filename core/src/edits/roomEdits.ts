@@ -1,11 +1,11 @@
-import { type Day, dayOf } from './days';
-import type { Home } from './home';
-import { LIMITS } from './limits';
+import { type Day, dayOf } from '../dates/days';
+import type { Home } from '../home/home';
+import { findRoom, liveChores, liveRooms, summariseRooms } from '../home/views';
+import { LIMITS } from '../records/limits';
+import type { Room } from '../records/records';
+import { tidyName } from '../records/text';
+import { revise, tombstoneOf } from '../sync/revise';
 import { changedFields, isEmpty, nameProblem, type Outcome, unlessProblems } from './outcome';
-import type { Room } from './records';
-import { revise, tombstoneOf } from './sync/revise';
-import { tidyName } from './text';
-import { findRoom, liveChores, liveRooms, summariseRooms } from './views';
 
 export type RoomDraft = Pick<Room, 'name' | 'type' | 'color' | 'icon'>;
 export type Direction = -1 | 1;

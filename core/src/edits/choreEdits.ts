@@ -1,9 +1,16 @@
-import { type Day, dayOf, dayOfMonth } from './days';
-import { anchorFor, countsInMonths, keptWeekday, nextDueDate, seriesDayOf } from './dueDates';
-import { isPossibleDate } from './fields';
-import type { Home, EditContext } from './home';
-import { LIMITS } from './limits';
-import { postpone, type Postponement } from './puttingOff';
+import { type Day, dayOf, dayOfMonth } from '../dates/days';
+import { anchorFor, countsInMonths, keptWeekday, nextDueDate, seriesDayOf } from '../dates/dueDates';
+import { postpone, type Postponement } from '../dates/puttingOff';
+import { doneOn, pinDate, setDate } from '../dates/ticking';
+import type { Home, EditContext } from '../home/home';
+import { choresInRoom, findChore, findRoom, liveChores } from '../home/views';
+import { isPossibleDate } from '../records/fields';
+import { LIMITS } from '../records/limits';
+import type { Chore } from '../records/records';
+import { nameKey, tidyName } from '../records/text';
+import type { Schedule } from '../sync/facts';
+import { revise, tombstoneOf } from '../sync/revise';
+import { storyOf } from '../sync/story';
 import {
   changedFields,
   hasProblems,
@@ -14,13 +21,6 @@ import {
   type Problems,
   unlessProblems,
 } from './outcome';
-import type { Chore } from './records';
-import type { Schedule } from './sync/facts';
-import { revise, tombstoneOf } from './sync/revise';
-import { storyOf } from './sync/story';
-import { nameKey, tidyName } from './text';
-import { doneOn, pinDate, setDate } from './ticking';
-import { choresInRoom, findChore, findRoom, liveChores } from './views';
 
 /** What the editor holds: text as typed, not yet checked. */
 export type ChoreDraft = Pick<Chore, 'name' | 'note' | 'recurrence' | 'interval' | 'dueDate' | 'roomId'> & {

@@ -1,7 +1,7 @@
-import { type Day, dayOf, daysBetween, instantOn, lastInstantOn, laterDay, shiftDay } from './days';
-import { type Home, isShared } from './home';
+import { type Day, dayOf, daysBetween, instantOn, lastInstantOn, laterDay, shiftDay } from '../dates/days';
+import { type Home, isShared } from '../home/home';
+import { firstDueDate, liveChores, summariseRooms, totalDue } from '../home/views';
 import { lastOccurrences, type LoggedEntry, type ReminderLog, type Repeat, spentWith } from './reminderLog';
-import { firstDueDate, liveChores, summariseRooms, totalDue } from './views';
 
 /** How long the system may take to deliver a reminder before it is given up. */
 export const DELIVERY_GRACE_MS = 2 * 60 * 60 * 1000;

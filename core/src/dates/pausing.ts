@@ -1,9 +1,9 @@
+import type { Outcome } from '../edits/outcome';
+import type { Home } from '../home/home';
+import { isPossibleDate } from '../records/fields';
+import type { Chore, Household, Room } from '../records/records';
+import { revise } from '../sync/revise';
 import { type Day, dayOf, laterDay } from './days';
-import { isPossibleDate } from './fields';
-import type { Home } from './home';
-import type { Outcome } from './outcome';
-import type { Chore, Household, Room } from './records';
-import { revise } from './sync/revise';
 import { choreState, type ChoreState } from './ticking';
 
 /** The day on which a room's pause, or the whole home's, ends or ended. Empty if there has been none. */

@@ -1,9 +1,10 @@
-import type { Day } from './days';
-import { type Home, isShared, recordsOf } from './home';
-import { dueOn, pausedUntil, stateIn } from './pausing';
-import type { Chore, Room } from './records';
-import { compareCodeUnits, compareNames } from './text';
-import { type ChoreState, hasExpired, isFinished } from './ticking';
+import type { Day } from '../dates/days';
+import { dueOn, pausedUntil, stateIn } from '../dates/pausing';
+import { type ChoreState, hasExpired, isFinished } from '../dates/ticking';
+import type { Chore, Room } from '../records/records';
+import { compareCodeUnits, compareNames } from '../records/text';
+import { type Home, isShared } from './home';
+import { recordsOf } from './table';
 
 export interface RoomSummary {
   room: Room;

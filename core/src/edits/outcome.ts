@@ -1,5 +1,5 @@
-import { fitsLength } from './text';
-import type { RecordSet } from './sync/wire';
+import { fitsLength } from '../records/text';
+import type { RecordSet } from '../sync/wire';
 
 export type ProblemKind =
   | 'emptyName'

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { type Day, DAY_MS, dayOf, daysBetween, instantOn, shiftDay } from './days';
-import { daySchema, instantSchema, timeSchema } from './fields';
+import { type Day, DAY_MS, dayOf, daysBetween, instantOn, shiftDay } from '../dates/days';
+import { daySchema, instantSchema, timeSchema } from '../records/fields';
 
 const SPENT_DAYS_KEPT = 8;
 /** A clock that is put back by more than this was wrong about the day. */

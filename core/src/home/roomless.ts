@@ -1,6 +1,7 @@
-import { commit, type Home, isShared, recordsOf, resolveRecords } from './home';
-import { PALETTE, type Room } from './records';
-import { LONG_AGO, revive } from './sync/revise';
+import { PALETTE, type Room } from '../records/records';
+import { LONG_AGO, revive } from '../sync/revise';
+import { commit, type Home, isShared, resolveRecords } from './home';
+import { recordsOf } from './table';
 
 /** The ids of the rooms that hold live chores. One that the server is missing may prove to be long deleted. */
 const occupiedRoomIds = (home: Home): Set<string> =>

@@ -14,7 +14,7 @@ export const daySchema = z.iso.date();
 /** `HH:mm`. */
 export const timeSchema = z.iso.time({ precision: -1 });
 export const instantSchema = z.iso.datetime({ precision: 3 });
-export const deviceSchema = z.nullable(textSchema(64));
+export const deviceSchema = z.nullable(textSchema(LIMITS.deviceId));
 
 /** Whether a date that was typed is one that the app takes. */
 export function isPossibleDate(day: string): boolean {

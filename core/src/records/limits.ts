@@ -5,6 +5,7 @@ export const LIMITS = {
   choreName: 60,
   note: 200,
   icon: 40,
+  deviceId: 64,
   interval: 12,
   rooms: 100,
   chores: 2000,

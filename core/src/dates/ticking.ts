@@ -1,8 +1,8 @@
+import type { Chore } from '../records/records';
+import type { Tick } from '../sync/facts';
+import { addTick, revise, takeBackTicks } from '../sync/revise';
+import { newestTick, rulingTick, storyOf } from '../sync/story';
 import { type Day, dayOf, shiftDay } from './days';
-import type { Chore } from './records';
-import type { Tick } from './sync/facts';
-import { addTick, revise, takeBackTicks } from './sync/revise';
-import { newestTick, rulingTick, storyOf } from './sync/story';
 
 export type ChoreState = 'due' | 'upcoming' | 'done';
 

@@ -1,11 +1,11 @@
-import type { Home } from './home';
+import { pinDate, withoutTicks } from '../dates/ticking';
+import type { Home } from '../home/home';
+import { type Chore, type HomeRecord, isChore, isDeleted, isRoom } from '../records/records';
+import { isSameData } from '../sync/canonical';
+import { type Deletion, PART_NAMES, PARTS } from '../sync/facts';
+import { addTick, LONG_AGO, revise, revive } from '../sync/revise';
+import { rulingTick, stampOf, storyOf } from '../sync/story';
 import type { Outcome } from './outcome';
-import { type Chore, type HomeRecord, isChore, isDeleted, isRoom } from './records';
-import { isSameData } from './sync/canonical';
-import { type Deletion, PART_NAMES, PARTS } from './sync/facts';
-import { addTick, LONG_AGO, revise, revive } from './sync/revise';
-import { rulingTick, stampOf, storyOf } from './sync/story';
-import { pinDate, withoutTicks } from './ticking';
 
 /** One record as an action found it, and as it left it. */
 export interface Change<T extends HomeRecord = HomeRecord> {

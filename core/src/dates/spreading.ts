@@ -1,14 +1,14 @@
+import type { Outcome } from '../edits/outcome';
+import type { Home } from '../home/home';
+import { liveChores } from '../home/views';
+import type { Chore } from '../records/records';
+import { compareCodeUnits } from '../records/text';
+import { revise } from '../sync/revise';
 import { createLoad } from './comingLoad';
 import { type Day, dayOf, dayOfMonth, daysBetween, shiftDay } from './days';
 import { anchorOf, countsInMonths, keptWeekday, periodOf } from './dueDates';
-import type { Home } from './home';
-import type { Outcome } from './outcome';
 import { dueOn } from './pausing';
-import type { Chore } from './records';
-import { revise } from './sync/revise';
-import { compareCodeUnits } from './text';
 import { isFinished, setDate } from './ticking';
-import { liveChores } from './views';
 
 /** Rooms offers spreading when it would take this many chores off today, or this many that were never ticked. */
 const WORTH_SPREADING = { any: 15, neverTicked: 5 };
@@ -87,15 +87,17 @@ export function planSpread(home: Home, today: Day): SpreadPlan {
   return { delays, leaving, staying: dueCount - leaving.length };
 }
 
-/** The plan, if it would make enough of a difference to be offered. */
-export function spreadToOffer(home: Home, today: Day): SpreadPlan | null {
+/** Whether spreading would make enough of a difference to be offered. */
+export function isWorthSpreading(home: Home, today: Day): boolean {
   const isEnough = (chores: readonly Chore[]) =>
     chores.length >= WORTH_SPREADING.any ||
     chores.filter(({ lastDoneAt }) => lastDoneAt === null).length >= WORTH_SPREADING.neverTicked;
-  if (!isEnough(liveChores(home).filter((chore) => dueOn(home, chore) <= today && hasFreeDay(chore))))
-    return null;
-  const plan = planSpread(home, today);
-  return isEnough(plan.leaving) ? plan : null;
+  const movable = liveChores(home).filter((chore) => dueOn(home, chore) <= today && hasFreeDay(chore));
+  // About half of them leave at the very least, so a large backlog needs no plan to tell.
+  return (
+    movable.length >= 10 * WORTH_SPREADING.any ||
+    (isEnough(movable) && isEnough(planSpread(home, today).leaving))
+  );
 }
 
 export function spreadOut(home: Home, now: Date): Outcome {

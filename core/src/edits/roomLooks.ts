@@ -1,8 +1,8 @@
-import type { Home } from './home';
-import { PALETTE, ROOM_TYPES, type RoomColor, type RoomType } from './records';
+import type { Home } from '../home/home';
+import { liveRooms } from '../home/views';
+import { PALETTE, ROOM_TYPES, type RoomColor, type RoomType } from '../records/records';
+import { nameKey } from '../records/text';
 import type { RoomDraft } from './roomEdits';
-import { nameKey } from './text';
-import { liveRooms } from './views';
 
 /** Ionicons' names. */
 export const ROOM_ICONS = [

@@ -1,9 +1,9 @@
-import { type EditContext, emptyHome, type Home } from './home';
-import { LIMITS } from './limits';
+import { type EditContext, emptyHome, type Home } from '../home/home';
+import { LIMITS } from '../records/limits';
+import type { Household } from '../records/records';
+import { tidyName } from '../records/text';
+import { LONG_AGO, revise } from '../sync/revise';
 import { nameProblem, type Outcome, unlessProblems } from './outcome';
-import type { Household } from './records';
-import { LONG_AGO, revise } from './sync/revise';
-import { tidyName } from './text';
 
 /** For a household that is missing or unreadable. It is older than anything, so the real one wins if sync brings it. */
 export const standInHousehold = (id: string, name: string): Household => ({

@@ -1,9 +1,9 @@
+import type { Home } from '../home/home';
+import type { Chore } from '../records/records';
+import { storyOf } from '../sync/story';
 import { type Day, dayOf, shiftDay } from './days';
 import { keptWeekday, nextTurn } from './dueDates';
-import type { Home } from './home';
 import { dueOn } from './pausing';
-import type { Chore } from './records';
-import { storyOf } from './sync/story';
 import { isFinished, setDate } from './ticking';
 
 export type Postponement = 'tomorrow' | 'nextWeek' | 'skip';

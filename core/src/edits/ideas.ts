@@ -1,10 +1,10 @@
+import { type Day, dayOf } from '../dates/days';
+import type { Home, EditContext } from '../home/home';
+import type { Chore, Room, RoomType } from '../records/records';
+import { nameKey } from '../records/text';
 import { addChores, blankChoreDraft, namesInRoom } from './choreEdits';
-import { type Day, dayOf } from './days';
-import type { Home, EditContext } from './home';
 import type { Outcome } from './outcome';
-import type { Chore, Room, RoomType } from './records';
 import bundled from './suggestions.json';
-import { nameKey } from './text';
 
 export type Suggestion = Pick<Chore, 'id' | 'name' | 'recurrence' | 'interval'> & { roomType: RoomType };
 

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { factsSchema } from '../sync/facts';
 import {
   daySchema,
   deviceSchema,
@@ -9,7 +10,6 @@ import {
   timeSchema,
 } from './fields';
 import { LIMITS } from './limits';
-import { factsSchema } from './sync/facts';
 
 export const ROOM_TYPES = [
   'kitchen',

@@ -1,0 +1,48 @@
+import { type Day, dayOf } from '../dates/days';
+import { hasExpired } from '../dates/ticking';
+import { LIMITS, TOMBSTONE_LIFE_MS } from '../records/limits';
+import type { Chore, Room } from '../records/records';
+import { graveOf } from '../sync/graves';
+import { tombstoneOf } from '../sync/revise';
+import { commit, dropRecords, type Home } from './home';
+import { reviveOccupiedRooms, withStandInRooms } from './roomless';
+import { type LocalRecord, recordsOf } from './table';
+
+/** The clean-up of a one-off yields to whatever could make it unfinished again. */
+export const cleanedUp = (chore: Chore, now: Date): Chore =>
+  tombstoneOf(chore, now, { yieldsTo: ['rhythm', 'date', 'ticks'] });
+
+/** One that is still to be sent waits for that. */
+function buryOldTombstones(home: Home, oldest: string): Home {
+  const isOld = ({ record, queued }: LocalRecord<Room | Chore>) =>
+    record.deleted && record.updatedAt < oldest && !(queued && home.membership.joinCode !== null);
+  const old = [...home.rooms.values(), ...home.chores.values()].filter(isOld);
+  if (old.length === 0) return home;
+  const buried = new Map(old.map(({ record }) => [record.id, graveOf(record)]));
+  const graves = [...[...home.graves].filter(([id]) => !buried.has(id)), ...buried];
+  return { ...dropRecords(home, isOld), graves: new Map(graves.slice(-LIMITS.graves)) };
+}
+
+/** One quick pass, since this is asked after every change and the answer is nearly always no. */
+function needsTidying({ rooms, chores }: Home, today: Day, oldest: string): boolean {
+  for (const { record } of rooms.values()) if (record.deleted && record.updatedAt < oldest) return true;
+  for (const { record } of chores.values()) {
+    const isRoomless = rooms.get(record.roomId)?.record.deleted !== false;
+    if (record.deleted ? record.updatedAt < oldest : isRoomless || hasExpired(record, today)) return true;
+  }
+  return false;
+}
+
+/**
+ * Deletes the one-offs ticked before today, bar those `inUse`, gives every live chore a room, if need be one
+ * called `standInName`, and drops the text of old tombstones.
+ */
+export function tidyHome(home: Home, now: Date, standInName: string, inUse: readonly string[] = []): Home {
+  const [today, oldest] = [dayOf(now), new Date(now.getTime() - TOMBSTONE_LIFE_MS).toISOString()];
+  if (!needsTidying(home, today, oldest)) return home;
+  const expired = recordsOf(home.chores).filter(
+    (chore) => !chore.deleted && hasExpired(chore, today) && !inUse.includes(chore.id),
+  );
+  const cleaned = commit(home, { chores: expired.map((chore) => cleanedUp(chore, now)) });
+  return withStandInRooms(buryOldTombstones(reviveOccupiedRooms(cleaned, now), oldest), standInName);
+}
