@@ -26,6 +26,7 @@ module.exports = {
   projects: [
     inNode('core', 'core/test'),
     inNode('backend', 'backend/test'),
+    inNode('long', 'backend/test/long'),
     inNode('services', 'mobile/test/services'),
     onPhone('ios'),
     onPhone('android'),

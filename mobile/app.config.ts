@@ -31,7 +31,7 @@ const withRoomyStorage: ConfigPlugin = (config) =>
 const config: ExpoConfig = {
   name: 'Room Based Chore',
   slug: 'room-based-chore',
-  version: '1.1.0',
+  version: '1.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

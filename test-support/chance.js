@@ -14,6 +14,9 @@ function seeded(seed) {
   };
 }
 
+/** A simulation is quick by default. The long run, and `npm run simulate`, multiply its seeds. */
+const seedCount = (quick) => quick * Number(process.env.SEED_FACTOR ?? 1);
+
 /** Runs seeds in order until one goes wrong, and says how. Null if none does. */
 async function firstFailure(simulate, seeds) {
   for (let seed = 1; seed <= seeds; seed++) {
@@ -23,4 +26,4 @@ async function firstFailure(simulate, seeds) {
   return null;
 }
 
-module.exports = { seeded, firstFailure };
+module.exports = { seeded, seedCount, firstFailure };

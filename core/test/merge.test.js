@@ -81,7 +81,7 @@ function versionsOf(kind, seed) {
 afterEach(() => setTimeZone('UTC'));
 
 test.each(Object.keys(SCHEMAS))('merging a %s is commutative, associative and idempotent', (kind) => {
-  for (let seed = 1; seed <= Number(process.env.SEEDS ?? 250); seed++) {
+  for (let seed = 1; seed <= 250; seed++) {
     const [versions, chance] = [versionsOf(kind, seed), seeded(-seed)];
     for (let triple = 0; triple < 20; triple++) {
       const [a, b, c] = [0, 1, 2].map(() => chance.pick(versions));

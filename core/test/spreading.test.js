@@ -49,7 +49,7 @@ test.each(ZONES)('in %s, every idea for seven rooms gives eight even weeks', (zo
 });
 
 test('so do other homes, begun on any day, with a fortnight away in the middle', () => {
-  const heaviest = numbered(Number(process.env.SEEDS ?? 30)).map((_, seed) => {
+  const heaviest = numbered(30).map((_, seed) => {
     const chance = seeded(seed);
     const start = core.shiftDay(TODAY, chance.between(0, 364));
     const extras = core.ROOM_TYPES.slice(3, -1).filter(() => chance.between(0, 2) === 0);

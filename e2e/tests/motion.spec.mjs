@@ -67,7 +67,7 @@ test('the pen goes through each line of a long name, and the tick stays bold unt
   await film.run(448, async () => lengths.push((await strokes.first().boundingBox())?.width));
   expect(new Set(lengths).size).toBeGreaterThanOrEqual(10);
 
-  const name = await app.page.getByText(LONG_NAME, { exact: true }).boundingBox();
+  const name = await app.row(LONG_NAME).getByText(LONG_NAME).boundingBox();
   const drawn = await Promise.all((await strokes.all()).map((stroke) => stroke.boundingBox()));
   expect(name.height).toBeGreaterThan(40);
   expect(drawn.map(({ y }) => y - name.y)).toEqual(

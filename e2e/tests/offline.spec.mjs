@@ -133,37 +133,38 @@ function laterBuild() {
   return join(folder, 'server.cjs');
 }
 
-test('a new build interrupts no draft and loses no unsent tick, and the next opening has it', async ({
-  newApp,
-  context,
-}) => {
-  const { app, code } = await sharedWithServerDown(newApp, context);
-  await app.openRoom('Kitchen');
-  await app.tick('Mop');
-  await app.press('Add chore');
-  await app.field('Name').fill('Half a thought');
+test(
+  'a new build interrupts no draft and loses no unsent tick, and the next opening has it',
+  { tag: '@long' },
+  async ({ newApp, context }) => {
+    const { app, code } = await sharedWithServerDown(newApp, context);
+    await app.openRoom('Kitchen');
+    await app.tick('Mop');
+    await app.press('Add chore');
+    await app.field('Name').fill('Half a thought');
 
-  const later = await deploy(laterBuild());
-  await app.page.evaluate(async () => {
-    const changed = new Promise((resolve) => (navigator.serviceWorker.oncontrollerchange = resolve));
-    await (await navigator.serviceWorker.getRegistration()).update();
-    await changed;
-  });
-  await app.press('Save', 'Suggestions', 'Skip');
-  await expect(app.page).toHaveTitle('Room Based Chore');
+    const later = await deploy(laterBuild());
+    await app.page.evaluate(async () => {
+      const changed = new Promise((resolve) => (navigator.serviceWorker.oncontrollerchange = resolve));
+      await (await navigator.serviceWorker.getRegistration()).update();
+      await changed;
+    });
+    await app.press('Save', 'Suggestions', 'Skip');
+    await expect(app.page).toHaveTitle('Room Based Chore');
 
-  await app.reopen();
-  await expect(app.page).toHaveTitle('Later');
-  const onServer = async () =>
-    (await apiCalls(later.url).join(code)).body.chores
-      .map(({ name, dueDate }) => `${name} ${dueDate}`)
-      .sort();
-  await expect.poll(onServer).toEqual(['Half a thought 2027-01-06', 'Mop 2027-01-13', 'Sweep 2027-01-06']);
-  proxy.stop();
-  await app.reopen();
-  await expect(app.page).toHaveTitle('Later');
-  await expect(app.button('Kitchen, 2 due')).toBeVisible();
-});
+    await app.reopen();
+    await expect(app.page).toHaveTitle('Later');
+    const onServer = async () =>
+      (await apiCalls(later.url).join(code)).body.chores
+        .map(({ name, dueDate }) => `${name} ${dueDate}`)
+        .sort();
+    await expect.poll(onServer).toEqual(['Half a thought 2027-01-06', 'Mop 2027-01-13', 'Sweep 2027-01-06']);
+    proxy.stop();
+    await app.reopen();
+    await expect(app.page).toHaveTitle('Later');
+    await expect(app.button('Kitchen, 2 due')).toBeVisible();
+  },
+);
 
 async function expectWorking(app) {
   await app.reopen();
@@ -172,38 +173,40 @@ async function expectWorking(app) {
   await expect(app.field('Name')).toHaveValue('Mop');
 }
 
-test('with the connection cut at each request of an update in turn, the app opens, and ends on the new release', async ({
-  newApp,
-}) => {
-  test.slow();
-  const [present, later] = [await deploy(), await deploy(laterBuild())];
-  for (let requests = 0, isWhole = false; !isWhole; requests++) {
-    Object.assign(proxy, { target: present.url, requestsLeft: Infinity });
-    const app = await newApp({ url: proxy.url });
-    await app.launch(HOME);
-    await controlled(app);
+test(
+  'with the connection cut at each request of an update in turn, the app opens, and ends on the new release',
+  { tag: '@long' },
+  async ({ newApp }) => {
+    test.slow();
+    const [present, later] = [await deploy(), await deploy(laterBuild())];
+    for (let requests = 0, isWhole = false; !isWhole; requests++) {
+      Object.assign(proxy, { target: present.url, requestsLeft: Infinity });
+      const app = await newApp({ url: proxy.url });
+      await app.launch(HOME);
+      await controlled(app);
 
-    Object.assign(proxy, { target: later.url, requestsLeft: requests });
-    await expectWorking(app);
-    await expect(app.page).toHaveTitle('Room Based Chore');
-    await expect
-      .poll(() => app.page.evaluate(async () => (await navigator.serviceWorker.ready).installing))
-      .toBeNull();
-    isWhole = proxy.requestsLeft >= 0;
-    proxy.requestsLeft = 0;
-    await expectWorking(app);
+      Object.assign(proxy, { target: later.url, requestsLeft: requests });
+      await expectWorking(app);
+      await expect(app.page).toHaveTitle('Room Based Chore');
+      await expect
+        .poll(() => app.page.evaluate(async () => (await navigator.serviceWorker.ready).installing))
+        .toBeNull();
+      isWhole = proxy.requestsLeft >= 0;
+      proxy.requestsLeft = 0;
+      await expectWorking(app);
 
-    proxy.requestsLeft = Infinity;
-    await expect(async () => {
-      await app.reopen();
-      await app.page.waitForTimeout(700);
-      expect(await app.page.title()).toBe('Later');
-    }).toPass({ intervals: [0] });
-    proxy.requestsLeft = 0;
-    await expectWorking(app);
-    await app.page.context().close();
-  }
-});
+      proxy.requestsLeft = Infinity;
+      await expect(async () => {
+        await app.reopen();
+        await app.page.waitForTimeout(700);
+        expect(await app.page.title()).toBe('Later');
+      }).toPass({ intervals: [0] });
+      proxy.requestsLeft = 0;
+      await expectWorking(app);
+      await app.page.context().close();
+    }
+  },
+);
 
 test('an opening never waits for a server that hangs, at any address', async ({ newApp, context }) => {
   await deploy();

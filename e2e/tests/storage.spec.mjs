@@ -58,33 +58,34 @@ test('a tab that was away reads storage before midnight cleans up its one-off', 
   await away.expectRow('Bell', '1 day late · Once');
 });
 
-test('a second tab keeps up with a Spread out of 1,200 shared chores, and its Undo, in a few reads', async ({
-  newApp,
-  context,
-}) => {
-  const [first, second] = [await newApp({ context }), await newApp({ context })];
-  await first.launch(
-    { Kitchen: numbered(1200).map((name) => ({ name, dueDate: '2020-01-01' })) },
-    { time: null },
-  );
-  await first.share();
-  await second.page.goto(second.url);
-  await second.page.evaluate(() => {
-    const { getItem } = Storage.prototype;
-    window.reads = 0;
-    Storage.prototype.getItem = function (key) {
-      window.reads += Number(key === 'rbc/head');
-      return getItem.call(this, key);
-    };
-  });
-  await first.press('Spread out');
-  await first.answer('Spread out');
-  await first.button('Undo').dispatchEvent('click');
-  await first.openTab('Settings');
-  await expect(first.page.getByText('waiting to be sent')).toHaveCount(0);
-  await second.expectTiles(['Kitchen, 1200 due']);
-  expect(await second.page.evaluate(() => window.reads)).toBeLessThan(100);
-});
+test(
+  'a second tab keeps up with a Spread out of 1,200 shared chores, and its Undo, in a few reads',
+  { tag: '@long' },
+  async ({ newApp, context }) => {
+    const [first, second] = [await newApp({ context }), await newApp({ context })];
+    await first.launch(
+      { Kitchen: numbered(1200).map((name) => ({ name, dueDate: '2020-01-01' })) },
+      { time: null },
+    );
+    await first.share();
+    await second.page.goto(second.url);
+    await second.page.evaluate(() => {
+      const { getItem } = Storage.prototype;
+      window.reads = 0;
+      Storage.prototype.getItem = function (key) {
+        window.reads += Number(key === 'rbc/head');
+        return getItem.call(this, key);
+      };
+    });
+    await first.press('Spread out');
+    await first.answer('Spread out');
+    await first.button('Undo').dispatchEvent('click');
+    await first.openTab('Settings');
+    await expect(first.page.getByText('waiting to be sent')).toHaveCount(0);
+    await second.expectTiles(['Kitchen, 1200 due']);
+    expect(await second.page.evaluate(() => window.reads)).toBeLessThan(100);
+  },
+);
 
 test('a home of format 2 with 2,000 chores and 2,000 tombstones is migrated, and saves', async ({ app }) => {
   const home = aFullHome();

@@ -107,36 +107,38 @@ async function visitor(newApp, [width, height], entries, path) {
 
 for (const size of SIZES) {
   for (const [title, place] of Object.entries(PLACES)) {
-    test(`${size.join('×')}, ${title}: a double tap on any control gives what one tap gives`, async ({
-      newApp,
-    }) => {
-      test.setTimeout(600_000);
-      const entries = place.home ? storedEntries(homeRecords(place.home), place.settings) : [];
-      const visitors = await Promise.all(
-        [null, ...RUNS].map(() => visitor(newApp, size, entries, place.path)),
-      );
-      const [once, ...twice] = visitors;
-      const arrive = () => Promise.all(visitors.map((each) => each.arrive()));
-      await arrive();
-      await once.app.page.waitForTimeout(600);
-      const controls = (await once.app.page.evaluate(findControls)).filter(
-        ({ name }) => place.only?.test(name) ?? true,
-      );
-      expect(controls.length).toBeGreaterThan(0);
+    test(
+      `${size.join('×')}, ${title}: a double tap on any control gives what one tap gives`,
+      { tag: '@long' },
+      async ({ newApp }) => {
+        test.setTimeout(600_000);
+        const entries = place.home ? storedEntries(homeRecords(place.home), place.settings) : [];
+        const visitors = await Promise.all(
+          [null, ...RUNS].map(() => visitor(newApp, size, entries, place.path)),
+        );
+        const [once, ...twice] = visitors;
+        const arrive = () => Promise.all(visitors.map((each) => each.arrive()));
+        await arrive();
+        await once.app.page.waitForTimeout(600);
+        const controls = (await once.app.page.evaluate(findControls)).filter(
+          ({ name }) => place.only?.test(name) ?? true,
+        );
+        expect(controls.length).toBeGreaterThan(0);
 
-      for (const [index, { name, role }] of controls.entries()) {
-        const toggles = role === 'switch' || (role === 'checkbox' && title === 'Suggestions');
-        const steps = name.startsWith('Move ');
-        await Promise.all([
-          toggles || steps ? once.tap(name, SLOW_SECOND_TAP_MS) : once.tap(name),
-          ...twice.map((each, run) => each.tap(name, ...RUNS[run].slice(steps ? -1 : 0))),
-        ]);
-        await expect(async () => {
-          const [expected, ...results] = await Promise.all(visitors.map(({ app }) => outcome(app)));
-          for (const result of results) expect(result, name).toEqual(expected);
-        }).toPass({ timeout: 4000 });
-        if (role !== 'radio' && !toggles && index < controls.length - 1) await arrive();
-      }
-    });
+        for (const [index, { name, role }] of controls.entries()) {
+          const toggles = role === 'switch' || (role === 'checkbox' && title === 'Suggestions');
+          const steps = name.startsWith('Move ');
+          await Promise.all([
+            toggles || steps ? once.tap(name, SLOW_SECOND_TAP_MS) : once.tap(name),
+            ...twice.map((each, run) => each.tap(name, ...RUNS[run].slice(steps ? -1 : 0))),
+          ]);
+          await expect(async () => {
+            const [expected, ...results] = await Promise.all(visitors.map(({ app }) => outcome(app)));
+            for (const result of results) expect(result, name).toEqual(expected);
+          }).toPass({ timeout: 4000 });
+          if (role !== 'radio' && !toggles && index < controls.length - 1) await arrive();
+        }
+      },
+    );
   }
 }

@@ -36,8 +36,8 @@
       [data-row] button:focus-visible {
         outline-offset: -3px;
       }
-      /* The list places its own rows, and the browser must not scroll to follow one. */
-      [data-row] {
+      /* Lists place their own rows and rules. As on a phone, nothing scrolls to follow one that moves. */
+      * {
         overflow-anchor: none;
       }
     </style>

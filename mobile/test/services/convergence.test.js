@@ -1,7 +1,7 @@
-import { firstFailure } from '../../../test-support/chance';
+import { firstFailure, seedCount } from '../../../test-support/chance';
 import { simulateSharing } from '../support/threePhones';
 
-const SEEDS = Number(process.env.SEEDS ?? 200);
+const SEEDS = seedCount(20);
 const AN_HOUR = 3_600_000;
 
 test(

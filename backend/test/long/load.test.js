@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { apiCalls } from '../../test-support/apiCalls';
-import { aChore, numbered } from '../../test-support/records';
-import { startServer } from '../../test-support/server';
-import { peakMbDuring, shareLargestHome, stallDownloads, stallUploads } from '../../test-support/stalling';
-import { failure, later, shareHome } from './support';
+import { apiCalls } from '../../../test-support/apiCalls';
+import { aChore, numbered } from '../../../test-support/records';
+import { startServer } from '../../../test-support/server';
+import { peakMbDuring, shareLargestHome, stallDownloads, stallUploads } from '../../../test-support/stalling';
+import { failure, later, shareHome } from '../support';
 
 const MOST_MB = 300;
 
