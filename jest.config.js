@@ -22,6 +22,7 @@ const onPhone = (platform) => ({
 });
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     inNode('core', 'core/test'),

@@ -1,4 +1,4 @@
-// The tests that take minutes: more seeds, a server under load, WebKit, and whatever runs at a person's pace.
+// The tests that take minutes: more seeds, a server under load, a second phone preset, WebKit, and long visits.
 import { ensureBrowser } from './lib/browser.mjs';
 import { ensureBuilt } from './lib/build.mjs';
 import { ensureInstalled } from './lib/install.mjs';
@@ -9,6 +9,7 @@ await ensureBuilt();
 await ensureBrowser();
 
 node([JEST, 'convergence', 'reminderYear', 'test/long/'], { env: { SEED_FACTOR: '10' } });
+node([JEST, '--selectProjects', 'android']);
 node([PLAYWRIGHT, 'test', '--project', 'long'], { cwd: inRoot('e2e') });
 if (findOnPath('WebKitWebDriver') && findOnPath('xvfb-run'))
   run('xvfb-run', ['-a', process.execPath, '--test', 'e2e/webkit/core.test.mjs']);

@@ -88,35 +88,37 @@ test('seven chores in four rooms take eleven taps, and Back leads to Rooms', asy
   await expect(app.text('Nothing due today')).toBeVisible();
 });
 
-test('a house set up from every idea, and a holiday’s backlog, each come down to a day’s work in two taps', async ({
-  app,
-}) => {
-  await app.launch();
-  await app.press('Start a home');
-  for (let room = 0; room < 4; room++) {
-    await app.press('Add room', 'Save', 'Select all');
-    await app.tap(app.page.getByRole('button', { name: /^Add \d+$/ }));
-  }
-  await expect(app.button('Remind me')).toHaveCount(0);
-  const before = await dueDates(app);
+test(
+  'a house set up from every idea, and a holiday’s backlog, each come down to a day’s work in two taps',
+  { tag: '@long' },
+  async ({ app }) => {
+    await app.launch();
+    await app.press('Start a home');
+    for (let room = 0; room < 4; room++) {
+      await app.press('Add room', 'Save', 'Select all');
+      await app.tap(app.page.getByRole('button', { name: /^Add \d+$/ }));
+    }
+    await expect(app.button('Remind me')).toHaveCount(0);
+    const before = await dueDates(app);
 
-  async function spread() {
-    const [staying] = (await app.page.getByText(/^Keep \d+ for today/).textContent()).match(/\d+/);
-    expect(await dueToday(app)).toBeGreaterThan(staying * 2);
-    await app.press('Spread out');
-    await app.answer('Spread out');
-    await expect.poll(() => dueToday(app)).toBe(Number(staying));
-  }
-  await spread();
-  await expect(app.button('Remind me')).toBeVisible();
-  await app.press('Undo');
-  expect(await dueDates(app)).toEqual(before);
+    async function spread() {
+      const [staying] = (await app.page.getByText(/^Keep \d+ for today/).textContent()).match(/\d+/);
+      expect(await dueToday(app)).toBeGreaterThan(staying * 2);
+      await app.press('Spread out');
+      await app.answer('Spread out');
+      await expect.poll(() => dueToday(app)).toBe(Number(staying));
+    }
+    await spread();
+    await expect(app.button('Remind me')).toBeVisible();
+    await app.press('Undo');
+    expect(await dueDates(app)).toEqual(before);
 
-  await app.press('Not now');
-  await app.reopenAt(at('2027-01-12'));
-  await expect(app.button('Remind me')).toBeVisible();
-  await app.reopenAt(at('2027-01-13'));
-  await spread();
-  await app.reopenAt(at(TODAY).getTime() + 28 * 86_400_000);
-  await spread();
-});
+    await app.press('Not now');
+    await app.reopenAt(at('2027-01-12'));
+    await expect(app.button('Remind me')).toBeVisible();
+    await app.reopenAt(at('2027-01-13'));
+    await spread();
+    await app.reopenAt(at(TODAY).getTime() + 28 * 86_400_000);
+    await spread();
+  },
+);

@@ -143,26 +143,26 @@ test.describe('in a small home', () => {
     await app.expectChores(['Mop', 'Sweep']);
   });
 
-  test('two tabs keep each other’s work, and the editor saves only what it changed', async ({
-    app,
-    context,
-    newApp,
-  }) => {
-    const otherTab = await newApp({ context });
-    await otherTab.launch(null, { time: null });
-    await otherTab.openRoom('Kitchen');
-    await app.edit('Mop');
-    await app.field('Name').fill('Mop well');
-    await otherTab.tick('Mop');
-    await otherTab.addChore('Dust');
-    await app.press('Save');
-    for (const tab of [app, otherTab]) {
-      await tab.expectChores(['Dust', 'Sweep', 'Mop well']);
-      await expect(tab.box('Mop well')).toBeChecked();
-    }
-  });
+  test(
+    'two tabs keep each other’s work, and the editor saves only what it changed',
+    { tag: '@long' },
+    async ({ app, context, newApp }) => {
+      const otherTab = await newApp({ context });
+      await otherTab.launch(null, { time: null });
+      await otherTab.openRoom('Kitchen');
+      await app.edit('Mop');
+      await app.field('Name').fill('Mop well');
+      await otherTab.tick('Mop');
+      await otherTab.addChore('Dust');
+      await app.press('Save');
+      for (const tab of [app, otherTab]) {
+        await tab.expectChores(['Dust', 'Sweep', 'Mop well']);
+        await expect(tab.box('Mop well')).toBeChecked();
+      }
+    },
+  );
 
-  test('a failed write is shown and retried', async ({ app }) => {
+  test('a failed write is shown and retried', { tag: '@long' }, async ({ app }) => {
     await app.page.evaluate(() => {
       window.realSetItem = Storage.prototype.setItem;
       Storage.prototype.setItem = () => {

@@ -113,6 +113,7 @@ test('a row that is no longer done rises out of sight from the foot of a long pa
   await app.choice('Not done').dispatchEvent('click');
   await film.run(800);
   expectTravel(film, 'Bins', -1);
+  expect(new Set(film.frames.map(({ scrollTop }) => scrollTop)).size).toBe(1);
   expectNoJumps(film.frames);
 });
 

@@ -51,41 +51,42 @@ async function sharedWithServerDown(newApp, context) {
   return { app, code };
 }
 
-test('after one visit over HTTPS, every screen and sheet works with no connection', async ({
-  newApp,
-  context,
-}) => {
-  await deploy();
-  const first = await newApp({ context, url: proxy.url });
-  await context.addInitScript(() => (navigator.storage.persist = async () => (window.askedToKeep = true)));
-  await first.launch();
-  await controlled(first);
-  const devTools = await context.newCDPSession(first.page);
-  await devTools.send('Network.clearBrowserCache');
-  await first.page.close();
-  proxy.stop();
+test(
+  'after one visit over HTTPS, every screen and sheet works with no connection',
+  { tag: '@long' },
+  async ({ newApp, context }) => {
+    await deploy();
+    const first = await newApp({ context, url: proxy.url });
+    await context.addInitScript(() => (navigator.storage.persist = async () => (window.askedToKeep = true)));
+    await first.launch();
+    await controlled(first);
+    const devTools = await context.newCDPSession(first.page);
+    await devTools.send('Network.clearBrowserCache');
+    await first.page.close();
+    proxy.stop();
 
-  const app = await newApp({ context, url: proxy.url });
-  await app.launch();
-  await app.press('Start a home', 'Add room', 'Save', 'Select all', 'Skip');
-  expect(await app.page.evaluate(() => window.askedToKeep)).toBe(true);
-  await app.press('Options for Kitchen', 'Edit room', 'Cancel');
-  await app.openRoom('Kitchen');
-  await app.addChore('Mop');
-  await app.tick('Mop');
-  await app.page.reload();
-  await app.openDoneMenu('Mop');
-  await app.press('Cancel', 'Back');
-  await app.openTab('Settings');
-  await Promise.all([app.page.waitForEvent('download'), app.press('Save a backup')]);
-  await app.press('Share', 'Share');
-  await expect(app.text('Connect to share')).toBeVisible();
-  expect(
-    await app.page.evaluate(
-      () => document.fonts.check('16px ionicons') && [...document.fonts].map(({ status }) => status),
-    ),
-  ).toEqual(['loaded']);
-});
+    const app = await newApp({ context, url: proxy.url });
+    await app.launch();
+    await app.press('Start a home', 'Add room', 'Save', 'Select all', 'Skip');
+    expect(await app.page.evaluate(() => window.askedToKeep)).toBe(true);
+    await app.press('Options for Kitchen', 'Edit room', 'Cancel');
+    await app.openRoom('Kitchen');
+    await app.addChore('Mop');
+    await app.tick('Mop');
+    await app.page.reload();
+    await app.openDoneMenu('Mop');
+    await app.press('Cancel', 'Back');
+    await app.openTab('Settings');
+    await Promise.all([app.page.waitForEvent('download'), app.press('Save a backup')]);
+    await app.press('Share', 'Share');
+    await expect(app.text('Connect to share')).toBeVisible();
+    expect(
+      await app.page.evaluate(
+        () => document.fonts.check('16px ionicons') && [...document.fonts].map(({ status }) => status),
+      ),
+    ).toEqual(['loaded']);
+  },
+);
 
 // The browser installs nothing from the proxy, whose certificate it was only told to put up with.
 test('the browser finds it fit for the home screen', async ({ app, context }) => {
@@ -100,21 +101,22 @@ test('the browser finds it fit for the home screen', async ({ app, context }) =>
   for (const { src } of JSON.parse(data).icons) expect((await fetch(app.url + src)).status).toBe(200);
 });
 
-test('with the server down behind its proxy the app still opens, and no reply of the API is kept', async ({
-  newApp,
-  context,
-}) => {
-  const { app } = await sharedWithServerDown(newApp, context);
-  await app.reopen();
-  await expect(app.tile('Kitchen')).toBeVisible();
-  const kept = await app.page.evaluate(async () => {
-    const lists = await Promise.all(
-      (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
-    );
-    return lists.flat().map(({ url }) => url);
-  });
-  expect([kept.length > 3, kept.filter((url) => url.includes('households'))]).toEqual([true, []]);
-});
+test(
+  'with the server down behind its proxy the app still opens, and no reply of the API is kept',
+  { tag: '@long' },
+  async ({ newApp, context }) => {
+    const { app } = await sharedWithServerDown(newApp, context);
+    await app.reopen();
+    await expect(app.tile('Kitchen')).toBeVisible();
+    const kept = await app.page.evaluate(async () => {
+      const lists = await Promise.all(
+        (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
+      );
+      return lists.flat().map(({ url }) => url);
+    });
+    expect([kept.length > 3, kept.filter((url) => url.includes('households'))]).toEqual([true, []]);
+  },
+);
 
 /** This build with another title, and with every script under another name. */
 function laterBuild() {

@@ -33,15 +33,19 @@ async function openSharedKitchen(chores) {
 }
 
 for (const gap of [150, 330, 500, 900]) {
-  test(`taps on A, B and C where they stand, ${gap} ms apart, tick those three`, async () => {
-    await openKitchen(A_TO_G);
-    const spots = await boxesOf(['A', 'B', 'C']);
-    const film = await filmRows(app, 10);
-    for (const spot of spots) await finger.tap(spot).then(() => film.run(gap));
-    expect(await app.tickedNames()).toEqual(['A', 'B', 'C']);
-    await film.run(3400);
-    await app.expectChores([...'DEFGABC']);
-  });
+  test(
+    `taps on A, B and C where they stand, ${gap} ms apart, tick those three`,
+    { tag: '@long' },
+    async () => {
+      await openKitchen(A_TO_G);
+      const spots = await boxesOf(['A', 'B', 'C']);
+      const film = await filmRows(app, 10);
+      for (const spot of spots) await finger.tap(spot).then(() => film.run(gap));
+      expect(await app.tickedNames()).toEqual(['A', 'B', 'C']);
+      await film.run(3400);
+      await app.expectChores([...'DEFGABC']);
+    },
+  );
 }
 
 test('a row whose small print grows when it is ticked pushes no other until the wait is over', async () => {
@@ -66,15 +70,19 @@ test('six chores ticked 1.4 s apart, each where it then stands, are all ticked',
 
 for (const gap of [1080, 1250, 1400, 1500]) {
   for (const aim of [0, 250]) {
-    test(`${gap} ms after a tick, a tap where the next box stood ${aim} ms earlier ticks it`, async () => {
-      await openKitchen(A_TO_G);
-      const film = await filmRows(app, 10);
-      await finger.tap(film.seen().rows.A.centre);
-      await film.run(gap);
-      await finger.tap(film.seen(aim).rows.B.centre);
-      expect(await app.tickedNames()).toEqual(['A', 'B']);
-      await app.sheetClosed();
-    });
+    test(
+      `${gap} ms after a tick, a tap where the next box stood ${aim} ms earlier ticks it`,
+      { tag: '@long' },
+      async () => {
+        await openKitchen(A_TO_G);
+        const film = await filmRows(app, 10);
+        await finger.tap(film.seen().rows.A.centre);
+        await film.run(gap);
+        await finger.tap(film.seen(aim).rows.B.centre);
+        expect(await app.tickedNames()).toEqual(['A', 'B']);
+        await app.sheetClosed();
+      },
+    );
   }
 }
 
@@ -84,7 +92,7 @@ for (const [what, target, result] of [
   ['Next opens the next room', () => app.button('Next: Hall, 1 due'), () => app.role('heading', 'Hall')],
 ]) {
   for (const gap of [1560, 1700]) {
-    test(`${gap} ms after a room’s last tick, ${what}`, async () => {
+    test(`${gap} ms after a room’s last tick, ${what}`, { tag: '@long' }, async () => {
       await app.launch({ Kitchen: ['Mop'], Hall: ['Mat'] });
       await touch(app.tile('Kitchen'));
       const film = await filmRows(app, 20);
@@ -213,13 +221,17 @@ for (const gap of [120, 450]) {
 }
 
 for (const row of [7, 8, 9]) {
-  test(`a double tap on the box of a done chore in row ${row} opens its menu and changes nothing`, async () => {
-    await openKitchen([...numbered(row - 1), { name: 'Done', ...DONE }]);
-    const before = await app.storedChores();
-    await doubleTap(app.box('Done'));
-    await expect(app.choice('Not done')).toBeVisible();
-    expect(await app.storedChores()).toEqual(before);
-  });
+  test(
+    `a double tap on the box of a done chore in row ${row} opens its menu and changes nothing`,
+    { tag: '@long' },
+    async () => {
+      await openKitchen([...numbered(row - 1), { name: 'Done', ...DONE }]);
+      const before = await app.storedChores();
+      await doubleTap(app.box('Done'));
+      await expect(app.choice('Not done')).toBeVisible();
+      expect(await app.storedChores()).toEqual(before);
+    },
+  );
 }
 
 test('on a small phone, a double tap on the right end of Delete household leaves the question waiting', async () => {
@@ -317,7 +329,7 @@ for (const slideBy of [
   [10, 0],
   [0, -10],
 ]) {
-  test(`a thumb that slides by ${slideBy} ticks, and undoes`, async () => {
+  test(`a thumb that slides by ${slideBy} ticks, and undoes`, { tag: '@long' }, async () => {
     await openKitchen(numbered(20));
     await finger.tap(...(await boxesOf(['Chore 2'])), { slideBy });
     expect(await app.tickedNames()).toEqual(['Chore 2']);
@@ -332,18 +344,24 @@ test.describe('across midnight', () => {
   const passMidnight = () => app.page.clock.fastForward('04:00').then(() => app.pause(1500));
 
   for (const undoes of [true, false]) {
-    test(`a one-off ticked at 23:59:57 keeps its Undo, and then ${undoes ? 'is back' : 'goes'}`, async () => {
-      await openKitchen([BELL, 'Mop'], LATE);
-      await app.page.clock.pauseAt(at(TODAY, '23:59:57'));
-      await finger.tap(...(await boxesOf(['Bell'])));
-      await expect(app.button('Undo')).toHaveCount(1);
-      await app.pause(4700);
-      const undo = await app.centreOf(app.button('Undo'));
-      if (undoes) await finger.tap(undo);
-      await app.page.clock.resume();
-      await app.expectChores(undoes ? ['Bell', 'Mop'] : ['Mop']);
-      await expect.poll(async () => (await app.storedChores()).some(({ deleted }) => deleted)).toBe(!undoes);
-    });
+    test(
+      `a one-off ticked at 23:59:57 keeps its Undo, and then ${undoes ? 'is back' : 'goes'}`,
+      { tag: '@long' },
+      async () => {
+        await openKitchen([BELL, 'Mop'], LATE);
+        await app.page.clock.pauseAt(at(TODAY, '23:59:57'));
+        await finger.tap(...(await boxesOf(['Bell'])));
+        await expect(app.button('Undo')).toHaveCount(1);
+        await app.pause(4700);
+        const undo = await app.centreOf(app.button('Undo'));
+        if (undoes) await finger.tap(undo);
+        await app.page.clock.resume();
+        await app.expectChores(undoes ? ['Bell', 'Mop'] : ['Mop']);
+        await expect
+          .poll(async () => (await app.storedChores()).some(({ deleted }) => deleted))
+          .toBe(!undoes);
+      },
+    );
   }
 
   test('a ticked one-off whose editor is open can be made Weekly', async () => {

@@ -36,8 +36,8 @@
       [data-row] button:focus-visible {
         outline-offset: -3px;
       }
-      /* Lists place their own rows and rules. As on a phone, nothing scrolls to follow one that moves. */
-      * {
+      /* The list places its own rows, and the browser must not scroll to follow one. */
+      [data-row] {
         overflow-anchor: none;
       }
     </style>

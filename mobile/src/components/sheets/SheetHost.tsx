@@ -11,6 +11,7 @@ import { GuardedPressable } from '../taps/GuardedPressable';
 import { IsLiveContext } from '../taps/useTap';
 import { KeyboardRoom } from '../ui/KeyboardRoom';
 import { guardEscapeKey } from './escapeKey';
+import { FocusReturn } from './FocusReturn';
 import { QuestionSheet } from './QuestionSheet';
 
 const neverLive = () => false;
@@ -51,6 +52,7 @@ export function SheetHost() {
       statusBarTranslucent
       style={styles.modal}
     >
+      <FocusReturn />
       <KeyboardRoom pointerEvents="box-none" style={[styles.stage, { paddingTop: insets.top + space.xl }]}>
         <View
           aria-hidden={!isOpen}

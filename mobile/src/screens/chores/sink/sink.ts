@@ -117,8 +117,7 @@ export function createSink(readPage: () => Line[], list: SinkList) {
         slide: null,
         fresh: new Set([...ticked].filter((id) => pending?.changed.has(id))),
       }));
-      // A browser's focus returns as the editor leaves, and would cut a scroll to the saved chore short.
-      after('wait', pending ? TWO_FRAMES_MS : timing.sink, proceed);
+      after('wait', TWO_FRAMES_MS, proceed);
     };
     // It starts when the list has drawn it, which on a slow phone is some frames from now.
     onLaidOut = () => {
