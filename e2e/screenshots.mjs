@@ -9,10 +9,13 @@ import { SAMPLE_HOME } from './support/sampleHome.mjs';
 const server = await startServer();
 const browser = await chromium.launch(LAUNCH);
 
-async function capture(colorScheme, room, ...ticks) {
+const openToday = (app) => app.tap(app.page.getByRole('button', { name: /due today$/ }));
+const openRoom = (name) => (app) => app.openRoom(name);
+
+async function capture(colorScheme, open, ...ticks) {
   const app = new App(await browser.newPage({ ...PHONE, colorScheme, deviceScaleFactor: 2 }), server.url);
   await app.launch(SAMPLE_HOME);
-  if (room) await app.openRoom(room);
+  await open?.(app);
   for (const name of ticks) await app.tick(name);
   await app.page.waitForTimeout(1000);
   return `<img src="data:image/png;base64,${(await app.page.screenshot()).toString('base64')}">`;
@@ -20,9 +23,9 @@ async function capture(colorScheme, room, ...ticks) {
 
 const screens = [
   await capture('light'),
-  await capture('light', 'Kitchen', 'Mop the floor'),
-  await capture('light', 'Bathroom', 'Wipe the sink', 'Scrub the shower'),
-  await capture('dark', 'Kitchen'),
+  await capture('light', openRoom('Kitchen'), 'Mop the floor'),
+  await capture('light', openRoom('Bathroom'), 'Wipe the sink', 'Scrub the shower'),
+  await capture('dark', openToday),
 ];
 const sheet = await browser.newPage({ viewport: { width: 1680, height: 892 } });
 await sheet.setContent(

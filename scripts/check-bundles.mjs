@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { exportApp } from './lib/build.mjs';
 import { inRoot } from './lib/shell.mjs';
 
-const MOST_MB = 6.5;
+const MOST_MB = 6;
 
 // Hermes ships no compiler for Linux on Arm.
 const flags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
