@@ -24,6 +24,14 @@ test.use({
 const controlled = (app) =>
   expect.poll(() => app.page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
 
+const storedAddresses = (app) =>
+  app.page.evaluate(async () => {
+    const lists = await Promise.all(
+      (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
+    );
+    return lists.flat().map(({ url }) => url);
+  });
+
 let DATA_DIR, proxy, cleanUps;
 test.beforeEach(async () => {
   [DATA_DIR, proxy] = [scratchFolder(), await startTlsProxy()];
@@ -101,6 +109,19 @@ test('the browser finds it fit for the home screen', async ({ app, context }) =>
   for (const { src } of JSON.parse(data).icons) expect((await fetch(app.url + src)).status).toBe(200);
 });
 
+test('each script is stored under the address that it runs from, which keeps its compiled code', async ({
+  app,
+}) => {
+  await app.launch(HOME, { time: null });
+  await controlled(app);
+  const loaded = await app.page.evaluate(() =>
+    performance.getEntriesByType('resource').map(({ name }) => name),
+  );
+  const scripts = loaded.filter((address) => address.endsWith('.js'));
+  expect(scripts.length).toBeGreaterThan(1);
+  expect(await storedAddresses(app)).toEqual(expect.arrayContaining(scripts));
+});
+
 test(
   'with the server down behind its proxy the app still opens, and no reply of the API is kept',
   { tag: '@long' },
@@ -108,12 +129,7 @@ test(
     const { app } = await sharedWithServerDown(newApp, context);
     await app.reopen();
     await expect(app.tile('Kitchen')).toBeVisible();
-    const kept = await app.page.evaluate(async () => {
-      const lists = await Promise.all(
-        (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
-      );
-      return lists.flat().map(({ url }) => url);
-    });
+    const kept = await storedAddresses(app);
     expect([kept.length > 3, kept.filter((url) => url.includes('households'))]).toEqual([true, []]);
   },
 );

@@ -29,7 +29,6 @@ export function exportApp(platform, folder, ...flags) {
   });
 }
 
-/** Workbox lists the files to keep. A revision is given even to those with a hash in their name, which does no harm. */
 async function buildServiceWorker(folder) {
   const [{ getManifest }, { build }] = await Promise.all([import('workbox-build'), import('esbuild')]);
   const { manifestEntries, warnings } = await getManifest({
@@ -38,6 +37,9 @@ async function buildServiceWorker(folder) {
     // Expo puts the fonts under a folder named node_modules, which Workbox would pass over.
     globIgnores: [],
     modifyURLPrefix: { '': '/' },
+    // Scripts have a hash in their names. Chromium keeps the code that it compiles as they run only if they
+    // are stored under their own address, with no revision added.
+    dontCacheBustURLsMatching: /\.js$/,
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
   await build({
