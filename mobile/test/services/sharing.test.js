@@ -163,6 +163,36 @@ test('Share in two windows at once leaves one share', async () => {
   expect([...server.store.shares.keys()]).toEqual([reopened.state().home.membership.joinCode]);
 });
 
+test('Share in two windows leaves one share when one hears of the other only after its reply', async () => {
+  const first = await aPhone({ Kitchen: ['Mop'] });
+  const second = await launch(first.device);
+  await first.sharing.share();
+  await syncAll(first);
+  await second.sharing.share();
+  await syncAll(second);
+  // Each of the other window's writes brings a reading.
+  await first.persistence.reread();
+  await first.persistence.reread();
+  await syncAll(first, second);
+  const reopened = await launch(first.device);
+  expect([...server.store.shares.keys()]).toEqual([reopened.state().home.membership.joinCode]);
+});
+
+test('a share that another window left running stays when that window shares a new home', async () => {
+  const first = await aPhone({ Kitchen: ['Mop'] });
+  await first.sharing.share();
+  await syncAll(first);
+  const second = await launch(first.device);
+  second.actions.removeFromDevice();
+  second.store.replaceHome((await aPhone({ Hall: ['Mat'] })).state().home);
+  await second.sharing.share();
+  await syncAll(second);
+  const codes = [first, second].map((each) => each.state().home.membership.joinCode);
+  await first.persistence.reread();
+  await syncAll(first, second);
+  expect([...server.store.shares.keys()]).toEqual(codes);
+});
+
 describe('a server of an earlier release', () => {
   const withoutMarks = (calls) => (call, name) =>
     calls.push(name) && call().then((reply) => reply && { ...reply, mark: '' });

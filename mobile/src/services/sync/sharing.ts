@@ -1,7 +1,7 @@
 import { isShared, queuedEntries, wholeHome, withMembership } from '@room-based-chore/core';
 import { type FailureKind, failureKind } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
-import type { ClockAndIds } from '../state';
+import type { ClockAndIds, Revocation } from '../state';
 import type { Persistence } from '../storage/persistence';
 import type { AppStore } from '../store';
 import { unlessSlow } from '../unlessSlow';
@@ -17,6 +17,17 @@ export function createSharing(
   sync: Sync,
   persistence: Persistence,
 ) {
+  /** Another window's key can arrive after the reply, and nobody could then stop the share that it displaces. */
+  function revokeIfDisplaced(share: Revocation) {
+    const stopWatching = store.subscribe(({ home, slot }, previous) => {
+      const ownerKey = home?.membership.ownerKey;
+      if (ownerKey === share.ownerKey) return;
+      stopWatching();
+      // It waits because a change made while storage is being loaded is not saved.
+      if (ownerKey && slot === previous.slot) void Promise.resolve(share).then(store.revoke);
+    });
+  }
+
   async function upload(server: HouseholdsApi): Promise<ShareFailure | null> {
     const earlierKey = store.getState().home?.membership.ownerKey ?? null;
     const setKey = (ownerKey: string | null) =>
@@ -41,8 +52,10 @@ export function createSharing(
       return result;
     }
     const { joinCode, mark } = result;
-    if (isCurrent && mark) store.updateHome((current) => withMembership(current, { joinCode }));
-    else store.revoke({ ownerKey, joinCode });
+    if (isCurrent && mark) {
+      store.updateHome((current) => withMembership(current, { joinCode }));
+      revokeIfDisplaced({ ownerKey, joinCode });
+    } else store.revoke({ ownerKey, joinCode });
     if (isCurrent && !mark) setKey(null);
     return mark ? null : 'oldServer';
   }
