@@ -156,8 +156,9 @@ test('Share in two tabs at once makes one share', async ({ newApp, context, serv
   const codes = new Set();
   context.on('response', async (reply) => reply.status() === 201 && codes.add((await reply.json()).joinCode));
   for (const tab of tabs) await tab.page.goto(`${tab.url}/share`);
-  for (const tab of tabs) await tab.button('Share').waitFor();
-  await Promise.all(tabs.map((tab) => tab.button('Share').dispatchEvent('click')));
+  // Both are found first, since one tab's share takes the other's button away.
+  const buttons = await Promise.all(tabs.map((tab) => tab.button('Share').elementHandle()));
+  await Promise.all(buttons.map((button) => button.evaluate((element) => element.click())));
   await expect(async () => {
     const shown = await Promise.all(tabs.map((tab) => tab.page.getByText(/^[A-Z2-9]{8}$/).textContent()));
     const replies = await Promise.all([...codes].map((code) => apiCalls(server.url).join(code)));
