@@ -9,7 +9,7 @@ import { SAMPLE_HOME } from './support/sampleHome.mjs';
 const server = await startServer();
 const browser = await chromium.launch(LAUNCH);
 
-const openToday = (app) => app.tap(app.page.getByRole('button', { name: /due today$/ }));
+const openToday = (app) => app.openToday();
 const openRoom = (name) => (app) => app.openRoom(name);
 
 async function capture(colorScheme, open, ...ticks) {

@@ -49,6 +49,7 @@ export class App {
   text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });
   row = (name) => this.page.getByRole('button', { name: `Edit ${name}, ` });
   tile = (name) => this.page.getByRole('button', { name: `${name}, ` });
+  todayButton = () => this.page.getByRole('button', { name: /due today$/ });
 
   pause = (ms) => (this.hasClock ? this.page.clock.runFor(ms) : this.page.waitForTimeout(ms));
 
@@ -67,7 +68,7 @@ export class App {
   }
 
   openRoom = (name) => this.tap(this.tile(name));
-  openToday = () => this.tap(this.page.getByRole('button', { name: /due today$/ }));
+  openToday = () => this.tap(this.todayButton());
   openTab = (name) => this.tap(this.role('tab', name));
   refusedRows = () => this.page.getByTestId('refused');
   sheetClosed = () => expect(this.page.getByRole('dialog')).toHaveCount(0);
