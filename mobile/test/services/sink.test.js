@@ -63,6 +63,15 @@ test.each([
   expect(sink.holdLeft()).toBe(hold);
 });
 
+test('new lines wait for others to make way, but not on an empty page', () => {
+  const movingPlaces = (ids) => {
+    const sink = aSink(ids);
+    sink.change(['N'], ['N', ...ids]);
+    return [...sink.store.getState().slide.ruleOrigins.keys()];
+  };
+  expect([movingPlaces(['A']), movingPlaces([])]).toEqual([[0, 1, 2], []]);
+});
+
 test('with nothing left due, a second is enough', () => {
   const sink = aSink([...'AB']);
   sink.tick('A');

@@ -16,7 +16,7 @@ export interface Layout {
 
 /** One movement. Every line is laid out where it ends, and eases there from its origin. */
 export interface Slide {
-  /** By line id. A line without one is new, and fades in. */
+  /** By line id. A line without one is new, and fades in if its place has a rule's origin. */
   origins: ReadonlyMap<string, number>;
   /** By index. The paper's rules keep their order whichever lines pass them, so none is lost or doubled. */
   ruleOrigins: ReadonlyMap<number, number>;
@@ -72,7 +72,8 @@ export function planSlide(lines: Line[], target: Line[], changed: ReadonlySet<st
     const from = oldIndexes.get(id);
     if (from !== undefined)
       origins.set(id, topAt(changed.has(id) ? Math.min(Math.max(from, above), below) : from));
-    ruleOrigins.set(index, topAt(index));
+    // An empty page has nothing that must make way, so its first lines show at once.
+    if (lines.length > 0) ruleOrigins.set(index, topAt(index));
   }
 
   const slide: Slide = {
