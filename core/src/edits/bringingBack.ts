@@ -1,8 +1,8 @@
-import { isFinished } from '../dates/ticking';
+import { isFinished } from '../chore/ticking';
 import type { Home } from '../home/home';
 import { recordsOf, type Table } from '../home/table';
+import { revive } from '../merge/revise';
 import { type Chore, isChore, type Room } from '../records/records';
-import { revive } from '../sync/revise';
 
 /** What a backup of this household holds and has been deleted since, live again. A one-off that was done stays done. */
 export function broughtBack(home: Home, saved: Home, now: Date): { rooms: Room[]; chores: Chore[] } {

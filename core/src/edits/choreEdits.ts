@@ -1,16 +1,15 @@
-import { type Day, dayOf, dayOfMonth } from '../dates/days';
-import { anchorFor, countsInMonths, keptWeekday, nextDueDate, seriesDayOf } from '../dates/dueDates';
-import { postpone, type Postponement } from '../dates/puttingOff';
-import { doneOn, pinDate, setDate } from '../dates/ticking';
-import type { Home, EditContext } from '../home/home';
+import { type Day, dayOf, dayOfMonth } from '../calendar/days';
+import { anchorFor, countsInMonths, keptWeekday, nextDueDate, seriesDayOf } from '../calendar/rhythm';
+import { doneOn, pinDate, setDate } from '../chore/ticking';
+import type { EditContext, Home } from '../home/home';
 import { choresInRoom, findChore, findRoom, liveChores } from '../home/views';
+import { storyOf } from '../merge/facts';
+import { revise, tombstoneOf } from '../merge/revise';
+import type { Schedule } from '../records/facts';
 import { isPossibleDate } from '../records/fields';
 import { LIMITS } from '../records/limits';
 import type { Chore } from '../records/records';
 import { nameKey, tidyName } from '../records/text';
-import type { Schedule } from '../sync/facts';
-import { revise, tombstoneOf } from '../sync/revise';
-import { storyOf } from '../sync/story';
 import {
   changedFields,
   hasProblems,
@@ -21,6 +20,7 @@ import {
   type Problems,
   unlessProblems,
 } from './outcome';
+import { postpone, type Postponement } from './puttingOff';
 
 /** What the editor holds: text as typed, not yet checked. */
 export type ChoreDraft = Pick<Chore, 'name' | 'note' | 'recurrence' | 'interval' | 'dueDate' | 'roomId'> & {

@@ -1,8 +1,8 @@
 import { type EditContext, emptyHome, type Home } from '../home/home';
+import { LONG_AGO, revise } from '../merge/revise';
 import { LIMITS } from '../records/limits';
 import type { Household } from '../records/records';
 import { tidyName } from '../records/text';
-import { LONG_AGO, revise } from '../sync/revise';
 import { nameProblem, type Outcome, unlessProblems } from './outcome';
 
 /** For a household that is missing or unreadable. It is older than anything, so the real one wins if sync brings it. */

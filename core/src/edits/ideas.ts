@@ -1,5 +1,5 @@
-import { type Day, dayOf } from '../dates/days';
-import type { Home, EditContext } from '../home/home';
+import { type Day, dayOf } from '../calendar/days';
+import type { EditContext, Home } from '../home/home';
 import type { Chore, Room, RoomType } from '../records/records';
 import { nameKey } from '../records/text';
 import { addChores, blankChoreDraft, namesInRoom } from './choreEdits';

@@ -1,10 +1,10 @@
-import { type Day, dayOf } from '../dates/days';
+import { type Day, dayOf } from '../calendar/days';
 import type { Home } from '../home/home';
 import { findRoom, liveChores, liveRooms, summariseRooms } from '../home/views';
+import { revise, tombstoneOf } from '../merge/revise';
 import { LIMITS } from '../records/limits';
 import type { Room } from '../records/records';
 import { tidyName } from '../records/text';
-import { revise, tombstoneOf } from '../sync/revise';
 import { changedFields, isEmpty, nameProblem, type Outcome, unlessProblems } from './outcome';
 
 export type RoomDraft = Pick<Room, 'name' | 'type' | 'color' | 'icon'>;

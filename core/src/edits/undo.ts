@@ -1,10 +1,10 @@
-import { pinDate, withoutTicks } from '../dates/ticking';
+import { pinDate, withoutTicks } from '../chore/ticking';
 import type { Home } from '../home/home';
+import { rulingTick, stampOf, storyOf } from '../merge/facts';
+import { addTick, LONG_AGO, revise, revive } from '../merge/revise';
+import { isSameData } from '../records/canonical';
+import { type Deletion, PART_NAMES, PARTS } from '../records/facts';
 import { type Chore, type HomeRecord, isChore, isDeleted, isRoom } from '../records/records';
-import { isSameData } from '../sync/canonical';
-import { type Deletion, PART_NAMES, PARTS } from '../sync/facts';
-import { addTick, LONG_AGO, revise, revive } from '../sync/revise';
-import { rulingTick, stampOf, storyOf } from '../sync/story';
 import type { Outcome } from './outcome';
 
 /** One record as an action found it, and as it left it. */

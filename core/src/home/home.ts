@@ -1,7 +1,7 @@
+import type { Grave } from '../merge/purged';
 import type { Chore, HomeRecord, Household, Room } from '../records/records';
-import type { Grave } from '../sync/graves';
-import { type Membership, NOT_SHARED } from '../sync/membership';
 import type { RecordSet, WholeHome } from '../sync/wire';
+import { type Membership, NOT_SHARED } from './membership';
 import { type LocalRecord, recordsOf, type Resolver, resolveTable, type Table } from './table';
 
 export interface Home {

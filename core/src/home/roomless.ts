@@ -1,5 +1,5 @@
+import { LONG_AGO, revive } from '../merge/revise';
 import { PALETTE, type Room } from '../records/records';
-import { LONG_AGO, revive } from '../sync/revise';
 import { commit, type Home, isShared, resolveRecords } from './home';
 import { recordsOf } from './table';
 

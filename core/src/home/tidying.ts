@@ -1,9 +1,9 @@
-import { type Day, dayOf } from '../dates/days';
-import { hasExpired } from '../dates/ticking';
+import { type Day, dayOf } from '../calendar/days';
+import { hasExpired } from '../chore/ticking';
+import { graveOf } from '../merge/purged';
+import { tombstoneOf } from '../merge/revise';
 import { LIMITS, TOMBSTONE_LIFE_MS } from '../records/limits';
 import type { Chore, Room } from '../records/records';
-import { graveOf } from '../sync/graves';
-import { tombstoneOf } from '../sync/revise';
 import { commit, dropRecords, type Home } from './home';
 import { reviveOccupiedRooms, withStandInRooms } from './roomless';
 import { type LocalRecord, recordsOf } from './table';

@@ -1,8 +1,8 @@
-import { type Day, shiftDay } from '../dates/days';
-import { dueOn, stateIn } from '../dates/pausing';
-import { doneOn, isFinished } from '../dates/ticking';
+import { type Day, shiftDay } from '../calendar/days';
+import { doneOn, isFinished } from '../chore/ticking';
 import type { Chore, Room } from '../records/records';
 import type { Home } from './home';
+import { dueOn, stateIn } from './pausing';
 import { liveChores, liveRooms, orderChores } from './views';
 
 /** Tomorrow and the five days after it, so that no weekday comes twice. */

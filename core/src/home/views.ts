@@ -1,9 +1,9 @@
-import type { Day } from '../dates/days';
-import { dueOn, pausedUntil, stateIn } from '../dates/pausing';
-import { type ChoreState, hasExpired, isFinished } from '../dates/ticking';
+import type { Day } from '../calendar/days';
+import { type ChoreState, hasExpired, isFinished } from '../chore/ticking';
 import type { Chore, Room } from '../records/records';
 import { compareCodeUnits, compareNames } from '../records/text';
 import { type Home, isShared } from './home';
+import { dueOn, pausedUntil, stateIn } from './pausing';
 import { recordsOf } from './table';
 
 export interface RoomSummary {

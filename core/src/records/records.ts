@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { factsSchema } from '../sync/facts';
+import { factsSchema } from './facts';
 import {
   daySchema,
   deviceSchema,

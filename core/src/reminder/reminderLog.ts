@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { type Day, DAY_MS, dayOf, daysBetween, instantOn, shiftDay } from '../dates/days';
+import { type Day, DAY_MS, dayOf, daysBetween, instantOn, shiftDay } from '../calendar/days';
 import { daySchema, instantSchema, timeSchema } from '../records/fields';
 
 const SPENT_DAYS_KEPT = 8;

@@ -1,4 +1,4 @@
-import { type Day, dayOf, daysBetween, instantOn, lastInstantOn, laterDay, shiftDay } from '../dates/days';
+import { type Day, dayOf, daysBetween, instantOn, lastInstantOn, laterDay, shiftDay } from '../calendar/days';
 import { type Home, isShared } from '../home/home';
 import { firstDueDate, liveChores, summariseRooms, totalDue } from '../home/views';
 import { lastOccurrences, type LoggedEntry, type ReminderLog, type Repeat, spentWith } from './reminderLog';

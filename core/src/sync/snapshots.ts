@@ -1,9 +1,9 @@
 import { allEntries, emptyHome, type Home, resolveRecords, withMembership } from '../home/home';
 import { reviveOccupiedRooms } from '../home/roomless';
+import { merge } from '../merge/merge';
+import { mergeWithGrave } from '../merge/purged';
+import { isSameData } from '../records/canonical';
 import type { Household } from '../records/records';
-import { isSameData } from './canonical';
-import { mergeWithGrave } from './graves';
-import { merge } from './merge';
 import { recordSetOf } from './outbox';
 import { recordsIn, type Snapshot } from './wire';
 

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { joinCodeSchema } from '../records/joinCode';
 import {
   type Chore,
   choreSchema,
@@ -8,7 +9,6 @@ import {
   type Room,
   roomSchema,
 } from '../records/records';
-import { joinCodeSchema } from './joinCode';
 
 export const OWNER_KEY_HEADER = 'X-Owner-Key';
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import { daySchema, deviceSchema, intSchema } from '../records/fields';
-import { LIMITS } from '../records/limits';
-import { fitsLength } from '../records/text';
+import { daySchema, deviceSchema, intSchema } from './fields';
+import { LIMITS } from './limits';
+import { fitsLength } from './text';
 
 /** The fields that change together. A new field of a record needs its schema, and a line here. */
 export const PARTS = {

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
+import { deletionSchema } from '../records/facts';
 import type { HomeRecord } from '../records/records';
-import { deletionSchema } from './facts';
+import { recordOf, storyOf } from './facts';
 import { newestDeletions } from './merge';
-import { recordOf, storyOf } from './story';
 
 /** What is left of a tombstone after 30 days: its deletions, and no text. */
 export const graveSchema = z.array(deletionSchema);

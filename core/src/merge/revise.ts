@@ -1,7 +1,15 @@
+import {
+  type Deletion,
+  LAST_STAMP,
+  type Part,
+  PART_NAMES,
+  PARTS,
+  type Schedule,
+  type Tick,
+} from '../records/facts';
 import type { Chore, HomeRecord } from '../records/records';
-import { type Deletion, LAST_STAMP, type Part, PART_NAMES, PARTS, type Schedule, type Tick } from './facts';
+import { recordOf, stampOf, type Story, storyOf } from './facts';
 import { newestDeletions, newestTicks } from './merge';
-import { recordOf, stampOf, type Story, storyOf } from './story';
 
 /** Older than any real change. Given as the time of one, it stamps it just after what it replaces. */
 export const LONG_AGO = new Date(0);

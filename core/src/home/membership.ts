@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { instantSchema } from '../records/fields';
-import { joinCodeSchema } from './joinCode';
-import { versionSchema } from './wire';
+import { joinCodeSchema } from '../records/joinCode';
+import { versionSchema } from '../sync/wire';
 
 /** How this device stands to the household. It is shared while it has a `joinCode` that is not lost. */
 export const membershipSchema = z.object({

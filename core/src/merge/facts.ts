@@ -1,8 +1,16 @@
-import { dayOfMonth, laterDay, weekdayOf } from '../dates/days';
-import { countsInMonths, nextDueDate, seriesDayOf } from '../dates/dueDates';
+import { dayOfMonth, laterDay, weekdayOf } from '../calendar/days';
+import { countsInMonths, nextDueDate, seriesDayOf } from '../calendar/rhythm';
+import { canonicalText, hashOf } from '../records/canonical';
+import {
+  type Deletion,
+  type Facts,
+  type Part,
+  readTick,
+  type Schedule,
+  type Tick,
+  writeTick,
+} from '../records/facts';
 import { type Chore, type HomeRecord, isChore, isDeleted, isRoom } from '../records/records';
-import { canonicalText, hashOf } from './canonical';
-import { type Deletion, type Facts, type Part, readTick, type Schedule, type Tick, writeTick } from './facts';
 
 /** A record and its facts in the shape that they are worked on. Events are newest first. */
 export interface Story<T extends HomeRecord = HomeRecord> extends Pick<

@@ -1,6 +1,6 @@
+import { type Day, dayOfMonth, daysInMonthOf, shiftDay } from '../calendar/days';
+import { monthsIn, periodOf } from '../calendar/rhythm';
 import type { Chore } from '../records/records';
-import { type Day, dayOfMonth, daysInMonthOf, shiftDay } from './days';
-import { monthsIn, periodOf } from './dueDates';
 
 /** How many days ahead the load is counted. */
 const HORIZON = 120;

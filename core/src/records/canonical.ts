@@ -1,4 +1,4 @@
-import { compareCodeUnits } from '../records/text';
+import { compareCodeUnits } from './text';
 
 const sortKeys = (_key: string, value: unknown) =>
   value && typeof value === 'object' && !Array.isArray(value)

@@ -1,8 +1,8 @@
+import { canonicalText, isSameData } from '../records/canonical';
+import { type Deletion, EVENTS_KEPT, PART_NAMES, PARTS, type Tick } from '../records/facts';
 import type { HomeRecord } from '../records/records';
 import { compareCodeUnits } from '../records/text';
-import { canonicalText, isSameData } from './canonical';
-import { type Deletion, EVENTS_KEPT, PART_NAMES, PARTS, type Tick } from './facts';
-import { isWhole, recordOf, type Story, storyOf } from './story';
+import { isWhole, recordOf, type Story, storyOf } from './facts';
 
 /** The newest few, one for each key. Of two copies of one event, the one that was taken back is newer. */
 function newest<E extends Tick | Deletion>(events: E[], keyOf: (event: E) => string): E[] {

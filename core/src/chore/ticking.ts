@@ -1,8 +1,8 @@
+import { type Day, dayOf, shiftDay } from '../calendar/days';
+import { newestTick, rulingTick, storyOf } from '../merge/facts';
+import { addTick, revise, takeBackTicks } from '../merge/revise';
+import type { Tick } from '../records/facts';
 import type { Chore } from '../records/records';
-import type { Tick } from '../sync/facts';
-import { addTick, revise, takeBackTicks } from '../sync/revise';
-import { newestTick, rulingTick, storyOf } from '../sync/story';
-import { type Day, dayOf, shiftDay } from './days';
 
 export type ChoreState = 'due' | 'upcoming' | 'done';
 

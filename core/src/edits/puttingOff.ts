@@ -1,10 +1,10 @@
+import { type Day, dayOf, shiftDay } from '../calendar/days';
+import { keptWeekday, nextTurn } from '../calendar/rhythm';
+import { isFinished, setDate } from '../chore/ticking';
 import type { Home } from '../home/home';
+import { dueOn } from '../home/pausing';
+import { storyOf } from '../merge/facts';
 import type { Chore } from '../records/records';
-import { storyOf } from '../sync/story';
-import { type Day, dayOf, shiftDay } from './days';
-import { keptWeekday, nextTurn } from './dueDates';
-import { dueOn } from './pausing';
-import { isFinished, setDate } from './ticking';
 
 export type Postponement = 'tomorrow' | 'nextWeek' | 'skip';
 

@@ -1,14 +1,14 @@
-import type { Outcome } from '../edits/outcome';
+import { type Day, dayOf, dayOfMonth, daysBetween, shiftDay } from '../calendar/days';
+import { anchorOf, countsInMonths, keptWeekday, periodOf } from '../calendar/rhythm';
+import { isFinished, setDate } from '../chore/ticking';
 import type { Home } from '../home/home';
+import { dueOn } from '../home/pausing';
 import { liveChores } from '../home/views';
+import { revise } from '../merge/revise';
 import type { Chore } from '../records/records';
 import { compareCodeUnits } from '../records/text';
-import { revise } from '../sync/revise';
 import { createLoad } from './comingLoad';
-import { type Day, dayOf, dayOfMonth, daysBetween, shiftDay } from './days';
-import { anchorOf, countsInMonths, keptWeekday, periodOf } from './dueDates';
-import { dueOn } from './pausing';
-import { isFinished, setDate } from './ticking';
+import type { Outcome } from './outcome';
 
 /** Rooms offers spreading when it would take this many chores off today, or this many that were never ticked. */
 const WORTH_SPREADING = { any: 15, neverTicked: 5 };

@@ -1,10 +1,10 @@
+import { type Day, dayOf, laterDay } from '../calendar/days';
+import { type ChoreState, choreState } from '../chore/ticking';
 import type { Outcome } from '../edits/outcome';
-import type { Home } from '../home/home';
+import { revise } from '../merge/revise';
 import { isPossibleDate } from '../records/fields';
 import type { Chore, Household, Room } from '../records/records';
-import { revise } from '../sync/revise';
-import { type Day, dayOf, laterDay } from './days';
-import { choreState, type ChoreState } from './ticking';
+import type { Home } from './home';
 
 /** The day on which a room's pause, or the whole home's, ends or ended. Empty if there has been none. */
 const pauseEnd = (home: Home, roomId?: string): Day =>
