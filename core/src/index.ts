@@ -26,6 +26,7 @@ export * from './merge/revise';
 export * from './records/canonical';
 export * from './records/fields';
 export * from './records/joinCode';
+export * from './records/kinds';
 export * from './records/limits';
 export * from './records/records';
 export * from './records/text';

@@ -1,10 +1,14 @@
 import {
-  choreSchema,
   type Cursor,
+  type HomeRecord,
   householdSchema,
+  KINDS,
   LIMITS,
+  LIST_KINDS,
+  type ListKind,
+  perList,
+  type RecordLists,
   type RecordSet,
-  roomSchema,
 } from '@room-based-chore/core';
 import { en as englishMessages } from 'zod/v4/locales';
 import * as z from 'zod/mini';
@@ -24,20 +28,23 @@ export function checked<T>(schema: z.ZodMiniType<T>, value: unknown, ...within: 
 
 const optionalHouseholdSchema = z.nullish(householdSchema);
 
+const listSchema = z.array(z.unknown());
+
 const envelopeSchema = z.object({
   household: z.optional(z.unknown()),
-  rooms: z.array(z.unknown()),
-  chores: z.array(z.unknown()),
+  ...perList<Record<ListKind, typeof listSchema>>(() => listSchema),
 });
 
 /** Counts first and stops at the first bad record, so that a refusal is always quick. */
-export function checkedRecords(body: unknown): RecordSet {
-  const { household, rooms, chores } = checked(envelopeSchema, body);
-  if (rooms.length + chores.length > LIMITS.sharedRecords) throw tooManyRecords();
+export function checkedRecords(body: unknown): RecordSet & RecordLists {
+  const sent = checked(envelopeSchema, body);
+  if (LIST_KINDS.reduce((sum, kind) => sum + sent[kind].length, 0) > LIMITS.sharedRecords)
+    throw tooManyRecords();
   return {
-    household: checked(optionalHouseholdSchema, household, 'household'),
-    rooms: rooms.map((room, index) => checked(roomSchema, room, 'rooms', index)),
-    chores: chores.map((chore, index) => checked(choreSchema, chore, 'chores', index)),
+    household: checked(optionalHouseholdSchema, sent.household, 'household'),
+    ...perList<RecordLists>((kind) =>
+      sent[kind].map((record, index) => checked<HomeRecord>(KINDS[kind].schema, record, kind, index)),
+    ),
   };
 }
 

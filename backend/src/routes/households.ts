@@ -1,6 +1,12 @@
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
-import { cleanJoinCode, householdSchema, OWNER_KEY_HEADER, type RecordSet } from '@room-based-chore/core';
+import {
+  cleanJoinCode,
+  householdSchema,
+  OWNER_KEY_HEADER,
+  type RecordLists,
+  type RecordSet,
+} from '@room-based-chore/core';
 import compression from 'compression';
 import type { Express, Request, Response } from 'express';
 import * as z from 'zod/mini';
@@ -56,7 +62,7 @@ export function addHouseholdRoutes(app: Express, store: ShareStore, settings: Se
   const receiveRecords = (
     request: Request,
     response: Response,
-    take: (records: RecordSet) => Promise<object>,
+    take: (records: RecordSet & RecordLists) => Promise<object>,
   ) =>
     withRoomFor(recordsBody.sizeOf(request), response, async () => {
       sendJson(

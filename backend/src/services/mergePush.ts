@@ -4,16 +4,20 @@ import {
   isDeleted,
   isSameData,
   isWhole,
+  type Kind,
+  type KindedRecord,
   LIMITS,
   merge,
   mergeWithGrave,
   type RecordSet,
+  recordsIn,
 } from '@room-based-chore/core';
 import { isGrave, type ShareSlice, type StoredRecord } from '../models/shareStore';
 import { ApiError } from './apiError';
 import { withNextVersion } from './marks';
 
-export const HOUSEHOLD_KEY = 'household';
+/** With no id, what the keys of that kind start with. */
+export const keyOf = (kind: Kind, id = ''): string => (kind === 'household' ? kind : `${kind}/${id}`);
 
 export const tooManyRecords = () =>
   new ApiError(
@@ -22,35 +26,33 @@ export const tooManyRecords = () =>
   );
 
 /** A push by storage key. Facts that a program has passed on without keeping them up are dropped. */
-export function keyRecords({ household, rooms, chores }: RecordSet): Map<string, HomeRecord> {
-  const byKey = new Map<string, HomeRecord>();
-  const add = (key: string, sent: HomeRecord) => {
+export function keyRecords(records: RecordSet): Map<string, KindedRecord> {
+  const byKey = new Map<string, KindedRecord>();
+  for (const { kind, record: sent } of recordsIn(records)) {
+    const key = keyOf(kind, sent.id);
     const record = sent.facts && isWhole(sent) ? { ...sent, facts: undefined } : sent;
-    byKey.set(key, merge(byKey.get(key) ?? record, record));
-  };
-  if (household) add(HOUSEHOLD_KEY, household);
-  for (const room of rooms) add(`rooms/${room.id}`, room);
-  for (const chore of chores) add(`chores/${chore.id}`, chore);
+    byKey.set(key, { kind, record: merge(byKey.get(key)?.record ?? record, record) });
+  }
   return byKey;
 }
 
 /** The records that a push adds to, and the share as it is with them. */
 export function mergePush(
   { share, records }: ShareSlice,
-  pushed: Map<string, HomeRecord>,
+  pushed: Map<string, KindedRecord>,
   now: number,
 ): ShareSlice {
   const stored = new Map(records.map((row) => [row.key, row]));
   const changed: StoredRecord[] = [];
   let { recordCount } = share;
 
-  for (const [key, sent] of pushed) {
+  for (const [key, { kind, record: sent }] of pushed) {
     const row = stored.get(key);
     const held = row && !isGrave(row) ? (JSON.parse(row.json) as HomeRecord) : undefined;
     const record = held ? merge(held, sent) : mergeWithGrave(sent, row && (JSON.parse(row.json) as Grave));
     if (isSameData(record, held)) continue;
-    if (!held && key !== HOUSEHOLD_KEY) recordCount++;
-    const tombstonedAt = isDeleted(record) ? (row?.tombstonedAt ?? now) : null;
+    if (!held && kind !== 'household') recordCount++;
+    const tombstonedAt = isDeleted({ kind, record }) ? (row?.tombstonedAt ?? now) : null;
     changed.push({ key, version: share.version + 1, json: JSON.stringify(record), tombstonedAt });
   }
   if (recordCount > LIMITS.sharedRecords) throw tooManyRecords();

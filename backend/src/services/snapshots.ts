@@ -1,8 +1,8 @@
-import type { Cursor } from '@room-based-chore/core';
+import { type Cursor, type Kind, LIST_KINDS } from '@room-based-chore/core';
 import type { Share, ShareSlice, ShareStore } from '../models/shareStore';
 import { ApiError, found } from './apiError';
 import { markOf } from './marks';
-import { HOUSEHOLD_KEY } from './mergePush';
+import { keyOf } from './mergePush';
 
 /** Below this many records, a share is small enough not to be worth counting its changes. */
 export const FEW_RECORDS = 64;
@@ -24,12 +24,11 @@ function* listJson(name: string, items: string[]): Generator<string> {
 
 /** Records are stored as checked JSON, so a snapshot is put together without parsing them again. */
 function* snapshotJson({ share, records }: ShareSlice, full: boolean): Generator<string> {
-  const under = (prefix: string) =>
-    records.filter(({ key }) => key.startsWith(prefix)).map(({ json }) => json);
+  const under = (kind: Kind) =>
+    records.filter(({ key }) => key.startsWith(keyOf(kind))).map(({ json }) => json);
   const head = { remoteVersion: share.version, mark: markOf(share), full };
-  yield `${JSON.stringify(head).slice(0, -1)},"household":${under(HOUSEHOLD_KEY)[0] ?? 'null'}`;
-  yield* listJson('rooms', under('rooms/'));
-  yield* listJson('chores', under('chores/'));
+  yield `${JSON.stringify(head).slice(0, -1)},"household":${under('household')[0] ?? 'null'}`;
+  for (const kind of LIST_KINDS) yield* listJson(kind, under(kind));
   yield '}';
 }
 

@@ -1,5 +1,5 @@
+import type { RecordSet } from '../records/kinds';
 import { fitsLength } from '../records/text';
-import type { RecordSet } from '../sync/wire';
 
 export type ProblemKind =
   | 'emptyName'
@@ -21,8 +21,7 @@ export interface Problem {
 export type Problems = Partial<Record<'name' | 'note' | 'dueDate' | 'until' | 'roomId' | 'form', Problem>>;
 
 /** An edit gives either the records that it changes, or the reasons why it changes nothing. */
-export type Outcome =
-  { changes: Partial<RecordSet>; problems?: never } | { problems: Problems; changes?: never };
+export type Outcome = { changes: RecordSet; problems?: never } | { problems: Problems; changes?: never };
 
 export const lengthProblem = (text: string, limit: number): Problem | undefined =>
   fitsLength(text, limit) ? undefined : { kind: 'tooLong', limit };
@@ -32,7 +31,7 @@ export const nameProblem = (name: string, limit: number): Problem | undefined =>
 
 export const hasProblems = (problems: Problems): boolean => Object.values(problems).some(Boolean);
 
-export const unlessProblems = (problems: Problems, changes: () => Partial<RecordSet>): Outcome =>
+export const unlessProblems = (problems: Problems, changes: () => RecordSet): Outcome =>
   hasProblems(problems) ? { problems } : { changes: changes() };
 
 /** The fields of `next` that differ from `previous`. */

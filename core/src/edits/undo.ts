@@ -4,7 +4,8 @@ import { rulingTick, stampOf, storyOf } from '../merge/facts';
 import { addTick, LONG_AGO, revise, revive } from '../merge/revise';
 import { isSameData } from '../records/canonical';
 import { type Deletion, PART_NAMES, PARTS } from '../records/facts';
-import { type Chore, type HomeRecord, isChore, isDeleted, isRoom } from '../records/records';
+import type { HomeRecord } from '../records/kinds';
+import { type Chore, isChore, isRoom } from '../records/records';
 import type { Outcome } from './outcome';
 
 /** One record as an action found it, and as it left it. */
@@ -46,7 +47,7 @@ function undoChange<T extends HomeRecord>(change: Change<T>, current: T, now: Da
 function undoIn(home: Home, change: Change, now: Date): HomeRecord[] {
   const { id } = change.after;
   const current = isChore(change.after) ? home.chores.get(id)?.record : home.rooms.get(id)?.record;
-  if (!current || current.deleted !== isDeleted(change.after)) return [];
+  if (!current || current.deleted !== ('deleted' in change.after && change.after.deleted)) return [];
   const record = undoChange<HomeRecord>(change, current, now);
   return record !== current ? [record] : [];
 }

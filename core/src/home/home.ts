@@ -1,13 +1,24 @@
 import type { Grave } from '../merge/purged';
-import type { Chore, HomeRecord, Household, Room } from '../records/records';
-import type { RecordSet, WholeHome } from '../sync/wire';
+import {
+  type HomeRecord,
+  type Kind,
+  type KindedRecord,
+  LIST_KINDS,
+  type ListKind,
+  perList,
+  type RecordLists,
+  type RecordOf,
+  type RecordSet,
+  type WholeHome,
+} from '../records/kinds';
+import type { Household } from '../records/records';
 import { type Membership, NOT_SHARED } from './membership';
 import { type LocalRecord, recordsOf, type Resolver, resolveTable, type Table } from './table';
 
-export interface Home {
+export type Tables = { readonly [K in ListKind]: Table<RecordOf<K>> };
+
+export interface Home extends Tables {
   readonly household: LocalRecord<Household>;
-  readonly rooms: Table<Room>;
-  readonly chores: Table<Chore>;
   /** What is left of the records that were deleted over 30 days ago, by id and oldest first. */
   readonly graves: ReadonlyMap<string, Grave>;
   readonly membership: Membership;
@@ -25,8 +36,7 @@ export const isShared = ({ membership }: Home): boolean =>
 export const emptyHome = (household: Household, now: Date): Home => ({
   household: { record: household, queued: true },
   graves: new Map(),
-  rooms: new Map(),
-  chores: new Map(),
+  ...perList<Tables>(() => new Map()),
   membership: { ...NOT_SHARED, createdAt: now.toISOString() },
 });
 
@@ -37,37 +47,55 @@ export const withMembership = (home: Home, fields: Partial<Membership>): Home =>
 
 export const wholeHome = (home: Home): WholeHome => ({
   household: home.household.record,
-  rooms: recordsOf(home.rooms),
-  chores: recordsOf(home.chores),
+  ...perList<RecordLists>((kind) => recordsOf<HomeRecord>(home[kind])),
 });
 
 /** Whatever is unchanged keeps its identity, which is how screens and storage see what to skip. */
-export function resolveRecords(home: Home, records: Partial<RecordSet>, resolve: Resolver): Home {
-  const household = (records.household && resolve(home.household, records.household)) ?? home.household;
-  const rooms = resolveTable(home.rooms, records.rooms ?? [], resolve);
-  const chores = resolveTable(home.chores, records.chores ?? [], resolve);
-  const unchanged = household === home.household && rooms === home.rooms && chores === home.chores;
-  return unchanged ? home : { ...home, household, rooms, chores };
+function withTables(
+  home: Home,
+  change: (table: Table<HomeRecord>, kind: ListKind) => Table<HomeRecord>,
+): Home {
+  const tables = perList<Tables>((kind) => change(home[kind], kind));
+  return LIST_KINDS.every((kind) => tables[kind] === home[kind]) ? home : { ...home, ...tables };
+}
+
+export function resolveRecords(
+  home: Home,
+  records: RecordSet,
+  resolve: (...versions: [...Parameters<Resolver>, kind: Kind]) => ReturnType<Resolver>,
+): Home {
+  const next = withTables(home, (table, kind) =>
+    resolveTable(table, records[kind] ?? [], (local, record) => resolve(local, record, kind)),
+  );
+  const household =
+    (records.household && resolve(home.household, records.household, 'household')) ?? home.household;
+  return household === home.household ? next : { ...next, household };
 }
 
 /** Takes changes made on this device, and queues them to be sent. */
-export const commit = (home: Home, changes: Partial<RecordSet>): Home =>
+export const commit = (home: Home, changes: RecordSet): Home =>
   resolveRecords(home, changes, (local, record) =>
     local?.record === record ? local : { record, queued: true, absence: local ? local.absence : 'new' },
   );
 
-export const allEntries = (home: Home): LocalRecord<HomeRecord>[] => [
-  home.household,
-  ...home.rooms.values(),
-  ...home.chores.values(),
-];
-
-export function dropRecords(home: Home, shouldDrop: (local: LocalRecord<Room | Chore>) => boolean): Home {
-  const sift = <T extends Room | Chore>(table: Table<T>): Table<T> => {
-    const rest = [...table].filter(([, local]) => !shouldDrop(local));
-    return rest.length === table.size ? table : new Map(rest);
-  };
-  const rooms = sift(home.rooms);
-  const chores = sift(home.chores);
-  return rooms === home.rooms && chores === home.chores ? home : { ...home, rooms, chores };
+/** One of a home's records, with its kind and how it stands to the server's copy. */
+export interface Entry extends KindedRecord {
+  local: LocalRecord<HomeRecord>;
 }
+
+export function entriesOf(home: Home, isWanted = (_local: LocalRecord<HomeRecord>) => true): Entry[] {
+  const among = (kind: Kind, all: LocalRecord<HomeRecord>[]) =>
+    all.filter(isWanted).map((local) => ({ kind, record: local.record, local }));
+  return among('household', [home.household]).concat(
+    ...LIST_KINDS.map((kind) => among(kind, [...home[kind].values()])),
+  );
+}
+
+export const findRecord = (home: Home, kind: Kind, id: string): HomeRecord | undefined =>
+  (kind === 'household' ? home.household : home[kind].get(id))?.record;
+
+export const dropRecords = (home: Home, ids: Pick<ReadonlySet<string>, 'has'>): Home =>
+  withTables(home, (table) => {
+    const rest = [...table].filter(([id]) => !ids.has(id));
+    return rest.length === table.size ? table : new Map(rest);
+  });

@@ -1,4 +1,4 @@
-import type { Chore, HomeRecord, Room } from '../records/records';
+import type { HomeRecord } from '../records/kinds';
 
 /** A record, and how it stands to the server's copy. These are always stored together. */
 export interface LocalRecord<T> {
@@ -14,7 +14,7 @@ export type Table<T> = ReadonlyMap<string, LocalRecord<T>>;
 export const recordsOf = <T>(table: Table<T>): T[] => Array.from(table.values(), (local) => local.record);
 
 /** Given what is kept (if anything) and a version of that record, says what to keep from now on. */
-export type Resolver = <T extends HomeRecord>(
+export type Resolver<T = HomeRecord> = (
   local: LocalRecord<T> | undefined,
   record: T,
 ) => LocalRecord<T> | undefined;
@@ -22,10 +22,10 @@ export type Resolver = <T extends HomeRecord>(
 // For each table, the ids by which those made from it differ.
 const editsOf = new WeakMap<Table<unknown>, WeakMap<Table<unknown>, readonly string[]>>();
 
-export function resolveTable<T extends Room | Chore>(
+export function resolveTable<T extends { id: string }>(
   table: Table<T>,
   records: T[],
-  resolve: Resolver,
+  resolve: Resolver<T>,
 ): Table<T> {
   let copy: Map<string, LocalRecord<T>> | undefined;
   const ids: string[] = [];

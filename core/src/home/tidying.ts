@@ -2,11 +2,12 @@ import { type Day, dayOf } from '../calendar/days';
 import { hasExpired } from '../chore/ticking';
 import { graveOf } from '../merge/purged';
 import { tombstoneOf } from '../merge/revise';
+import { isDeleted, LIST_KINDS } from '../records/kinds';
 import { LIMITS, TOMBSTONE_LIFE_MS } from '../records/limits';
-import type { Chore, Room } from '../records/records';
-import { commit, dropRecords, type Home } from './home';
+import type { Chore } from '../records/records';
+import { commit, dropRecords, entriesOf, type Home } from './home';
 import { reviveOccupiedRooms, withStandInRooms } from './roomless';
-import { type LocalRecord, recordsOf } from './table';
+import { recordsOf } from './table';
 
 /** The clean-up of a one-off yields to whatever could make it unfinished again. */
 export const cleanedUp = (chore: Chore, now: Date): Chore =>
@@ -14,21 +15,25 @@ export const cleanedUp = (chore: Chore, now: Date): Chore =>
 
 /** One that is still to be sent waits for that. */
 function buryOldTombstones(home: Home, oldest: string): Home {
-  const isOld = ({ record, queued }: LocalRecord<Room | Chore>) =>
-    record.deleted && record.updatedAt < oldest && !(queued && home.membership.joinCode !== null);
-  const old = [...home.rooms.values(), ...home.chores.values()].filter(isOld);
+  const old = entriesOf(
+    home,
+    ({ record, queued }) => record.updatedAt < oldest && !(queued && home.membership.joinCode !== null),
+  ).filter(isDeleted);
   if (old.length === 0) return home;
   const buried = new Map(old.map(({ record }) => [record.id, graveOf(record)]));
   const graves = [...[...home.graves].filter(([id]) => !buried.has(id)), ...buried];
-  return { ...dropRecords(home, isOld), graves: new Map(graves.slice(-LIMITS.graves)) };
+  return { ...dropRecords(home, buried), graves: new Map(graves.slice(-LIMITS.graves)) };
 }
 
 /** One quick pass, since this is asked after every change and the answer is nearly always no. */
-function needsTidying({ rooms, chores }: Home, today: Day, oldest: string): boolean {
-  for (const { record } of rooms.values()) if (record.deleted && record.updatedAt < oldest) return true;
+function needsTidying(home: Home, today: Day, oldest: string): boolean {
+  const { rooms, chores } = home;
+  for (const kind of LIST_KINDS)
+    for (const { record } of home[kind].values())
+      if (record.deleted && record.updatedAt < oldest) return true;
   for (const { record } of chores.values()) {
     const isRoomless = rooms.get(record.roomId)?.record.deleted !== false;
-    if (record.deleted ? record.updatedAt < oldest : isRoomless || hasExpired(record, today)) return true;
+    if (!record.deleted && (isRoomless || hasExpired(record, today))) return true;
   }
   return false;
 }

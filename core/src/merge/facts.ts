@@ -10,7 +10,8 @@ import {
   type Tick,
   writeTick,
 } from '../records/facts';
-import { type Chore, type HomeRecord, isChore, isDeleted, isRoom } from '../records/records';
+import type { HomeRecord } from '../records/kinds';
+import { type Chore, isChore, isRoom } from '../records/records';
 
 /** A record and its facts in the shape that they are worked on. Events are newest first. */
 export interface Story<T extends HomeRecord = HomeRecord> extends Pick<
@@ -52,7 +53,8 @@ function impliedFacts(chore: Chore, since: number): Partial<Facts> {
 function factsOfWhole(record: HomeRecord): Facts {
   const since = Date.parse(record.updatedAt);
   const hash = hashOf(canonicalText({ ...record, facts: undefined }));
-  const fate = isDeleted(record) ? { rank: -hash, deletions: [{ stamp: since }] } : { rank: hash };
+  const fate =
+    'deleted' in record && record.deleted ? { rank: -hash, deletions: [{ stamp: since }] } : { rank: hash };
   return { at: since, since, stamps: {}, ...fate, ...(isChore(record) && impliedFacts(record, since)) };
 }
 

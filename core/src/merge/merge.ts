@@ -1,6 +1,6 @@
 import { canonicalText, isSameData } from '../records/canonical';
 import { type Deletion, EVENTS_KEPT, PART_NAMES, PARTS, type Tick } from '../records/facts';
-import type { HomeRecord } from '../records/records';
+import type { HomeRecord } from '../records/kinds';
 import { compareCodeUnits } from '../records/text';
 import { isWhole, recordOf, type Story, storyOf } from './facts';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { deletionSchema } from '../records/facts';
-import type { HomeRecord } from '../records/records';
+import type { HomeRecord } from '../records/kinds';
 import { recordOf, storyOf } from './facts';
 import { newestDeletions } from './merge';
 

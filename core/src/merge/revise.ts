@@ -7,7 +7,8 @@ import {
   type Schedule,
   type Tick,
 } from '../records/facts';
-import type { Chore, HomeRecord } from '../records/records';
+import type { HomeRecord } from '../records/kinds';
+import type { Chore } from '../records/records';
 import { recordOf, stampOf, type Story, storyOf } from './facts';
 import { newestDeletions, newestTicks } from './merge';
 

@@ -107,10 +107,8 @@ export type Household = z.infer<typeof householdSchema>;
 export type Room = z.infer<typeof roomSchema>;
 export type Chore = z.infer<typeof choreSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
-export type HomeRecord = Household | Room | Chore;
-export const isChore = (record: HomeRecord): record is Chore => (record as Chore).roomId !== undefined;
-export const isRoom = (record: HomeRecord): record is Room => (record as Room).householdId !== undefined;
-export const isDeleted = (record: HomeRecord): boolean => 'deleted' in record && record.deleted;
+export const isChore = (record: object): record is Chore => (record as Chore).roomId !== undefined;
+export const isRoom = (record: object): record is Room => (record as Room).householdId !== undefined;
 
 export type RoomType = Room['type'];
 export type RoomColor = Room['color'];

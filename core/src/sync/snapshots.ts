@@ -1,11 +1,11 @@
-import { allEntries, emptyHome, type Home, resolveRecords, withMembership } from '../home/home';
+import { emptyHome, entriesOf, type Home, resolveRecords, withMembership } from '../home/home';
 import { reviveOccupiedRooms } from '../home/roomless';
 import { merge } from '../merge/merge';
 import { mergeWithGrave } from '../merge/purged';
 import { isSameData } from '../records/canonical';
+import { recordSetOf, recordsIn } from '../records/kinds';
 import type { Household } from '../records/records';
-import { recordSetOf } from './outbox';
-import { recordsIn, type Snapshot } from './wire';
+import type { Snapshot } from './wire';
 
 /** A record is queued for exactly as long as this device knows something of it that the server doesn't. */
 const mergeRecords = (home: Home, snapshot: Snapshot): Home =>
@@ -19,8 +19,8 @@ const mergeRecords = (home: Home, snapshot: Snapshot): Home =>
 
 /** A restore lost them, or they were deleted long ago. Either way the server can tell, once it is sent them. */
 function queueMissing(home: Home, snapshot: Snapshot): Home {
-  const onServer = new Set([...recordsIn(snapshot).map(({ id }) => id), ...snapshot.unreadable]);
-  const missing = allEntries(home).filter(({ record, absence }) => !absence && !onServer.has(record.id));
+  const onServer = new Set([...recordsIn(snapshot).map(({ record }) => record.id), ...snapshot.unreadable]);
+  const missing = entriesOf(home, ({ record, absence }) => !absence && !onServer.has(record.id));
   return resolveRecords(home, recordSetOf(missing), (_local, record) => ({
     record,
     queued: true,
@@ -37,7 +37,7 @@ export function applySnapshot(home: Home, snapshot: Snapshot, now: Date): Home {
 
   const { membership } = home;
   if (!full && mark === membership.mark && !membership.sharingLost) return next;
-  const readable = new Set(recordsIn(snapshot).map(({ id }) => id));
+  const readable = new Set(recordsIn(snapshot).map(({ record }) => record.id));
   const stillUnreadable = full ? [] : membership.unreadable.filter((id) => !readable.has(id));
   const unreadable = [...new Set([...stillUnreadable, ...snapshot.unreadable])];
   return withMembership(next, {

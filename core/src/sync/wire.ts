@@ -1,28 +1,10 @@
 import * as z from 'zod/mini';
 import { joinCodeSchema } from '../records/joinCode';
-import {
-  type Chore,
-  choreSchema,
-  type HomeRecord,
-  type Household,
-  householdSchema,
-  type Room,
-  roomSchema,
-} from '../records/records';
+import { type Kind, KINDS, type ListKind, perList, type RecordLists, type RecordOf } from '../records/kinds';
 
 export const OWNER_KEY_HEADER = 'X-Owner-Key';
 
 export const versionSchema = z.int().check(z.gte(0));
-
-/** The body of a new share. The server checks it a record at a time. */
-export interface WholeHome {
-  household: Household;
-  rooms: Room[];
-  chores: Chore[];
-}
-
-/** The body of a push. */
-export type RecordSet = Omit<WholeHome, 'household'> & { household?: Household | null };
 
 /** Where a device stands: the version that it has pulled to, and the `mark` that came with that. */
 export interface Cursor {
@@ -30,39 +12,33 @@ export interface Cursor {
   mark?: string;
 }
 
-export const recordsIn = ({ household, rooms, chores }: RecordSet): HomeRecord[] => [
-  ...(household ? [household] : []),
-  ...rooms,
-  ...chores,
-];
-
 /** Empty from a server of release 1.1 or earlier, which would drop a record's facts. */
 const markSchema = z._default(z.string(), '');
 const anyRecordSchema = z.looseObject({ id: z.string() });
+
+const anyListSchema = z._default(z.array(anyRecordSchema), []);
 
 const snapshotEnvelopeSchema = z.object({
   remoteVersion: versionSchema,
   full: z.boolean(),
   household: z.nullable(anyRecordSchema),
-  rooms: z.array(anyRecordSchema),
-  chores: z.array(anyRecordSchema),
+  ...perList<Record<ListKind, typeof anyListSchema>>(() => anyListSchema),
   mark: markSchema,
 });
 
 /** A record that this release can't read, as a later one may write, is named and stops no other. */
-function readRecords({ household, rooms, chores, ...rest }: z.infer<typeof snapshotEnvelopeSchema>) {
+function readRecords({ household, ...rest }: z.infer<typeof snapshotEnvelopeSchema>) {
   const unreadable: string[] = [];
-  const readable = <T>(schema: z.ZodMiniType<T>, records: { id: string }[]): T[] =>
+  const readable = <K extends Kind>(kind: K, records: { id: string }[]): RecordOf<K>[] =>
     records.flatMap((record) => {
-      const { data } = schema.safeParse(record);
+      const { data } = KINDS[kind].schema.safeParse(record);
       if (!data) unreadable.push(record.id);
       return data ?? [];
     });
   return {
     ...rest,
-    household: readable(householdSchema, household ? [household] : [])[0] ?? null,
-    rooms: readable(roomSchema, rooms),
-    chores: readable(choreSchema, chores),
+    household: readable('household', household ? [household] : [])[0] ?? null,
+    ...perList<RecordLists>((kind) => readable(kind, rest[kind])),
     unreadable,
   };
 }

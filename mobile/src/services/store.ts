@@ -40,7 +40,7 @@ function withCurrentShare({ home, revocations }: AppState): Revocation[] {
 const undoableOf = (
   kind: Undoable['kind'],
   home: Home,
-  { rooms = [], chores = [] }: Partial<RecordSet>,
+  { rooms = [], chores = [] }: RecordSet,
 ): Undoable => ({
   kind,
   changes: [...rooms, ...chores].flatMap((after) => {
@@ -80,7 +80,7 @@ export function createAppStore(device: ClockAndIds) {
     load: (stored: StoredState, status?: Partial<Status>) => setState({ ...stored, ...status }),
 
     /** Takes a user's change. With a `kind`, Undo is offered. */
-    commit(changes: Partial<RecordSet>, kind?: Undoable['kind']) {
+    commit(changes: RecordSet, kind?: Undoable['kind']) {
       const { home, lastAction } = getState();
       if (!home) return;
       const action = kind && undoableOf(kind, home, changes);

@@ -1,13 +1,17 @@
 import {
   type Home,
+  type HomeRecord,
   instantSchema,
+  type ListKind,
   type LocalRecord,
   LONG_AGO,
   membershipSchema,
+  perList,
+  type Tables,
   timeSchema,
 } from '@room-based-chore/core';
 import * as z from 'zod/mini';
-import { gravesSchema, localChoreSchema, localHouseholdSchema, localRoomSchema } from '../storage/format';
+import { gravesSchema, localSchemaOf } from '../storage/format';
 import { withChangeAsFacts } from '../storage/unsentChanges';
 
 const APP = 'room-based-chore';
@@ -33,9 +37,10 @@ const backupSchema = z.object({
   reminderEnabled: z.optional(z.boolean()),
   reminderTime: timeSchema,
   membership: membershipSchema,
-  household: localHouseholdSchema,
-  rooms: z.array(localRoomSchema),
-  chores: z.array(localChoreSchema),
+  household: localSchemaOf('household'),
+  ...perList<Record<ListKind, z.ZodMiniType<LocalRecord<HomeRecord>[]>>>((kind) =>
+    z.array(localSchemaOf(kind)),
+  ),
   graves: gravesSchema,
 });
 
@@ -60,19 +65,15 @@ const escaped = (unit: string) => `\\u${unit.charCodeAt(0).toString(16).padStart
 
 /** All in ASCII, so that an editor that saves it in another encoding can't alter a name. */
 export function writeBackup({ home, ...rest }: Backup): string {
-  const { membership, household, rooms, chores, graves } = home;
+  const { membership, household, graves } = home;
   const records = {
     household,
-    rooms: [...rooms.values()],
-    chores: [...chores.values()],
+    ...perList((kind) => [...home[kind].values()]),
     graves: [...graves],
   };
   const file = { app: APP, format: BACKUP_FORMAT, ...rest, membership, ...records };
   return JSON.stringify(file).replace(/[\u007f-\uffff]/g, escaped);
 }
-
-const tableOf = <T extends { id: string }>(entries: LocalRecord<T>[]) =>
-  new Map(entries.map((local) => [local.record.id, local]));
 
 /** A file is known by what it holds, whatever it has come to be called. */
 export function readBackup(text: string): Backup | BackupProblem {
@@ -90,7 +91,12 @@ export function readBackup(text: string): Backup | BackupProblem {
   if (Number(head.format) > BACKUP_FORMAT) return 'newer';
   const backup = backupSchema.safeParse(formatOneSchema.safeParse(file).data ?? file).data;
   if (!backup) return 'damaged';
-  const { format: _, membership, household, rooms, chores, graves, ...rest } = backup;
-  const tables = { rooms: tableOf(rooms), chores: tableOf(chores), graves: new Map(graves) };
-  return { ...rest, home: { membership, household, ...tables } };
+  const { savedAt, reminderEnabled, reminderTime, membership, household, graves } = backup;
+  const tables = perList<Tables>((kind) => new Map(backup[kind].map((local) => [local.record.id, local])));
+  return {
+    savedAt,
+    reminderEnabled,
+    reminderTime,
+    home: { membership, household, ...tables, graves: new Map(graves) },
+  };
 }

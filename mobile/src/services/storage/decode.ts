@@ -1,39 +1,35 @@
 import {
   emptyHome,
   type Home,
+  type HomeRecord,
+  type ListKind,
   type LocalRecord,
   membershipSchema,
+  perList,
   reminderLogSchema,
   settingsSchema,
-  withMembership,
   standInHousehold,
+  type Tables,
+  withMembership,
 } from '@room-based-chore/core';
 import * as z from 'zod/mini';
 import { t } from '@/locales';
 import { blankStoredState, revocationSchema, type StoredState, type ClockAndIds } from '../state';
-import {
-  gravesSchema,
-  headSchema,
-  homeKeys,
-  localChoreSchema,
-  localHouseholdSchema,
-  localRoomSchema,
-  KEYS,
-  parseEntry,
-} from './format';
+import { gravesSchema, headSchema, homeKeys, localSchemaOf, KEYS, parseEntry } from './format';
 import { type Entries, fullestSlot } from './readEntries';
 
 type Read = <T>(key: string, schema: z.ZodMiniType<T>) => T | undefined;
 
 function decodeHome(slot: string, entries: Entries, read: Read, device: ClockAndIds): Home {
   const keys = homeKeys(slot);
-  const household = read(keys.household, localHouseholdSchema) ?? {
+  const household = read(keys.record('household'), localSchemaOf('household')) ?? {
     record: standInHousehold(device.newId(), t('home.defaultName')),
     queued: false,
   };
 
-  function readTable<T extends { id: string }>(prefix: string, schema: z.ZodMiniType<LocalRecord<T>>) {
-    const table = new Map<string, LocalRecord<T>>();
+  function readTable(kind: ListKind) {
+    const [prefix, schema] = [keys.record(kind), localSchemaOf(kind)];
+    const table = new Map<string, LocalRecord<HomeRecord>>();
     for (const key of entries.keys()) {
       const local = key.startsWith(prefix) ? read(key, schema) : undefined;
       if (local) table.set(local.record.id, local);
@@ -43,8 +39,7 @@ function decodeHome(slot: string, entries: Entries, read: Read, device: ClockAnd
 
   return {
     household,
-    rooms: readTable(keys.rooms, localRoomSchema),
-    chores: readTable(keys.chores, localChoreSchema),
+    ...perList<Tables>(readTable),
     graves: new Map(read(keys.graves, gravesSchema)),
     membership:
       read(keys.membership, membershipSchema) ?? emptyHome(household.record, device.now()).membership,

@@ -1,4 +1,4 @@
-import { choreSchema, graveSchema, householdSchema, roomSchema } from '@room-based-chore/core';
+import { graveSchema, type Kind, KINDS, type LocalRecord, type RecordOf } from '@room-based-chore/core';
 import * as z from 'zod/mini';
 
 export const FORMAT_VERSION = 3;
@@ -25,11 +25,10 @@ export function homeKeys(slot: string) {
   const all = `${KEYS.homes}${slot}/`;
   return {
     all,
-    household: `${all}household`,
     membership: `${all}membership`,
     graves: `${all}graves`,
-    rooms: `${all}room/`,
-    chores: `${all}chore/`,
+    /** With no id, what the keys of that kind start with. */
+    record: (kind: Kind, id = '') => all + KINDS[kind].singular + (kind === 'household' ? '' : `/${id}`),
   };
 }
 
@@ -45,14 +44,11 @@ export function parseEntry<T>(json: string | null | undefined, schema: z.ZodMini
   }
 }
 
-const local = <T>(record: z.ZodMiniType<T>) =>
+export const localSchemaOf = <K extends Kind>(kind: K): z.ZodMiniType<LocalRecord<RecordOf<K>>> =>
   z.object({
-    record,
+    record: KINDS[kind].schema,
     queued: z.boolean(),
     absence: z.optional(z.enum(['new', 'missing'])),
-  });
+  }) as z.ZodMiniType<LocalRecord<RecordOf<K>>>;
 
-export const localHouseholdSchema = local(householdSchema);
-export const localRoomSchema = local(roomSchema);
-export const localChoreSchema = local(choreSchema);
 export const gravesSchema = z.array(z.tuple([z.string(), graveSchema]));

@@ -20,6 +20,8 @@ function readEntry(stored: Record<string, unknown>) {
     .data;
 }
 
+const isDeleted = (record: core.HomeRecord) => 'deleted' in record && record.deleted;
+
 const DATES = ['dueDate', 'lastDoneAt', 'lastDoneBy', 'prevDueDate', 'anchorDay'];
 const NOT_PARTS = [...DATES, 'updatedAt', 'deleted', 'suggestionId'];
 
@@ -48,8 +50,8 @@ function withStep(from: core.HomeRecord, previous: core.HomeRecord, next: core.H
   );
   let record = core.revise(from, Object.fromEntries(fields), now);
   if (core.isChore(record)) record = withDatesOf(next as core.Chore, previous as core.Chore, record, now);
-  if (core.isDeleted(next) === core.isDeleted(previous)) return record;
-  if (!core.isDeleted(next)) return core.revive(record, now);
+  if (isDeleted(next) === isDeleted(previous)) return record;
+  if (!isDeleted(next)) return core.revive(record, now);
   // A tombstone's cause was kept in this field.
   const cause = core.isChore(next) && next.suggestionId;
   if (cause === 'deleted:cleanUp') return core.cleanedUp(record as core.Chore, now);

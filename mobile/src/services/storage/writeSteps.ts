@@ -1,10 +1,11 @@
 import {
   changedIds,
+  entriesOf,
+  type Entry,
   type Home,
+  type HomeRecord,
   inSafeOrder,
-  isChore,
-  type LocalRecord,
-  type Table,
+  LIST_KINDS,
 } from '@room-based-chore/core';
 import type { StoredState } from '../state';
 import { FORMAT_VERSION, homeKeys, KEYS, type KeyValueStorage } from './format';
@@ -31,30 +32,33 @@ const headFor = (slot: string | null): Pair => [KEYS.head, { format: FORMAT_VERS
 const belongsToOtherSlot = (key: string, slot: string) =>
   key.startsWith(KEYS.homes) && !key.startsWith(homeKeys(slot).all);
 
-const changedRows = <T>(previous: Table<T> | undefined, next: Table<T>): LocalRecord<T>[] =>
-  (previous ? changedIds(previous, next) : [...next.keys()]).flatMap((id) => next.get(id) ?? []);
+const changedEntries = (previous: Home, next: Home): Entry[] => [
+  ...(previous.household === next.household
+    ? []
+    : [{ kind: 'household' as const, record: next.household.record, local: next.household }]),
+  ...LIST_KINDS.flatMap((kind) =>
+    changedIds<HomeRecord>(previous[kind], next[kind]).flatMap((id) => {
+      const local = next[kind].get(id);
+      return local ? { kind, record: local.record, local } : [];
+    }),
+  ),
+];
 
-const droppedRows = <T>(prefix: string, previous: Table<T>, next: Table<T>) =>
-  changedIds(previous, next)
-    .filter((id) => !next.has(id))
-    .map((id) => prefix + id);
+const droppedKeys = (slot: string, previous: Home, next: Home): string[] =>
+  LIST_KINDS.flatMap((kind) =>
+    changedIds<HomeRecord>(previous[kind], next[kind])
+      .filter((id) => !next[kind].has(id))
+      .map((id) => homeKeys(slot).record(kind, id)),
+  ).reverse();
 
 function changedRecords(slot: string, previous: Home | undefined, next: Home): Pair[] {
   const keys = homeKeys(slot);
-  const household: Pair[] = previous?.household === next.household ? [] : [[keys.household, next.household]];
-  const rows = inSafeOrder([
-    ...changedRows(previous?.rooms, next.rooms),
-    ...changedRows(previous?.chores, next.chores),
-  ]);
+  const entries = inSafeOrder(previous ? changedEntries(previous, next) : entriesOf(next));
   const graves: Pair[] =
     previous?.graves === next.graves || next.graves.size === 0 ? [] : [[keys.graves, [...next.graves]]];
   return [
-    ...household,
     ...graves,
-    ...rows.map((local): Pair => [
-      (isChore(local.record) ? keys.chores : keys.rooms) + local.record.id,
-      local,
-    ]),
+    ...entries.map(({ kind, record, local }): Pair => [keys.record(kind, record.id), local]),
   ];
 }
 
@@ -63,10 +67,7 @@ function homeSteps(slot: string, previous: Home, next: Home): Step[] {
   const keys = homeKeys(slot);
   return [
     ...set(...changedRecords(slot, previous, next)),
-    ...remove([
-      ...droppedRows(keys.chores, previous.chores, next.chores),
-      ...droppedRows(keys.rooms, previous.rooms, next.rooms),
-    ]),
+    ...remove(droppedKeys(slot, previous, next)),
     ...(previous.membership === next.membership ? [] : set([keys.membership, next.membership])),
   ];
 }

@@ -1,6 +1,6 @@
 import {
-  allEntries,
   cleanJoinCode,
+  entriesOf,
   hasAnythingToLose,
   type Home,
   isDeleted,
@@ -33,7 +33,8 @@ export type JoinChoice = 'replace' | 'keep';
 
 /** A tombstone of something that the server never had would change nothing there. */
 const countChanges = (home: Home) =>
-  allEntries(home).filter(({ record, queued, absence }) => queued && !(absence && isDeleted(record))).length;
+  entriesOf(home, ({ queued }) => queued).filter((entry) => !(entry.local.absence && isDeleted(entry)))
+    .length;
 
 /** Joining another household, in place of the home on this device. */
 export function createJoining(

@@ -1,33 +1,29 @@
-import { type HomeRecord, type LocalRecord, recordSetOf, type RecordSet } from '@room-based-chore/core';
+import { type Entry, type RecordSet, recordSetOf } from '@room-based-chore/core';
 import { failureKind } from '@/api/client';
 import type { Refusal } from '../state';
 
 const RECORDS_PER_PUSH = 500;
 
-type Entries = LocalRecord<HomeRecord>[];
+const isNewToServer = ({ local }: Entry) => local.absence !== undefined;
 
 /** Sends the entries in batches. What the server refuses is singled out, so that it blocks nothing else. */
 export async function pushEntries(
-  entries: Entries,
+  entries: Entry[],
   push: (records: RecordSet) => Promise<unknown>,
-  refuse: (entries: Entries, reason: Refusal) => void,
+  refuse: (entries: Entry[], reason: Refusal) => void,
 ): Promise<void> {
   let isFull = false;
 
-  async function pushBatch(all: Entries): Promise<void> {
-    if (isFull)
-      refuse(
-        all.filter(({ absence }) => absence),
-        'full',
-      );
-    const batch = isFull ? all.filter(({ absence }) => !absence) : all;
+  async function pushBatch(all: Entry[]): Promise<void> {
+    if (isFull) refuse(all.filter(isNewToServer), 'full');
+    const batch = isFull ? all.filter((entry) => !isNewToServer(entry)) : all;
     if (batch.length === 0) return;
     try {
       await push(recordSetOf(batch));
     } catch (error) {
       const kind = failureKind(error);
       if (kind !== 'invalid' && kind !== 'too_large') throw error;
-      if (kind === 'too_large' && batch.some(({ absence }) => absence)) {
+      if (kind === 'too_large' && batch.some(isNewToServer)) {
         isFull = true;
         return pushBatch(batch);
       }

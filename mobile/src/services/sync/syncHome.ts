@@ -1,4 +1,10 @@
-import { applySnapshot, type HomeRecord, type LocalRecord, type RecordSet } from '@room-based-chore/core';
+import {
+  applySnapshot,
+  type Entry,
+  type HomeRecord,
+  type LocalRecord,
+  type RecordSet,
+} from '@room-based-chore/core';
 import { ApiFailure } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
 import type { AppState, ClockAndIds, Refusal } from '../state';
@@ -18,11 +24,11 @@ export async function syncHome(store: AppStore, api: HouseholdsApi, code: string
   const atStart = store.getState();
   const isCurrent = () => isStillInShare(atStart, store.getState());
   const sent = new Set<LocalRecord<HomeRecord>>();
-  const unsent = () => outgoing(store.getState()).sendable.filter((local) => !sent.has(local));
+  const unsent = () => outgoing(store.getState()).sendable.filter(({ local }) => !sent.has(local));
 
   const push = async (records: RecordSet) => isCurrent() && api.push(code, records);
 
-  function refuse(entries: LocalRecord<HomeRecord>[], reason: Refusal) {
+  function refuse(entries: Entry[], reason: Refusal) {
     const refusals = entries.map(({ record }) => [record, reason] as const);
     store.setStatus({ refused: new Map([...store.getState().refused, ...refusals]) });
   }
@@ -32,7 +38,7 @@ export async function syncHome(store: AppStore, api: HouseholdsApi, code: string
     // Only a server that has given a mark is known to keep all of a record.
     const entries = mark && store.getState().syncFailure !== 'oldServer' ? unsent() : [];
     if (pulls > 0 && entries.length === 0) return;
-    for (const local of entries) sent.add(local);
+    for (const { local } of entries) sent.add(local);
     await pushEntries(entries, push, refuse);
 
     const snapshot = await api.changes(code, { since: remoteVersion, mark });
