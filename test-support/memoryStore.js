@@ -50,12 +50,12 @@ function createMemoryStore() {
       return share;
     },
     remove: (code) => void shares.delete(code),
-    dropOldGraves(code) {
+    forgetOldestPurged(code) {
       const records = find(code)?.records ?? new Map();
-      const graves = [...records.values()]
+      const purged = [...records.values()]
         .filter(({ version }) => version < 0)
         .sort((a, b) => a.version - b.version);
-      for (const { key } of graves.slice(10_000)) records.delete(key);
+      for (const { key } of purged.slice(10_000)) records.delete(key);
     },
     ping() {},
     close() {},

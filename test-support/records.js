@@ -52,7 +52,7 @@ function homeRecords(plan) {
 }
 
 /** The same records as storage holds them, in today's format or an earlier one. */
-function storedEntries({ household, rooms, chores }, settings, format = 3) {
+function storedEntries({ household, rooms, chores }, settings, format = 4) {
   const kept = (record) => ({ record, queued: true });
   const entries = {
     'rbc/head': { format, slot: 'test' },
@@ -69,7 +69,12 @@ function storedEntries({ household, rooms, chores }, settings, format = 3) {
       joinCode: null,
       ownerKey: null,
       remoteVersion: 0,
-      ...[{}, { history: null, unreadable: [] }, { mark: '', unreadable: [] }][format - 1],
+      ...[
+        {},
+        { history: null, unreadable: [] },
+        { mark: '', unreadable: [] },
+        { mark: null, unreadable: [] },
+      ][format - 1],
       sharingLost: false,
       createdAt: LONG_AGO,
     },
@@ -79,28 +84,23 @@ function storedEntries({ household, rooms, chores }, settings, format = 3) {
   return Object.entries(entries).map(([key, value]) => [key, JSON.stringify(value)]);
 }
 
-/** A chore with as many facts as use can give it: every part changed, and a full list of ticks by two devices. */
-function wellUsed(chore) {
-  const at = Date.parse(chore.updatedAt);
-  const stamps = Object.fromEntries(
-    ['name', 'note', 'room', 'rhythm', 'date', 'ticks'].map((part) => [part, at]),
-  );
-  const ticks = [1, 2, 3, 4, 5, 6].map((day) => [
-    day % 2 ? chore.id : chore.roomId,
-    `2026-11-0${7 - day}`,
-    `2026-11-0${7 - day}`,
-    at - day,
-  ]);
+/** A chore with as many facts as years of use give it: renamed, moved, and full lists from `phones` phones. */
+function wellUsed(chore, phones = 2) {
+  const stamp = Date.parse(chore.updatedAt);
+  const due = Date.parse(chore.dueDate) / 86_400_000;
+  const devices = Array.from({ length: phones }, (_, phone) => chore.id.slice(0, -1) + phone);
+  const latest = (count, valueOf) =>
+    Array.from({ length: count }, (_, age) => [stamp - age, age % phones, valueOf(due - 7 * (age + 1), age)]);
   const facts = {
-    at,
-    since: at - 9,
-    rank: 4_000_000_000,
-    stamps,
-    setDate: chore.dueDate,
-    setAfter: at - 1,
-    ticks,
+    stamp,
+    origin: [stamp - 99, 4_000_000_000],
+    stamps: { name: stamp, note: stamp, recurrence: stamp },
+    changes: { roomId: latest(2, () => chore.roomId) },
+    steps: latest(8, (day, age) => [age === 0 ? 'putOff' : 'weekly', day, day + 7]),
+    ticks: latest(13, (day) => [day]).slice(1),
+    devices,
   };
-  return { ...chore, lastDoneAt: new Date(at - 1).toISOString(), lastDoneBy: chore.id, facts };
+  return { ...chore, lastDoneAt: new Date(stamp - 1).toISOString(), lastDoneBy: devices[1], facts };
 }
 
 const numbered = (count, prefix = 'Chore') =>

@@ -27,7 +27,8 @@ function contract(open) {
 
   test('a shared home comes back whole to whoever has its code', async () => {
     const home = homeRecords({ '<b>台所</b>': [{ name: '🧹 "$&" \\ %{count}', note: 'a\nb\u0000\ud800' }] });
-    const shared = await api.share({ ...home, extra: 1, rooms: [{ ...home.rooms[0], extra: 1 }] });
+    home.rooms[0].fromALaterRelease = { roomId: [1] };
+    const shared = await api.share({ ...home, extra: 1 });
     expect(shared).toMatchObject({
       status: 201,
       body: { joinCode: expect.stringMatching(/^[A-HJKMNP-Z2-9]{8}$/) },
@@ -36,6 +37,8 @@ function contract(open) {
     expect(joined.body).toEqual({
       ...home,
       full: true,
+      format: 4,
+      purgedVersion: 0,
       remoteVersion: shared.body.remoteVersion,
       mark: shared.body.mark,
     });
@@ -61,6 +64,8 @@ function contract(open) {
     const nothing = {
       remoteVersion: version,
       mark: expect.any(String),
+      format: 4,
+      purgedVersion: 0,
       full: false,
       household: null,
       rooms: [],
@@ -138,9 +143,9 @@ function contract(open) {
     const { code, chores } = await shareHome(api, { Kitchen: ['Mop'] });
     const now = new Date('2027-01-06T12:00');
     const changes = [
-      tick(chores[0], 'A', now),
-      revise(chores[0], { name: 'Swab' }, now),
-      revise(chores[0], { note: 'Hot' }, now),
+      tick(chores[0], { by: 'A', now }),
+      revise('chores', chores[0], { name: 'Swab' }, { by: 'B', now }),
+      revise('chores', chores[0], { note: 'Hot' }, { by: 'B', now }),
     ];
     await Promise.all(changes.map((chore) => api.push(code, { chores: [chore] })));
     expect((await stored(code)).chores).toMatchObject([{ name: 'Swab', note: 'Hot', dueDate: '2027-01-13' }]);
@@ -148,7 +153,7 @@ function contract(open) {
 
   test('a program that passes facts on unread changes the record whole, and gets it back as the spec has it', async () => {
     const { code, chores } = await shareHome(api, { Kitchen: ['Mop'] });
-    const ticked = tick(chores[0], 'A', new Date('2027-01-06T12:00'));
+    const ticked = tick(chores[0], { by: 'A', now: new Date('2027-01-06T12:00') });
     const { facts, ...changed } = later(ticked, {
       dueDate: '2027-01-06',
       lastDoneAt: null,
@@ -188,13 +193,13 @@ function contract(open) {
 
   test('after 30 days a deleted record’s text is gone, and its deletion still stands', async () => {
     const { code, chores } = await shareHome(api, { Kitchen: ['A secret'] });
-    await api.push(code, { chores: [tombstoneOf(chores[0], new Date())] });
+    await api.push(code, { chores: [tombstoneOf('chores', chores[0], { by: 'A', now: new Date() })] });
     await purgeIn(TOMBSTONE_LIFE_MS + 1);
     await store.update(code, [`chores/${chores[0].id}`], (slice) => {
       expect(slice.records).toMatchObject([{ json: expect.not.stringContaining('secret') }]);
       return { ...slice, records: [] };
     });
-    await api.push(code, { chores: [tick(chores[0], 'A', new Date(Date.now() + 9000))] });
+    await api.push(code, { chores: [tick(chores[0], { by: 'A', now: new Date(Date.now() + 9000) })] });
     expect((await stored(code)).chores).toMatchObject([{ deleted: true }]);
   });
 

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { tick } from '@room-based-chore/core';
+import { snapshotSchema, tick, ticksOf } from '@room-based-chore/core';
 import Sqlite from 'better-sqlite3';
 import mongoose from 'mongoose';
 import { apiCalls } from '../../test-support/apiCalls';
@@ -42,9 +42,11 @@ async function expectOpensWhole(server, schema) {
   const [{ code, version }] = shares;
   const { body } = await server.join(code);
   const live = records
-    .filter(({ tombstonedAt }) => tombstonedAt === null)
-    .map(({ json }) => JSON.parse(json));
+    .filter((row) => row.tombstonedAt === null && row.version > 0)
+    .map(({ json }) => ({ ...JSON.parse(json), facts: undefined }))
+    .map((fields) => expect.objectContaining(JSON.parse(JSON.stringify(fields))));
   expect([body.household, ...body.rooms, ...body.chores]).toEqual(expect.arrayContaining(live));
+  expect(snapshotSchema.parse(body).unreadable).toEqual([]);
   expect((await server.push(code, { chores: [aChore()] })).body.remoteVersion).toBe(version + 1);
   expect((await server.changes(code, `${version}&mark=${body.mark}`)).body).toMatchObject({
     full: false,
@@ -110,9 +112,32 @@ test('a database of schema 1 opens whole, and its old tombstones are purged at s
   });
 });
 
-test.each([1, 2])('a database of schema %d opens whole, and takes pushes', async (schema) => {
+test.each([1, 2, 3])('a database of schema %d opens whole, and takes pushes', async (schema) => {
   inDatabase(fixture(schema));
   await expectOpensWhole(await start(), schema);
+});
+
+test('on a database of schema 3, old records merge, purged ones stay deleted, and 1.2.0’s own changes are refused', async () => {
+  inDatabase(fixture(3));
+  const [server, { shares, records }] = [await start(), rowsOf(3)];
+  const [{ code }] = shares;
+  const old = JSON.parse(records.find(({ json }) => json.includes('"Ticked"')).json);
+  const purged = aChore({
+    id: records.find(({ version }) => version < 0).key.split('/')[1],
+    updatedAt: '2026-11-01T08:00:00.000Z',
+  });
+  const chores = async () => (await server.join(code)).body.chores;
+  const find = async ({ id }) => (await chores()).find((chore) => chore.id === id);
+
+  expect(await server.push(code, { chores: [old] })).toMatchObject(failure(400, 'invalid'));
+  await server.push(code, {
+    chores: [purged, tick(await find(old), { by: 'A', now: new Date('2027-01-06T12:00') })],
+  });
+  expect([(await find(purged)).deleted, ticksOf(await find(old)).length]).toEqual([true, 7]);
+
+  const passedOn = { ...old, name: 'Changed whole', updatedAt: '2027-01-07T12:00:00.000Z' };
+  await server.push(code, { chores: [passedOn] });
+  expect(await find(old)).toEqual({ ...passedOn, facts: undefined });
 });
 
 test('a household’s size on disk doesn’t grow with its ticks', async () => {
@@ -120,7 +145,7 @@ test('a household’s size on disk doesn’t grow with its ticks', async () => {
   let { code, chores } = await shareHome(server, { Kitchen: numbered(10) });
   async function sizeAfter(firstDay, days) {
     for (let day = firstDay; day < firstDay + days; day++) {
-      chores = chores.map((chore) => tick(chore, 'device', new Date(2027, 0, 6 + day)));
+      chores = chores.map((chore) => tick(chore, { by: 'device', now: new Date(2027, 0, 6 + day) }));
       await Promise.all(chores.map((chore) => server.push(code, { chores: [chore] })));
     }
     await server.stop();
@@ -226,7 +251,7 @@ describeWithMongo('on MongoDB', () => {
     expect(sortedIds(seen)).toEqual(sortedIds(written));
   });
 
-  test.each([1, 2])('a database of schema %d opens whole, and takes pushes', async (schema) => {
+  test.each([1, 2, 3])('a database of schema %d opens whole, and takes pushes', async (schema) => {
     const MONGODB_URI = mongo.uri(`schema${schema}`);
     const client = await mongoose.mongo.MongoClient.connect(MONGODB_URI);
     const collections = { ...rowsOf(schema), meta: [{ _id: 'schema', version: schema }] };

@@ -1,16 +1,15 @@
 import * as fc from 'fast-check';
 import { aChore } from '../../test-support/records';
 import * as core from '../src';
-import { homeOf, homeWith, local, outcomeOf, undone, ZONES } from './support';
+import { anchorFor, choresOf, homeOf, homeWith, local, on, outcomeOf, undone, ZONES } from './support';
 
-const tickOn = (chore, day, time) => core.tick(chore, 'device', local(day, time));
+const tickOn = (chore, day, time) => core.tick(chore, on(day, time));
 const standing = (chore, day) => [core.choreState(chore, day), chore.dueDate];
 
 function editOn(chore, day, fields) {
   const home = homeOf({ Kitchen: [] });
   const placed = { ...chore, roomId: core.liveRooms(home)[0].id };
-  return core.editChore(core.commit(home, { chores: [placed] }), chore.id, fields, local(day)).changes
-    .chores[0];
+  return core.editChore(core.commit(home, { chores: [placed] }), chore.id, fields, on(day)).changes.chores[0];
 }
 
 afterEach(() => setTimeZone('UTC'));
@@ -37,7 +36,7 @@ describe.each(ZONES)('in %s', (zone) => {
     ])('a new interval works the tick of %j out again', (fields, next) => {
       const edited = editOn(tickOn(aChore(fields), '2027-01-08'), '2027-01-08', { interval: 2 });
       expect(standing(edited, '2027-01-08')).toEqual(['done', next]);
-      expect(core.untick(edited, 'device', local('2027-01-08')).dueDate).toBe(fields.dueDate);
+      expect(core.untick(edited, on('2027-01-08')).dueDate).toBe(fields.dueDate);
     });
 
     test.each([
@@ -61,8 +60,8 @@ describe.each(ZONES)('in %s', (zone) => {
     [{ recurrence: 'once' }, '2027-01-06', ['done', '2027-01-06']],
   ])('Done yesterday: %j on %s, whether it was ticked today or is held while due', (fields, day, result) => {
     for (const chore of [tickOn(aChore(fields), day, '00:20'), aChore(fields)]) {
-      const done = core.doneYesterday(chore, 'device', local(day));
-      expect([standing(done, day), core.daysDone(done)]).toEqual([result, [core.shiftDay(day, -1)]]);
+      const done = core.doneYesterday(chore, on(day));
+      expect([standing(done, day), core.daysDone(done, day)]).toEqual([result, [core.shiftDay(day, -1)]]);
     }
   });
 
@@ -71,14 +70,14 @@ describe.each(ZONES)('in %s', (zone) => {
       (chore, day) => tickOn(chore, day, '23:30'),
       aChore(),
     );
-    expect(core.daysDone(core.untick(thrice, 'device', local('2027-01-20')))).toEqual([
+    expect(core.daysDone(core.untick(thrice, on('2027-01-20')), '2027-01-20')).toEqual([
       '2027-01-13',
       '2027-01-06',
     ]);
   });
 
   describe('putting off', () => {
-    const putOff = (chore, kind, day) => core.postpone(homeWith(chore), chore, kind, local(day));
+    const putOff = (chore, kind, day) => core.postpone(homeWith(chore), chore, kind, on(day));
     const offers = (chore, day) =>
       core.postponements(homeWith(chore), chore, day).map((way) => `${way.kind} ${way.day.slice(5)}`);
     const monthly = (dueDate, fields) => ({ recurrence: 'monthly', dueDate, ...fields });
@@ -186,7 +185,7 @@ describe.each(ZONES)('in %s', (zone) => {
       fc.boolean(),
       fc.array(step, { maxLength: 20, size: 'max' }),
       (fields, keeps, steps) => {
-        const anchorDay = core.anchorFor(fields.recurrence, fields.dueDate, keeps);
+        const anchorDay = anchorFor(fields.recurrence, fields.dueDate, keeps);
         let home = homeOf({ Kitchen: [{ ...fields, anchorDay }] });
         let today = '2027-01-20';
 
@@ -198,20 +197,20 @@ describe.each(ZONES)('in %s', (zone) => {
 
         for (const { act, wait } of steps) {
           const now = local((today = core.shiftDay(today, wait)));
-          const [chore] = core.liveChores(home);
+          const [[chore], author] = [choresOf(home), on(today)];
           if (act === 'pause') {
             home = core.commit(
               home,
-              core.pause(home, chore.roomId, core.shiftDay(today, 1 + wait), now).changes,
+              core.pause(home, chore.roomId, core.shiftDay(today, 1 + wait), author).changes,
             );
             continue;
           }
           const acts = {
-            tick: () => core.tick(chore, 'device', now),
-            yesterday: () => core.doneYesterday(chore, 'device', now),
-            spread: () => core.spreadOut(home, now).changes.chores[0],
+            tick: () => core.tick(chore, author),
+            yesterday: () => core.doneYesterday(chore, author),
+            spread: () => core.spreadOut(home, author).changes.chores[0],
           };
-          const next = acts[act] ? acts[act]() : core.postpone(home, chore, act, now);
+          const next = acts[act] ? acts[act]() : core.postpone(home, chore, act, author);
           if (!next) continue;
           const onButton = core.postponements(home, chore, today).find(({ kind }) => kind === act)?.day;
           if (onButton) expect(core.dueOn(home, next)).toBe(onButton);
@@ -235,11 +234,9 @@ describe.each(ZONES)('in %s', (zone) => {
     });
     const garden = core.liveRooms(start)[0].id;
     const paused = (roomId, until) =>
-      core.commit(start, core.pause(start, roomId, until, local('2027-01-06')).changes);
+      core.commit(start, core.pause(start, roomId, until, on('2027-01-06')).changes);
     const standings = (home, day) =>
-      core
-        .liveChores(home)
-        .map((chore) => `${core.stateIn(home, chore, day)} ${core.dueOn(home, chore).slice(5)}`);
+      choresOf(home).map((chore) => `${core.stateIn(home, chore, day)} ${core.dueOn(home, chore).slice(5)}`);
     const reminderOn = (home, day) =>
       core.planReminder({ home, time: '09:00', log: core.EMPTY_REMINDER_LOG, now: local(day) }).entry;
 
@@ -262,7 +259,7 @@ describe.each(ZONES)('in %s', (zone) => {
     test('of the home leaves one reminder, for its last day, and Resume ends it early', () => {
       const home = paused(undefined, '2027-01-20');
       expect(reminderOn(home, '2027-01-06')).toMatchObject({ at: local('2027-01-20', '09:00'), dueCount: 2 });
-      const resumed = core.commit(home, core.resume(home, undefined, local('2027-01-12')).changes);
+      const resumed = core.commit(home, core.resume(home, undefined, on('2027-01-12')).changes);
       expect(standings(resumed, '2027-01-12')).toEqual(['due 01-12', 'upcoming 04-10', 'due 01-12']);
     });
 
@@ -270,7 +267,7 @@ describe.each(ZONES)('in %s', (zone) => {
       ['2027-01-06', 'notAhead'],
       ['', 'impossibleDate'],
     ])('until %j is refused', (until, kind) => {
-      expect(core.pause(start, garden, until, local('2027-01-06')).problems).toEqual({ until: { kind } });
+      expect(core.pause(start, garden, until, on('2027-01-06')).problems).toEqual({ until: { kind } });
     });
   });
 
@@ -302,16 +299,13 @@ describe.each(ZONES)('in %s', (zone) => {
     test('takes back two ticks of one day', () => {
       const twice = tickOn(tickOn(aChore(), '2027-01-06', '00:01'), '2027-01-06', '23:59');
       expect(twice.dueDate).toBe('2027-01-20');
-      expect(standing(core.untick(twice, 'device', local('2027-01-06')), '2027-01-06')).toEqual([
-        'due',
-        '2027-01-06',
-      ]);
+      expect(standing(core.untick(twice, on('2027-01-06')), '2027-01-06')).toEqual(['due', '2027-01-06']);
     });
 
     test('leaves the tick of an earlier day its date', () => {
       const monthly = aChore({ recurrence: 'monthly', anchorDay: 31, dueDate: '2027-01-31' });
       const twice = tickOn(tickOn(monthly, '2027-01-31'), '2027-02-25');
-      expect(core.untick(twice, 'device', local('2027-02-25')).dueDate).toBe('2027-02-28');
+      expect(core.untick(twice, on('2027-02-25')).dueDate).toBe('2027-02-28');
     });
   });
 });

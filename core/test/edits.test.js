@@ -1,9 +1,10 @@
 import { nextId, numbered } from '../../test-support/records';
 import * as core from '../src';
-import { homeOf, local, contextAt, named } from './support';
+import { contextAt, homeOf, local, named } from './support';
 
 const TODAY = '2027-01-06';
 const now = local(TODAY);
+const author = { by: 'device', now };
 const apply = (home, { changes }) => core.commit(home, changes);
 const roomDraft = (name) => ({ name, type: 'kitchen', color: core.PALETTE.green, icon: 'home' });
 const add = (home, fields) =>
@@ -49,9 +50,9 @@ describe('chores', () => {
 
   describe('editing one that is done', () => {
     const start = homeOf({ Kitchen: [{ name: 'Oven', recurrence: 'monthly', dueDate: '2027-01-31' }] });
-    const ticked = core.tick(named(start.chores, 'Oven'), 'device', now);
+    const ticked = core.tick(named(start.chores, 'Oven'), author);
     const edit = (fields) =>
-      core.editChore(core.commit(start, { chores: [ticked] }), ticked.id, fields, now).changes.chores?.[0];
+      core.editChore(core.commit(start, { chores: [ticked] }), ticked.id, fields, author).changes.chores?.[0];
 
     test('other fields leave the tick and the anchor', () => {
       expect(edit({ note: 'Gloves' })).toMatchObject({
@@ -92,16 +93,16 @@ describe('rooms', () => {
 
   test('deleting one deletes its chores, and a chore without a room is not counted', () => {
     const home = homeOf({ Kitchen: ['Mop', 'Sweep'], Hall: ['Dust'] });
-    const { changes } = core.deleteRoom(home, named(home.rooms, 'Kitchen').id, 'device', now);
+    const { changes } = core.deleteRoom(home, named(home.rooms, 'Kitchen').id, author);
     expect(changes.chores.map(({ deleted }) => deleted)).toEqual([true, true]);
-    expect(core.liveChores(core.commit(home, { rooms: changes.rooms })).map(({ name }) => name)).toEqual([
-      'Dust',
-    ]);
+    expect(
+      core.liveChores(core.commit(home, { rooms: changes.rooms }), TODAY).map(({ name }) => name),
+    ).toEqual(['Dust']);
   });
 
   test('a move swaps with the tile beside it, and never crosses from quiet to due', () => {
     const home = homeOf({ A: ['x'], B: [], C: ['x'], D: [] });
-    const move = (name, direction) => core.moveRoom(home, named(home.rooms, name).id, direction, now);
+    const move = (name, direction) => core.moveRoom(home, named(home.rooms, name).id, direction, author);
     expect(tiles(apply(home, move('C', -1)))).toEqual(['C', 'A', 'B', 'D']);
     expect(move('C', -1).changes.rooms).toHaveLength(1);
     expect(move('B', -1).changes).toEqual({});
@@ -111,7 +112,7 @@ describe('rooms', () => {
     let home = homeOf({});
     for (const name of 'ABCDE') home = apply(home, core.addRoom(home, nextId(), roomDraft(name), now));
     for (const direction of [-1, -1, -1, -1, 1]) {
-      const moved = core.moveRoom(home, named(home.rooms, 'E').id, direction, now);
+      const moved = core.moveRoom(home, named(home.rooms, 'E').id, direction, author);
       expect(moved.changes.rooms).toMatchObject([{ name: 'E' }]);
       home = apply(home, moved);
     }
@@ -120,7 +121,7 @@ describe('rooms', () => {
 
   test('a move works where two phones gave rooms one place', () => {
     const home = homeOf({ A: { sortOrder: 0 }, B: { sortOrder: 0 }, C: { sortOrder: 0 } });
-    expect(tiles(apply(home, core.moveRoom(home, named(home.rooms, 'A').id, 1, now)))).toEqual([
+    expect(tiles(apply(home, core.moveRoom(home, named(home.rooms, 'A').id, 1, author)))).toEqual([
       'B',
       'A',
       'C',

@@ -1,10 +1,13 @@
 import { homeRecords, nextId } from '../../test-support/records';
-import { commit, emptyHome, undo } from '../src';
+import { anchorDayOf, commit, emptyHome, recordsOf, rhythmFrom, undo } from '../src';
 
 export const ZONES = ['UTC', 'America/New_York', 'America/Santiago', 'Pacific/Auckland'];
 
 /** A wall-clock time in the zone that the test has set. */
 export const local = (day, time = '10:00') => new Date(`${day}T${time}`);
+
+/** A device, at a wall-clock time. */
+export const on = (day, time, by = 'device') => ({ by, now: local(day, time) });
 
 export const contextAt = (now) => ({ now, newId: nextId });
 
@@ -16,16 +19,22 @@ export function homeOf(plan) {
 /** The chore after Undo, without what it says of how it came to be so. */
 export function undone(before, after, now) {
   const home = commit(homeOf({}), { chores: [after] });
-  return outcomeOf(undo(home, [{ before, after }], now).changes.chores[0] ?? after);
+  return outcomeOf(undo(home, [{ kind: 'chores', before, after }], now).changes.chores[0] ?? after);
 }
 
-export const outcomeOf = ({ facts, updatedAt, ...fields }) => fields;
+export const outcomeOf = ({ facts, updatedAt, monthDay, weekdays, seriesStart, ...fields }) => fields;
 
 /** A home that holds just this chore, in a room of its own. */
 export function homeWith(chore) {
   const home = homeOf({ Kitchen: { id: chore.roomId } });
   return commit(home, { chores: [chore] });
 }
+
+export const choresOf = (home) => recordsOf(home.chores).filter(({ deleted }) => !deleted);
+
+/** The spec's `anchorDay` for a new chore. */
+export const anchorFor = (recurrence, dueDate, keepsWeekday) =>
+  anchorDayOf(rhythmFrom({ recurrence, keepsWeekday }, dueDate));
 
 export const named = (table, name) =>
   [...table.values()].map(({ record }) => record).find((record) => record.name === name);

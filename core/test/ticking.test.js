@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import { aChore } from '../../test-support/records';
 import {
-  anchorFor,
   choreSchema,
   choreState,
   commit,
@@ -15,9 +14,9 @@ import {
   untick,
 } from '../src';
 import ticks from './fixtures/ticks.json';
-import { homeOf, local, named, outcomeOf, undone, ZONES } from './support';
+import { anchorFor, homeOf, local, named, on, outcomeOf, undone, ZONES } from './support';
 
-const tickOn = (chore, day, time) => tick(chore, 'device', local(day, time));
+const tickOn = (chore, day, time) => tick(chore, on(day, time));
 const monthly = (dueDate, anchorDay = null) => aChore({ recurrence: 'monthly', dueDate, anchorDay });
 
 afterEach(() => setTimeZone('UTC'));
@@ -90,7 +89,7 @@ describe('real life', () => {
     const home = homeOf({
       Kitchen: [{ name: 'Oven', recurrence: 'monthly', anchorDay: 31, dueDate: '2027-02-28' }],
     });
-    const [renamed] = editChore(home, named(home.chores, 'Oven').id, { name: 'Stove' }, local('2027-02-28'))
+    const [renamed] = editChore(home, named(home.chores, 'Oven').id, { name: 'Stove' }, on('2027-02-28'))
       .changes.chores;
     expect(tickOn(renamed, '2027-02-28').dueDate).toBe('2027-03-31');
   });
@@ -99,7 +98,7 @@ describe('real life', () => {
     let home = homeOf({ Kitchen: [{ name: 'Mop', dueDate: '2026-12-30' }] });
     const { id } = named(home.chores, 'Mop');
     home = commit(home, { chores: [tickOn(named(home.chores, 'Mop'), '2026-12-30')] });
-    home = commit(home, editChore(home, id, { recurrence: 'once' }, local('2027-01-06')).changes);
+    home = commit(home, editChore(home, id, { recurrence: 'once' }, on('2027-01-06')).changes);
     const chore = named(tidyHome(home, local('2027-01-06')).chores, 'Mop');
     expect([chore.deleted, choreState(chore, '2027-01-06')]).toEqual([false, 'due']);
   });
@@ -125,7 +124,7 @@ test('undoing "Done again" puts the first tick back, and "Not done" clears it', 
   const first = tickOn(monthly('2027-01-31'), '2027-01-31');
   const again = tickOn(first, '2027-01-31', '11:00');
   expect(undone(first, again, local('2027-01-31', '11:00'))).toEqual(outcomeOf(first));
-  expect(untick(again, 'device', local('2027-01-31'))).toMatchObject({
+  expect(untick(again, on('2027-01-31'))).toMatchObject({
     dueDate: '2027-01-31',
     lastDoneAt: null,
     prevDueDate: null,

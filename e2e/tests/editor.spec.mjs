@@ -19,7 +19,7 @@ test.describe('in a small home', () => {
     await app.openRoom('Kitchen');
     await app.expectRow(name, 'Every 3 months · next: 2 Feb · <i>Gloves</i>');
     await app.tick(name);
-    await expect(app.page.getByRole('status')).toContainText(`Done: ${name}`);
+    await expect(app.page.getByRole('status')).toContainText(`${name}Done`);
   });
 
   test('bad input gets a message beside its field, and what was typed stays', async ({ app }) => {
@@ -55,7 +55,7 @@ test.describe('in a small home', () => {
     await app.field('Room').selectOption({ label: 'Hall' });
     await app.press('Save');
     await app.expectChores(['Sweep']);
-    await expect(app.page.getByRole('status')).toContainText('Moved: MopNow in Hall');
+    await expect(app.page.getByRole('status')).toContainText('MopMoved to Hall');
     await app.press('Back');
     await app.expectTiles(['Kitchen, 1 due', 'Hall, 1 due']);
     await app.press('Undo');
@@ -76,7 +76,7 @@ test.describe('in a small home', () => {
     await app.field('Note').fill('Hot water');
     await app.field('Room').selectOption({ label: 'Hall' });
     await app.choose('Tomorrow');
-    await expect(app.page.getByRole('status')).toContainText('Moved: MopNow in Hall · Back tomorrow');
+    await expect(app.page.getByRole('status')).toContainText('MopMoved to Hall · Back tomorrow');
     await app.press('Undo');
     await app.expectRow('Mop', 'Weekly · Hot water');
   });

@@ -1,4 +1,11 @@
-import { aChore, homeRecords, numbered, storedEntries, wellUsed } from '../../test-support/records.js';
+import {
+  aChore,
+  homeRecords,
+  nextId,
+  numbered,
+  storedEntries,
+  wellUsed,
+} from '../../test-support/records.js';
 import { at } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 
@@ -22,14 +29,30 @@ async function expectTickIsKept(app, entries) {
   await expect(app.tile('Room 1').first()).toHaveAccessibleName('Room 1, 19 due');
 }
 
+const updatedAt = '2027-01-05T10:00:00.000Z';
+
 test('a well-used home at the stated limits fits, with 1,000 tombstones too', async ({ app }) => {
   const home = aFullHome();
-  const updatedAt = '2027-01-05T10:00:00.000Z';
   const tombstones = numbered(1000).map(() => aChore({ deleted: true, updatedAt }));
   await expectTickIsKept(
     app,
-    storedEntries({ ...home, chores: [...home.chores, ...tombstones].map(wellUsed) }),
+    storedEntries({ ...home, chores: [...home.chores, ...tombstones].map((chore) => wellUsed(chore)) }),
   );
+});
+
+test('so does one that eight phones have used for years, with all that is left of old deletions', async ({
+  app,
+}) => {
+  const home = aFullHome();
+  const stamp = Date.parse(updatedAt);
+  const purged = home.chores.map(() => [
+    nextId(),
+    { deletions: [[stamp, 0, { lastMove: stamp }]], devices: [nextId()] },
+  ]);
+  await expectTickIsKept(app, [
+    ...storedEntries({ ...home, chores: home.chores.map((chore) => wellUsed(chore, 8)) }),
+    ['rbc/home/test/purged', JSON.stringify(purged)],
+  ]);
 });
 
 test('a tab that was away reads storage before midnight cleans up its one-off', async ({

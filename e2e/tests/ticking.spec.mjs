@@ -30,7 +30,7 @@ test('checks 3 and 4: a weekly chore strikes through and sinks, and Undo brings 
   await expectStrike(app, 'Dust', 'line-through');
   await app.expectRow('Dust', 'done today · next: Wed 13 Jan');
   await app.expectRow('Oven', 'Weekly · next: 2 Feb 2028');
-  await expect(app.page.getByRole('status')).toContainText('Done: DustBack Wed 13 Jan');
+  await expect(app.page.getByRole('status')).toContainText('DustDone · Back Wed 13 Jan');
 
   await app.press('Undo');
   await app.expectChores(['Dust', 'Mop', 'Oven']);

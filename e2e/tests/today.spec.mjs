@@ -165,7 +165,7 @@ test('deleting a chore or a room has Undo, and in a shared home says that it goe
   await app.press('Options for Kitchen', 'Delete');
   await expect(app.page.getByRole('alertdialog')).toContainText('for everyone');
   await app.answer('Delete');
-  await expect(app.page.getByRole('status')).toContainText('Deleted: Kitchen');
+  await expect(app.page.getByRole('status')).toContainText('KitchenDeleted');
   await app.press('Undo', 'Kitchen, 2 due');
   await app.edit('Mop');
   await app.press('Delete');

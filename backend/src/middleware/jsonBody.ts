@@ -7,7 +7,7 @@ export const RECORDS_BODY_BYTES = 8 * 1024 * 1024;
 export const JOIN_BODY_BYTES = 8 * 1024;
 
 const DEEPEST = 32;
-const MOST_VALUES = LIMITS.sharedRecords * 32;
+const MOST_VALUES = LIMITS.sharedRecords * 64;
 
 const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\,[]{}');
 

@@ -28,6 +28,14 @@ export function checked<T>(schema: z.ZodMiniType<T>, value: unknown, ...within: 
 
 const optionalHouseholdSchema = z.nullish(householdSchema);
 
+/** A program that passes facts on unread may hold some from release 1.2.0. Once it has changed the record they mean nothing. */
+function withoutOutdatedFacts(sent: unknown): unknown {
+  const { facts, updatedAt = '' } = (sent ?? {}) as { facts?: { at?: unknown } | null; updatedAt?: unknown };
+  const isOutdated =
+    typeof facts?.at === 'number' && typeof updatedAt === 'string' && facts.at !== Date.parse(updatedAt);
+  return isOutdated ? { ...(sent as object), facts: undefined } : sent;
+}
+
 const listSchema = z.array(z.unknown());
 
 const envelopeSchema = z.object({
@@ -41,9 +49,11 @@ export function checkedRecords(body: unknown): RecordSet & RecordLists {
   if (LIST_KINDS.reduce((sum, kind) => sum + sent[kind].length, 0) > LIMITS.sharedRecords)
     throw tooManyRecords();
   return {
-    household: checked(optionalHouseholdSchema, sent.household, 'household'),
+    household: checked(optionalHouseholdSchema, withoutOutdatedFacts(sent.household), 'household'),
     ...perList<RecordLists>((kind) =>
-      sent[kind].map((record, index) => checked<HomeRecord>(KINDS[kind].schema, record, kind, index)),
+      sent[kind].map((record, index) =>
+        checked<HomeRecord>(KINDS[kind].schema, withoutOutdatedFacts(record), kind, index),
+      ),
     ),
   };
 }

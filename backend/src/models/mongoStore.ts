@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose, { type ClientSession } from 'mongoose';
 import { connectToMongo } from './mongoSchema';
-import { FIRST_MARK, GRAVES_KEPT, type Share, type ShareSlice, type ShareStore } from './shareStore';
+import { FIRST_MARK, PURGED_KEPT, type Share, type ShareSlice, type ShareStore } from './shareStore';
 
 const DUPLICATE_KEY = 11000;
 // Shares of earlier schemas lack these, and a backup of one can be restored under a running server.
@@ -99,11 +99,11 @@ export async function openMongoStore(uri: string): Promise<ShareStore> {
         await Records.deleteMany({ code }, { session });
       }),
 
-    dropOldGraves: (code) =>
+    forgetOldestPurged: (code) =>
       inTurn(code, async (session) => {
         const old = await Records.find({ code, version: { $lt: 0 } }, { key: 1 }, { session })
           .sort({ version: 1 })
-          .skip(GRAVES_KEPT)
+          .skip(PURGED_KEPT)
           .lean();
         await Records.deleteMany({ code, key: { $in: old.map(({ key }) => key) } }, { session });
       }),

@@ -1,11 +1,11 @@
 import { LIMITS } from '@room-based-chore/core';
 
-export const SCHEMA_VERSION = 3;
+export const SCHEMA_VERSION = 4;
 
 /** The mark of the version at which a share came from an earlier schema. */
 export const FIRST_MARK = 'first';
 
-export const GRAVES_KEPT = LIMITS.sharedRecords;
+export const PURGED_KEPT = LIMITS.sharedRecords;
 
 /** One shared household. */
 export interface Share {
@@ -23,16 +23,16 @@ export interface Share {
 }
 
 export interface StoredRecord {
-  /** `household`, `rooms/<id>` or `chores/<id>`. */
+  /** `household`, or a kind and an id, as in `rooms/<id>`. */
   key: string;
-  /** The share's version when this record last changed. It is negated for a grave, which no snapshot holds. */
+  /** The share's version when this record last changed. It is negated once the record is purged, and no snapshot holds it. */
   version: number;
   json: string;
-  /** When the server received the deletion, in milliseconds; null for a live record or a grave. */
+  /** When the server received the deletion, in milliseconds; null for a live or a purged record. */
   tombstonedAt: number | null;
 }
 
-export const isGrave = ({ version }: StoredRecord): boolean => version < 0;
+export const isPurged = ({ version }: StoredRecord): boolean => version < 0;
 
 export interface ShareSlice {
   share: Share;
@@ -62,8 +62,8 @@ export interface ShareStore {
     decide: (current: ShareSlice) => ShareSlice,
   ): Promise<Share | undefined>;
   remove(code: string): Promise<void>;
-  /** Leaves a share its newest `GRAVES_KEPT`. */
-  dropOldGraves(code: string): Promise<void>;
+  /** Leaves a share the newest `PURGED_KEPT` of its purged records. */
+  forgetOldestPurged(code: string): Promise<void>;
   /** Rejects unless the database can be written. */
   ping(): Promise<void>;
   close(): Promise<void>;

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import Sqlite, { type Database } from 'better-sqlite3';
 import { assertKnownSchema, FIRST_MARK, SCHEMA_VERSION } from './shareStore';
 
-/** Each takes the database from the version at its index to the next. */
+/** Each takes the database from the version at its index to the next. Schema 4 changed only what rows hold. */
 const MIGRATIONS = [
   `
   CREATE TABLE shares (

@@ -1,6 +1,6 @@
 import { createGroupCommit } from './groupCommit';
 import {
-  GRAVES_KEPT,
+  PURGED_KEPT,
   SCHEMA_VERSION,
   type Share,
   type ShareStore,
@@ -34,9 +34,9 @@ export function openSqliteStore(dataDir: string): ShareStore {
     tombstones: db.prepare<[number], { code: string; key: string }>(
       'SELECT code, key FROM records WHERE tombstonedAt < ?',
     ),
-    dropOldGraves: db.prepare<[string]>(`
+    forgetOldestPurged: db.prepare<[string]>(`
       DELETE FROM records WHERE rowid IN (
-        SELECT rowid FROM records WHERE code = ? AND version < 0 ORDER BY version LIMIT -1 OFFSET ${GRAVES_KEPT}
+        SELECT rowid FROM records WHERE code = ? AND version < 0 ORDER BY version LIMIT -1 OFFSET ${PURGED_KEPT}
       )`),
     countSince: db
       .prepare<[string, number], number>('SELECT count(*) FROM records WHERE code = ? AND version > ?')
@@ -84,7 +84,7 @@ export function openSqliteStore(dataDir: string): ShareStore {
       db.pragma('wal_checkpoint(TRUNCATE)');
     },
 
-    dropOldGraves: (code) => write(() => void sql.dropOldGraves.run(code)),
+    forgetOldestPurged: (code) => write(() => void sql.forgetOldestPurged.run(code)),
 
     // The same value, but written all the same.
     ping: () => write(() => void db.pragma(`user_version = ${SCHEMA_VERSION}`)),

@@ -10,7 +10,7 @@ import {
 } from '@room-based-chore/core';
 import type { Share, ShareStore } from '../models/shareStore';
 import { ApiError, found } from './apiError';
-import { markOf } from './marks';
+import { versionOf } from './marks';
 import { keyRecords, mergePush } from './mergePush';
 
 const hashOf = (ownerKey: string) => createHash('sha256').update(ownerKey).digest('hex');
@@ -20,8 +20,6 @@ const drawCode = () =>
     { length: JOIN_CODE_LENGTH },
     () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)],
   ).join('');
-
-const replyFor = (share: Share): PushReply => ({ remoteVersion: share.version, mark: markOf(share) ?? '' });
 
 export function createHouseholds(store: ShareStore, now: () => number = Date.now) {
   /** Being asked about keeps a household alive. That is noted once a day, so that a poll seldom writes. */
@@ -37,7 +35,7 @@ export function createHouseholds(store: ShareStore, now: () => number = Date.now
     const written = await store.update(code, [...pushed.keys()], (current) =>
       mergePush(current, pushed, now()),
     );
-    return replyFor(found(written));
+    return versionOf(found(written));
   }
 
   async function share(ownerKey: string, home: WholeHome): Promise<ShareReply> {
@@ -56,7 +54,7 @@ export function createHouseholds(store: ShareStore, now: () => number = Date.now
     };
     const slice = mergePush({ share: blank, records: [] }, keyRecords(home), now());
     const created = await store.create(slice);
-    return created ? { joinCode: blank.code, ...replyFor(slice.share) } : share(ownerKey, home);
+    return created ? { joinCode: blank.code, ...versionOf(slice.share) } : share(ownerKey, home);
   }
 
   async function revoke({ code, ownerKeyHash }: Share, ownerKey: string): Promise<void> {

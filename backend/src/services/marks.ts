@@ -1,3 +1,4 @@
+import { type PushReply, WIRE_FORMAT } from '@room-based-chore/core';
 import { randomInt } from 'node:crypto';
 import { FIRST_MARK, type Share } from '../models/shareStore';
 
@@ -23,3 +24,10 @@ export function markOf({ version: latest, marks }: Share, version = latest): str
   const end = marks.length - (latest - version) * LENGTH;
   return end >= LENGTH && end <= marks.length ? marks.slice(end - LENGTH, end) : undefined;
 }
+
+/** How every reply names the share's version. */
+export const versionOf = (share: Share): PushReply => ({
+  remoteVersion: share.version,
+  mark: markOf(share) ?? '',
+  format: WIRE_FORMAT,
+});

@@ -1,23 +1,19 @@
 import {
-  type Grave,
-  type HomeRecord,
+  hasFacts,
   isDeleted,
   isSameData,
-  isWhole,
-  type Kind,
   type KindedRecord,
+  KINDS,
   LIMITS,
   merge,
-  mergeWithGrave,
+  mergeWithPurged,
   type RecordSet,
   recordsIn,
 } from '@room-based-chore/core';
-import { isGrave, type ShareSlice, type StoredRecord } from '../models/shareStore';
+import { isPurged, type ShareSlice, type StoredRecord } from '../models/shareStore';
 import { ApiError } from './apiError';
 import { withNextVersion } from './marks';
-
-/** With no id, what the keys of that kind start with. */
-export const keyOf = (kind: Kind, id = ''): string => (kind === 'household' ? kind : `${kind}/${id}`);
+import { keyOf, purgedIn, recordIn } from './storedRecords';
 
 export const tooManyRecords = () =>
   new ApiError(
@@ -30,8 +26,8 @@ export function keyRecords(records: RecordSet): Map<string, KindedRecord> {
   const byKey = new Map<string, KindedRecord>();
   for (const { kind, record: sent } of recordsIn(records)) {
     const key = keyOf(kind, sent.id);
-    const record = sent.facts && isWhole(sent) ? { ...sent, facts: undefined } : sent;
-    byKey.set(key, { kind, record: merge(byKey.get(key)?.record ?? record, record) });
+    const record = sent.facts && !hasFacts(sent) ? { ...sent, facts: undefined } : sent;
+    byKey.set(key, { kind, record: merge(kind, byKey.get(key)?.record ?? record, record) });
   }
   return byKey;
 }
@@ -48,9 +44,12 @@ export function mergePush(
 
   for (const [key, { kind, record: sent }] of pushed) {
     const row = stored.get(key);
-    const held = row && !isGrave(row) ? (JSON.parse(row.json) as HomeRecord) : undefined;
-    const record = held ? merge(held, sent) : mergeWithGrave(sent, row && (JSON.parse(row.json) as Grave));
+    const held = row && !isPurged(row) ? recordIn(row).record : undefined;
+    const record = held ? merge(kind, held, sent) : mergeWithPurged(kind, sent, row && purgedIn(row));
     if (isSameData(record, held)) continue;
+    // Two copies can each be within the limit on unknown fields, and not both together.
+    if (record !== sent && !KINDS[kind].schema.safeParse(record).success)
+      throw new ApiError('invalid', `${key}: merged with what is stored, it would be too large to read.`);
     if (!held && kind !== 'household') recordCount++;
     const tombstonedAt = isDeleted({ kind, record }) ? (row?.tombstonedAt ?? now) : null;
     changed.push({ key, version: share.version + 1, json: JSON.stringify(record), tombstonedAt });

@@ -1,8 +1,8 @@
 import { type Cursor, type Kind, LIST_KINDS } from '@room-based-chore/core';
 import type { Share, ShareSlice, ShareStore } from '../models/shareStore';
 import { ApiError, found } from './apiError';
-import { markOf } from './marks';
-import { keyOf } from './mergePush';
+import { markOf, versionOf } from './marks';
+import { jsonIn, keyOf } from './storedRecords';
 
 /** Below this many records, a share is small enough not to be worth counting its changes. */
 export const FEW_RECORDS = 64;
@@ -22,11 +22,9 @@ function* listJson(name: string, items: string[]): Generator<string> {
   yield ']';
 }
 
-/** Records are stored as checked JSON, so a snapshot is put together without parsing them again. */
 function* snapshotJson({ share, records }: ShareSlice, full: boolean): Generator<string> {
-  const under = (kind: Kind) =>
-    records.filter(({ key }) => key.startsWith(keyOf(kind))).map(({ json }) => json);
-  const head = { remoteVersion: share.version, mark: markOf(share), full };
+  const under = (kind: Kind) => records.filter(({ key }) => key.startsWith(keyOf(kind))).map(jsonIn);
+  const head = { ...versionOf(share), purgedVersion: share.purgedVersion, full };
   yield `${JSON.stringify(head).slice(0, -1)},"household":${under('household')[0] ?? 'null'}`;
   for (const kind of LIST_KINDS) yield* listJson(kind, under(kind));
   yield '}';

@@ -1,19 +1,20 @@
-import { DAY_MS, graveOf, type HomeRecord, TOMBSTONE_LIFE_MS } from '@room-based-chore/core';
+import { DAY_MS, purgedOf, TOMBSTONE_LIFE_MS } from '@room-based-chore/core';
 import type { ShareSlice, ShareStore } from '../models/shareStore';
+import { recordIn } from './storedRecords';
 
 /** How long a household that no device asks about is kept. */
 export const SHARE_LIFE_MS = 2 * 365 * DAY_MS;
 
 /** Those of the records that are old tombstones, each with its text gone. */
-function bury({ share, records }: ShareSlice, before: number): ShareSlice {
+function withoutText({ share, records }: ShareSlice, before: number): ShareSlice {
   const old = records.filter(({ tombstonedAt }) => tombstonedAt !== null && tombstonedAt < before);
   const purgedVersion = old.reduce((newest, { version }) => Math.max(newest, version), share.purgedVersion);
   return {
     share: { ...share, purgedVersion, recordCount: share.recordCount - old.length },
-    records: old.map(({ key, version, json }) => ({
-      key,
-      version: -version,
-      json: JSON.stringify(graveOf(JSON.parse(json) as HomeRecord)),
+    records: old.map((row) => ({
+      key: row.key,
+      version: -row.version,
+      json: JSON.stringify(purgedOf(recordIn(row))),
       tombstonedAt: null,
     })),
   };
@@ -27,7 +28,7 @@ export async function purge(store: ShareStore, now: number): Promise<void> {
   for (const { code, key } of await store.findTombstones(before))
     if (!keysByCode.get(code)?.push(key)) keysByCode.set(code, [key]);
   for (const [code, keys] of keysByCode) {
-    await store.update(code, keys, (current) => bury(current, before));
-    await store.dropOldGraves(code);
+    await store.update(code, keys, (current) => withoutText(current, before));
+    await store.forgetOldestPurged(code);
   }
 }

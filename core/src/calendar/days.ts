@@ -3,7 +3,8 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 /** A calendar day, `YYYY-MM-DD`. Days order as text. */
 export type Day = string;
 
-const LAST_DAY = '9999-12-31';
+export const FIRST_DAY = '0000-01-01';
+export const LAST_DAY = '9999-12-31';
 const HOUR_MS = 3_600_000;
 const MINUTES_A_DAY = 24 * 60;
 
@@ -12,10 +13,11 @@ export const DAY_MS = 24 * HOUR_MS;
 const padded = (number: number, length = 2) => String(number).padStart(length, '0');
 
 /** The device-local day of an instant. */
-export const dayOf = (instant: Date): Day =>
-  instant.getFullYear() > 9999
-    ? LAST_DAY
-    : `${padded(instant.getFullYear(), 4)}-${padded(instant.getMonth() + 1)}-${padded(instant.getDate())}`;
+export function dayOf(instant: Date): Day {
+  const year = instant.getFullYear();
+  if (year < 0 || year > 9999) return year < 0 ? FIRST_DAY : LAST_DAY;
+  return `${padded(year, 4)}-${padded(instant.getMonth() + 1)}-${padded(instant.getDate())}`;
+}
 
 /** The device-local `HH:mm` of an instant. */
 export const timeOf = (instant: Date): string =>
@@ -26,15 +28,24 @@ export const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 
 // A day on its own parses as UTC, where every day is as long as the next.
 
-export const shiftDay = (day: Day, days: number): Day =>
-  new Date(Math.min(Date.parse(day) + days * DAY_MS, Date.parse(LAST_DAY))).toISOString().slice(0, 10);
+/** Days since 1970. */
+export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
 
-export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+const [FIRST_NUMBER, LAST_NUMBER] = [dayNumber(FIRST_DAY), dayNumber(LAST_DAY)];
+
+export const dayNumbered = (number: number): Day =>
+  new Date(Math.max(FIRST_NUMBER, Math.min(number, LAST_NUMBER)) * DAY_MS).toISOString().slice(0, 10);
+
+export const shiftDay = (day: Day, days: number): Day => dayNumbered(dayNumber(day) + days);
+
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
 
 /** From 1 for Monday to 7 for Sunday. */
 export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7;
 
 export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
+
+export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
 
 export const dayOfMonth = (day: Day): number => Number(day.slice(8));
 

@@ -2,10 +2,12 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
-import type { Chore, Recurrence } from '../records/records';
+import type { Recurrence } from '../records/facts';
+import type { Chore } from '../records/records';
 import { type Day, dayOf, dayOfMonth, daysBetween, laterDay, noonOf, shiftDay, weekdayOf } from './days';
 
-type Rhythm = Pick<Chore, 'recurrence' | 'interval' | 'anchorDay' | 'dueDate'> & { seriesDay?: Day };
+/** How a chore repeats. It has only the parts that count under its unit. */
+export type Rhythm = Pick<Chore, 'recurrence' | 'interval' | 'monthDay' | 'weekdays' | 'seriesStart'>;
 
 export const countsInMonths = (recurrence: Recurrence): boolean =>
   recurrence === 'monthly' || recurrence === 'yearly';
@@ -18,23 +20,30 @@ export const periodOf = ({ recurrence, interval }: Rhythm): number => DAYS_IN[re
 
 export const monthsIn = ({ recurrence, interval }: Rhythm): number => MONTHS_IN[recurrence] * interval;
 
-export function anchorFor(recurrence: Recurrence, dueDate: Day, keepsWeekday = false): number | null {
-  if (recurrence === 'weekly') return keepsWeekday ? weekdayOf(dueDate) : null;
-  return countsInMonths(recurrence) ? dayOfMonth(dueDate) : null;
+/** The spec's one field for a rhythm's days. */
+export const anchorDayOf = ({ recurrence, monthDay, weekdays }: Rhythm): number | null =>
+  (countsInMonths(recurrence) ? monthDay : recurrence === 'weekly' ? weekdays?.[0] : null) ?? null;
+
+/** `anchorDay` has the last word, since a program that knows only the spec may have changed it. */
+export function rhythmOf({ recurrence, interval, anchorDay, weekdays, seriesStart }: Chore): Rhythm {
+  if (anchorDay === null) return { recurrence, interval };
+  if (countsInMonths(recurrence)) return { recurrence, interval, monthDay: anchorDay };
+  if (recurrence !== 'weekly' || anchorDay > 7) return { recurrence, interval };
+  return {
+    recurrence,
+    interval,
+    weekdays: weekdays?.includes(anchorDay) ? weekdays : [anchorDay],
+    seriesStart,
+  };
 }
 
-/** The anchor that a chore must carry once its date is no longer the one that implies it. */
-export const anchorOf = (chore: Rhythm): number | null =>
-  chore.anchorDay ?? anchorFor(chore.recurrence, chore.dueDate);
-
-/** The weekday that a weekly chore is kept to, if it is. */
-export const keptWeekday = ({ recurrence, anchorDay }: Rhythm): number | null =>
-  recurrence === 'weekly' && anchorDay !== null && anchorDay <= 7 ? anchorDay : null;
-
-/** For a chore kept to a weekday, the last such day on or before its date. */
-export function seriesDayOf(rhythm: Rhythm): Day | undefined {
-  const weekday = keptWeekday(rhythm);
-  return weekday ? shiftDay(rhythm.dueDate, -((weekdayOf(rhythm.dueDate) - weekday + 7) % 7)) : undefined;
+/** The rhythm with what it leaves open taken from `due`, so that it no longer depends on the date. */
+export function anchoredAt(rhythm: Rhythm, due: Day): Rhythm {
+  const { recurrence, monthDay = dayOfMonth(due), weekdays, seriesStart } = rhythm;
+  if (countsInMonths(recurrence)) return { ...rhythm, monthDay };
+  if (!weekdays || seriesStart) return rhythm;
+  const daysBack = Math.min(...weekdays.map((weekday) => (weekdayOf(due) - weekday + 7) % 7));
+  return { ...rhythm, seriesStart: shiftDay(due, -daysBack) };
 }
 
 const nextInSeries = (start: Day, step: number, after: Day): Day =>
@@ -55,23 +64,21 @@ function anchorAfterTick(from: Day, months: number, anchorDay: number, tickedOn:
   return daysBetween(tickedOn, day) < 7 ? anchorIn(sum, offset + 1, anchorDay) : day;
 }
 
-export function nextDueDate(rhythm: Rhythm, tickedOn: Day): Day {
-  const { recurrence, anchorDay, dueDate, seriesDay = seriesDayOf(rhythm) } = rhythm;
-  if (recurrence === 'once') return dueDate;
-  const from = laterDay(tickedOn, dueDate);
-  if (countsInMonths(recurrence))
-    return anchorAfterTick(from, monthsIn(rhythm), anchorDay ?? dayOfMonth(dueDate), tickedOn);
-  return recurrence === 'weekly' && seriesDay
-    ? nextInSeries(seriesDay, periodOf(rhythm), from)
+/** Where a tick leads. */
+export function nextDueDate(rhythm: Rhythm, due: Day, tickedOn: Day): Day {
+  if (rhythm.recurrence === 'once') return due;
+  const { monthDay, weekdays, seriesStart } = anchoredAt(rhythm, due);
+  const from = laterDay(tickedOn, due);
+  if (monthDay) return anchorAfterTick(from, monthsIn(rhythm), monthDay, tickedOn);
+  return weekdays && seriesStart
+    ? nextInSeries(seriesStart, periodOf(rhythm), from)
     : shiftDay(from, periodOf(rhythm));
 }
 
-/** Where skipping leads: the first of the chore's series after `today` and `due`, or with none where a tick would. */
-export function nextTurn(rhythm: Rhythm, today: Day, due: Day): Day {
-  const after = laterDay(today, due);
-  if (!countsInMonths(rhythm.recurrence)) return nextDueDate(rhythm, after);
-  const { dueDate } = rhythm;
-  const anchorDay = rhythm.anchorDay ?? dayOfMonth(dueDate);
+/** Where skipping leads: the first of the series after the day `after`, or with no series where a tick then would. */
+export function nextTurn(rhythm: Rhythm, dueDate: Day, after: Day): Day {
+  const { monthDay: anchorDay } = anchoredAt(rhythm, dueDate);
+  if (!anchorDay) return nextDueDate(rhythm, dueDate, after);
   // A turn that was put off may have slipped into the next month.
   const start = anchorIn(dueDate, 0, anchorDay) > dueDate ? -1 : 0;
   const monthsPassed = differenceInCalendarMonths(noonOf(after), noonOf(dueDate)) - start;

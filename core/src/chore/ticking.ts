@@ -1,87 +1,93 @@
-import { type Day, dayOf, shiftDay } from '../calendar/days';
-import { newestTick, rulingTick, storyOf } from '../merge/facts';
-import { addTick, revise, takeBackTicks } from '../merge/revise';
-import type { Tick } from '../records/facts';
+import { type Day, dayNumber, dayOf, shiftDay } from '../calendar/days';
+import { nextDueDate, rhythmOf } from '../calendar/rhythm';
+import { type Change, changeOf, withChange } from '../merge/changes';
+import type { Tick } from '../merge/dates';
+import { type Facts, factsOf } from '../merge/facts';
+import { type Author, rewrite, stampAfter } from '../merge/revise';
+import { KEPT, type TickValue } from '../records/facts';
 import type { Chore } from '../records/records';
+import { asOf, datesOn, dayOfTick, ticksOf } from './state';
+import { withStep } from './steps';
 
-export type ChoreState = 'due' | 'upcoming' | 'done';
-
-type Ticked = Chore & { lastDoneAt: string; prevDueDate: Day };
-
-const isTicked = (chore: Chore): chore is Ticked => chore.lastDoneAt !== null && chore.prevDueDate !== null;
-
-/** A ticked one-off: it will never be due again. */
-export const isFinished = (chore: Chore): chore is Ticked => chore.recurrence === 'once' && isTicked(chore);
-
-/** A finished chore stays on the page until local midnight. */
-export const hasExpired = (chore: Chore, today: Day): boolean =>
-  isFinished(chore) && dayOf(new Date(chore.lastDoneAt)) < today;
-
-export function choreState(chore: Chore, today: Day): ChoreState {
-  if (isFinished(chore)) return 'done';
-  if (chore.dueDate <= today) return 'due';
-  return isTicked(chore) ? 'done' : 'upcoming';
-}
-
-/** The day of the tick that stands, if the chore is done on `today`. */
-export const doneOn = (chore: Chore, today: Day): Day | null =>
-  isTicked(chore) && choreState(chore, today) === 'done' ? dayOf(new Date(chore.lastDoneAt)) : null;
-
-const localDayOf = ({ at }: Tick) => dayOf(new Date(at));
-
-/** A date set by hand ends the strike, and `lastDoneAt` still says when the chore was last done. */
-export const setDate = (chore: Chore, day: Day, now: Date): Chore =>
-  revise(chore, { setDate: day, setAfter: newestTick(storyOf(chore))?.stamp }, now);
-
-/** Has the chore's tick lead to `day`, whatever its rhythm would make of it. */
-export function pinDate(chore: Chore, day: Day, now: Date): Chore {
-  const pinnedTick = chore.dueDate === day ? undefined : rulingTick(storyOf(chore))?.stamp;
-  return pinnedTick === undefined ? chore : revise(chore, { pinnedTick, pinnedDate: day }, now);
-}
+/** Adds a tick and its step, which leads `to` a date. */
+export const addTick = (chore: Chore, value: TickValue, from: Day, to: Day, author: Author): Chore =>
+  rewrite('chores', chore, author.now, (facts) => {
+    const { steps } = withStep(facts, { kind: chore.recurrence, from, to }, author);
+    const stamp = steps[0]?.stamp ?? facts.stamp;
+    const isAtStamp = value[2] === stamp;
+    const short = value.slice(0, isAtStamp ? (value[1] ? 2 : 1) : 3) as TickValue;
+    return { steps, ticks: withChange(facts.ticks, KEPT.ticks, changeOf(stamp, author.by, short)) };
+  });
 
 /** `at` is when it was done, if that was not now. */
-export const tick = (chore: Chore, deviceId: string | null, now: Date, at = now): Chore =>
-  addTick(chore, { by: deviceId, due: chore.dueDate, day: dayOf(at), at: at.getTime() }, now);
-
-/** The chore goes back to the date that those ticks answered, unless someone else's answers it too. */
-export function withoutTicks(chore: Chore, isMeant: (tick: Tick) => boolean, now: Date): Chore {
-  const { ticks, values } = storyOf(chore);
-  const standing = ticks.filter(({ isUndone, stamp }) => !isUndone && stamp > (values.setAfter ?? -Infinity));
-  const earliest = standing.filter(isMeant).at(-1);
-  const next = takeBackTicks(chore, isMeant, now);
-  if (!earliest || next.dueDate === earliest.due) return next;
-  const isAnswered = standing.some(
-    (each) => !isMeant(each) && (each.stamp > earliest.stamp || each.due >= earliest.due),
+export function tick(chore: Chore, author: Author, at = author.now): Chore {
+  const [day, { dueDate }] = [dayOf(at), asOf(chore, dayOf(author.now))];
+  return addTick(
+    chore,
+    [dayNumber(day), null, at.getTime()],
+    dueDate,
+    nextDueDate(rhythmOf(chore), dueDate, day),
+    author,
   );
-  // Otherwise an earlier tick has been worked out under a later rhythm, or is no longer among those kept.
-  return isAnswered ? next : setDate(next, earliest.due, now);
 }
 
-/** Takes back the tick that the row shows, and this device's other ticks of that day. */
-export function untick(chore: Chore, deviceId: string | null, now: Date): Chore {
-  const shown = rulingTick(storyOf(chore));
-  if (!shown) return chore;
-  const isMeant = (each: Tick) =>
-    each.by === deviceId
-      ? localDayOf(each) === localDayOf(shown)
-      : each.by === shown.by && each.stamp === shown.stamp;
-  return withoutTicks(chore, isMeant, now);
+/** Takes back every tick that strikes the row, this device's others of that day, and any of that day that would then. */
+export function untick(chore: Chore, author: Author, onlyOn?: Day): Chore {
+  const facts = factsOf('chores', chore);
+  const { strikes, ticks } = datesOn(facts, dayOf(author.now));
+  const day = strikes[0] && dayOfTick(strikes[0].tick);
+  if (!day || day !== (onlyOn ?? day)) return chore;
+  const own = ticks.filter((each) => each.by === author.by && dayOfTick(each) === day);
+  const ids = [...strikes.map((end) => end.tick), ...own].map(({ id }) => id);
+  const undoing = <Value>(list: Change<Value>[]) =>
+    list.map((change) => (ids.includes(change.id) ? { ...change, isUndone: true } : change));
+  const next = rewrite('chores', chore, author.now, () => ({
+    ticks: undoing(facts.ticks),
+    steps: undoing(facts.steps),
+  }));
+  return untick(next, author, day);
 }
 
 /** A tick that was moved to yesterday has no time of its own, and carries this one. */
-export const endOfDay = (day: Day): Date => new Date(`${day}T23:59:59.999`);
+const endOfDay = (day: Day): Date => new Date(`${day}T23:59:59.999`);
+
+const QUARTER_HOUR_MS = 900_000;
+
+/** Whether a tick has a time to show here: not if it was moved to yesterday, or falls on another day in this zone. */
+export const hasTime = (made: Tick): boolean =>
+  (made.at + 1) % QUARTER_HOUR_MS !== 0 && dayOf(new Date(made.at)) === dayOfTick(made);
+
+/** The ticks, with a correction to the one that has this id. */
+export const withCorrection = (facts: Facts<Chore>, id: string, value: TickValue, { by, now }: Author) =>
+  facts.ticks.map((change) => {
+    if (change.id !== id) return change;
+    const { corrections = [] } = change;
+    const stamp = stampAfter(facts, now, corrections[0]?.stamp, change.stamp);
+    return { ...change, corrections: withChange(corrections, KEPT.corrections, changeOf(stamp, by, value)) };
+  });
 
 /** Moves today's tick to yesterday, or ticks a chore that has none as of yesterday. */
-export function doneYesterday(chore: Chore, deviceId: string, now: Date): Chore {
-  const day = shiftDay(dayOf(now), -1);
-  const todays = doneOn(chore, dayOf(now)) === dayOf(now) && rulingTick(storyOf(chore));
-  return todays
-    ? addTick(chore, { ...todays, day, at: endOfDay(day).getTime() }, now)
-    : tick(chore, deviceId, now, endOfDay(day));
+export function doneYesterday(chore: Chore, author: Author): Chore {
+  const today = dayOf(author.now);
+  const day = shiftDay(today, -1);
+  const [strike] = datesOn(factsOf('chores', chore), today).strikes;
+  if (!strike || dayOfTick(strike.tick) !== today) return tick(chore, author, endOfDay(day));
+  const {
+    step,
+    from,
+    tick: { id },
+  } = strike;
+  // It knows only what the tick knew, so that what others did apart from the tick still counts.
+  const knew = [step.id, ...(step.knew ?? [])];
+  const to = nextDueDate(rhythmOf(chore), from, day);
+  return rewrite('chores', chore, author.now, (facts) => ({
+    ...withStep(facts, { kind: chore.recurrence, from, to, tick: id, knew }, author),
+    ticks: withCorrection(facts, id, [dayNumber(day), null, endOfDay(day).getTime()], author),
+  }));
 }
 
-/** The last few days on which the chore was done, the latest first. */
-export function daysDone(chore: Chore): Day[] {
-  const days = storyOf(chore).ticks.flatMap((each) => (each.isUndone ? [] : localDayOf(each)));
-  return [...new Set(days)].sort().reverse();
+/** The ticks that Not done would take back, the newest first. */
+export function ticksTakenBack(chore: Chore, author: Author): Tick[] {
+  const left = ticksOf(untick(chore, author)).map(({ id }) => id);
+  return ticksOf(chore).filter(({ id }) => !left.includes(id));
 }

@@ -1,19 +1,17 @@
-import { type Day, dayOf, dayOfMonth } from '../calendar/days';
-import { anchorFor, countsInMonths, keptWeekday, nextDueDate, seriesDayOf } from '../calendar/rhythm';
-import { doneOn, pinDate, setDate } from '../chore/ticking';
+import { type Day, dayOf } from '../calendar/days';
+import { anchorDayOf, rhythmOf } from '../calendar/rhythm';
+import { reschedule, rhythmFrom } from '../chore/rescheduling';
+import { asOf } from '../chore/state';
 import type { EditContext, Home } from '../home/home';
-import { choresInRoom, findChore, findRoom, liveChores } from '../home/views';
-import { storyOf } from '../merge/facts';
-import { revise, tombstoneOf } from '../merge/revise';
-import type { Schedule } from '../records/facts';
+import { choresInRoom, countChores, findChore, findRoom } from '../home/views';
+import { type Author, revise, tombstoneOf } from '../merge/revise';
+import { changedFields, isEmpty } from '../records/canonical';
 import { isPossibleDate } from '../records/fields';
 import { LIMITS } from '../records/limits';
 import type { Chore } from '../records/records';
 import { nameKey, tidyName } from '../records/text';
 import {
-  changedFields,
   hasProblems,
-  isEmpty,
   lengthProblem,
   nameProblem,
   type Outcome,
@@ -39,7 +37,15 @@ export const blankChoreDraft = (roomId: string, today: Day): ChoreDraft => ({
 
 export function draftOf(chore: Chore): ChoreDraft {
   const { name, note, recurrence, interval, dueDate, roomId } = chore;
-  return { name, note, recurrence, interval, dueDate, roomId, keepsWeekday: keptWeekday(chore) !== null };
+  return {
+    name,
+    note,
+    recurrence,
+    interval,
+    dueDate,
+    roomId,
+    keepsWeekday: rhythmOf(chore).weekdays !== undefined,
+  };
 }
 
 const tidyDraft = <T extends ChoreDraft>(draft: T): T => ({
@@ -62,7 +68,7 @@ export function addChores(
   typed: (ChoreDraft & Partial<Pick<Chore, 'id' | 'suggestionId'>>)[],
   context: EditContext,
 ): Outcome {
-  if (liveChores(home).length + typed.length > LIMITS.chores) {
+  if (countChores(home) + typed.length > LIMITS.chores) {
     return { problems: { form: { kind: 'tooManyChores', limit: LIMITS.chores } } };
   }
   const drafts = typed.map(tidyDraft);
@@ -74,7 +80,7 @@ export function addChores(
       lastDoneBy: null,
       prevDueDate: null,
       id: draft.id ?? context.newId(),
-      anchorDay: anchorFor(draft.recurrence, draft.dueDate, keepsWeekday),
+      anchorDay: anchorDayOf(rhythmFrom({ ...draft, keepsWeekday }, draft.dueDate)),
       suggestionId: draft.suggestionId ?? null,
       updatedAt: context.now.toISOString(),
       deleted: false,
@@ -82,62 +88,31 @@ export function addChores(
   }));
 }
 
-/** Gives the chore the day of the month, or the series of weekdays, that `day` is in. */
-function anchoredTo(chore: Chore, day: Day, keepsWeekday: boolean | undefined, now: Date): Chore {
-  const anchors: Schedule = {
-    monthDay: countsInMonths(chore.recurrence) ? dayOfMonth(day) : undefined,
-    seriesDay: chore.recurrence === 'weekly' && keepsWeekday ? day : undefined,
-  };
-  return revise(chore, changedFields(storyOf(chore).values, anchors), now);
-}
-
-/**
- * The chore as an edit would leave it, which the editor shows before anything is saved. A date that the user
- * gave wins. Without one, a new interval works a done chore's tick out again, and a new unit counts from its day.
- */
-export function withEdits(chore: Chore, edited: Partial<ChoreDraft>, now: Date): Chore {
-  const before = draftOf(chore);
-  const { dueDate: givenDate, keepsWeekday = before.keepsWeekday, ...fields } = edited;
-  const { dueDate } = { ...before, ...edited };
-  const isNewDate = dueDate !== chore.dueDate;
+/** The chore as an edit would leave it, which the editor shows before anything is saved. */
+export function withEdits(chore: Chore, edited: Partial<ChoreDraft>, author: Author): Chore {
+  const {
+    dueDate,
+    recurrence = chore.recurrence,
+    interval = chore.interval,
+    keepsWeekday = draftOf(chore).keepsWeekday,
+    ...fields
+  } = edited;
   // An idea that has been given a date is the user's own chore from then on.
-  const next = revise(
-    chore,
-    { ...fields, ...(isNewDate && chore.suggestionId && { suggestionId: null }) },
-    now,
-  );
-  const { recurrence, interval } = next;
-  const isNewUnit = recurrence !== chore.recurrence;
-  const isNewRhythm = isNewUnit || interval !== chore.interval;
-  const endsStrike =
-    chore.prevDueDate !== null && isNewUnit && [recurrence, chore.recurrence].includes('once');
-  if (isNewDate || endsStrike) return setDate(anchoredTo(next, dueDate, keepsWeekday, now), dueDate, now);
-
-  const tickedOn = isNewRhythm && givenDate === undefined ? doneOn(chore, dayOf(now)) : null;
-  const from = (tickedOn && (isNewUnit ? tickedOn : chore.prevDueDate)) ?? dueDate;
-  const anchorDay = isNewUnit ? anchorFor(recurrence, from) : chore.anchorDay;
-  const rhythm = { recurrence, interval, anchorDay, dueDate: from };
-  const date = tickedOn ? nextDueDate(rhythm, tickedOn) : dueDate;
-
-  function anchorOfNewRhythm(): Day | undefined {
-    if (recurrence === 'weekly' && (isNewUnit || keepsWeekday !== before.keepsWeekday)) return date;
-    if (isNewUnit) return from;
-    return isNewRhythm ? seriesDayOf(rhythm) : undefined;
-  }
-  const anchor = anchorOfNewRhythm();
-  return pinDate(anchor ? anchoredTo(next, anchor, keepsWeekday, now) : next, date, now);
+  const isOwnNow = dueDate !== undefined && dueDate !== chore.dueDate && chore.suggestionId !== null;
+  const next = reschedule(chore, { recurrence, interval, keepsWeekday, dueDate }, author);
+  return revise('chores', next, isOwnNow ? { ...fields, suggestionId: null } : fields, author);
 }
 
 /** Puts only the `edited` fields onto the chore as it is now, so a tick made meanwhile stands. */
-export function editChore(home: Home, id: string, edited: Partial<ChoreDraft>, now: Date): Outcome {
-  const chore = findChore(home, id);
+export function editChore(home: Home, id: string, edited: Partial<ChoreDraft>, author: Author): Outcome {
+  const chore = findChore(home, id, dayOf(author.now));
   if (!chore) return { problems: { form: { kind: 'choreGone' } } };
   const before = draftOf(chore);
   const fields = changedFields(before, tidyDraft({ ...before, ...edited }));
   if (isEmpty(fields)) return { changes: {} };
   const given = edited.dueDate === undefined ? fields : { ...fields, dueDate: edited.dueDate };
   return unlessProblems(draftProblems(home, fields), () => ({
-    chores: [withEdits(chore, given, now)],
+    chores: [withEdits(chore, given, author)],
   }));
 }
 
@@ -146,17 +121,18 @@ export function moveChore(
   home: Home,
   id: string,
   { roomId, putOff }: { roomId?: string; putOff?: Postponement },
-  now: Date,
+  author: Author,
 ): Outcome {
-  const outcome = editChore(home, id, roomId ? { roomId } : {}, now);
-  const chore = outcome.changes?.chores?.[0] ?? findChore(home, id);
-  const postponed = outcome.changes && chore && putOff && postpone(home, chore, putOff, now);
+  const outcome = editChore(home, id, roomId ? { roomId } : {}, author);
+  const today = dayOf(author.now);
+  const chore = outcome.changes?.chores?.[0] ?? findChore(home, id, today);
+  const postponed = outcome.changes && chore && putOff && postpone(home, asOf(chore, today), putOff, author);
   return postponed ? { changes: { chores: [postponed] } } : outcome;
 }
 
-export function deleteChore(home: Home, id: string, by: string, now: Date): Outcome {
-  const chore = findChore(home, id);
-  return { changes: { chores: chore ? [tombstoneOf(chore, now, { by })] : [] } };
+export function deleteChore(home: Home, id: string, author: Author): Outcome {
+  const chore = findChore(home, id, dayOf(author.now));
+  return { changes: { chores: chore ? [tombstoneOf('chores', chore, author)] : [] } };
 }
 
 /** The `nameKey` of each chore in a room. */

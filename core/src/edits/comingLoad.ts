@@ -16,7 +16,7 @@ export function createLoad(today: Day) {
   }
 
   /** The days on which a chore comes, if it first comes on day `first` and is ticked each time. */
-  function daysOf(chore: Chore, first: number, anchorDay?: number | null): number[] {
+  function daysOf(chore: Chore, first: number, anchorDay?: number): number[] {
     const days: number[] = [];
     const step = monthsIn(chore);
     if (step === 0) for (let day = first; day < HORIZON; day += periodOf(chore)) days.push(day);

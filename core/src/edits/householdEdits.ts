@@ -1,5 +1,5 @@
 import { type EditContext, emptyHome, type Home } from '../home/home';
-import { LONG_AGO, revise } from '../merge/revise';
+import { type Author, LONG_AGO, revise } from '../merge/revise';
 import { LIMITS } from '../records/limits';
 import type { Household } from '../records/records';
 import { tidyName } from '../records/text';
@@ -15,10 +15,10 @@ export const standInHousehold = (id: string, name: string): Household => ({
 export const startHome = (name: string, { now, newId }: EditContext): Home =>
   emptyHome({ id: newId(), name, updatedAt: now.toISOString() }, now);
 
-export function renameHousehold(home: Home, typed: string, now: Date): Outcome {
+export function renameHousehold(home: Home, typed: string, author: Author): Outcome {
   const name = tidyName(typed);
   const { record } = home.household;
   return unlessProblems({ name: nameProblem(name, LIMITS.householdName) }, () => ({
-    household: name === record.name ? null : revise(record, { name }, now),
+    household: name === record.name ? null : revise('household', record, { name }, author),
   }));
 }

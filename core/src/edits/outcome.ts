@@ -33,11 +33,3 @@ export const hasProblems = (problems: Problems): boolean => Object.values(proble
 
 export const unlessProblems = (problems: Problems, changes: () => RecordSet): Outcome =>
   hasProblems(problems) ? { problems } : { changes: changes() };
-
-/** The fields of `next` that differ from `previous`. */
-export const changedFields = <T extends object>(previous: NoInfer<T>, next: T): Partial<T> =>
-  Object.fromEntries(
-    Object.entries(next).filter(([key, value]) => previous[key as keyof T] !== value),
-  ) as Partial<T>;
-
-export const isEmpty = (fields: object): boolean => Object.keys(fields).length === 0;

@@ -1,11 +1,12 @@
 import { type Day, dayOf } from '../calendar/days';
 import type { Home } from '../home/home';
 import { findRoom, liveChores, liveRooms, summariseRooms } from '../home/views';
-import { revise, tombstoneOf } from '../merge/revise';
+import { type Author, deletedWithRoom, revise, tombstoneOf } from '../merge/revise';
+import { changedFields, isEmpty } from '../records/canonical';
 import { LIMITS } from '../records/limits';
 import type { Room } from '../records/records';
 import { tidyName } from '../records/text';
-import { changedFields, isEmpty, nameProblem, type Outcome, unlessProblems } from './outcome';
+import { nameProblem, type Outcome, unlessProblems } from './outcome';
 
 export type RoomDraft = Pick<Room, 'name' | 'type' | 'color' | 'icon'>;
 export type Direction = -1 | 1;
@@ -33,24 +34,23 @@ export function addRoom(home: Home, id: string, draft: RoomDraft, now: Date): Ou
   }));
 }
 
-export function editRoom(home: Home, id: string, edited: Partial<RoomDraft>, now: Date): Outcome {
+export function editRoom(home: Home, id: string, edited: Partial<RoomDraft>, author: Author): Outcome {
   const room = findRoom(home, id);
   if (!room) return { problems: { form: { kind: 'roomGone' } } };
   const name = tidyName(edited.name ?? room.name);
   const fields = changedFields(room, { ...room, ...edited, name });
   return unlessProblems({ name: nameProblem(name, LIMITS.roomName) }, () => ({
-    rooms: isEmpty(fields) ? [] : [revise(room, fields, now)],
+    rooms: isEmpty(fields) ? [] : [revise('rooms', room, fields, author)],
   }));
 }
 
-export function deleteRoom(home: Home, id: string, by: string, now: Date): Outcome {
+export function deleteRoom(home: Home, id: string, author: Author): Outcome {
   const room = findRoom(home, id);
-  const chores = liveChores(home).filter((chore) => chore.roomId === id);
+  const chores = liveChores(home, dayOf(author.now)).filter((chore) => chore.roomId === id);
   return {
     changes: {
-      rooms: room ? [tombstoneOf(room, now, { by })] : [],
-      // One that someone else has moved out meanwhile stays where it went.
-      chores: chores.map((chore) => tombstoneOf(chore, now, { by, yieldsTo: ['room'] })),
+      rooms: room ? [tombstoneOf('rooms', room, author)] : [],
+      chores: chores.map((chore) => deletedWithRoom(chore, author)),
     },
   };
 }
@@ -63,9 +63,9 @@ export function neighbourOf(home: Home, id: string, direction: Direction, today:
   return tile && neighbour && tile.isQuiet === neighbour.isQuiet ? neighbour.room : undefined;
 }
 
-export function moveRoom(home: Home, id: string, direction: Direction, now: Date): Outcome {
+export function moveRoom(home: Home, id: string, direction: Direction, author: Author): Outcome {
   const room = findRoom(home, id);
-  const neighbour = neighbourOf(home, id, direction, dayOf(now));
+  const neighbour = neighbourOf(home, id, direction, dayOf(author.now));
   if (!room || !neighbour) return { changes: {} };
 
   const others = liveRooms(home).filter((other) => other !== room);
@@ -74,11 +74,13 @@ export function moveRoom(home: Home, id: string, direction: Direction, now: Date
   const below = others[index]?.sortOrder ?? neighbour.sortOrder + 2 * PLACES_APART;
   const sortOrder = Math.floor((above + below) / 2);
   if (above < sortOrder && Number.isSafeInteger(sortOrder))
-    return { changes: { rooms: [revise(room, { sortOrder }, now)] } };
+    return { changes: { rooms: [revise('rooms', room, { sortOrder }, author)] } };
 
   // With no place left between the two, all are spaced out again.
   const rooms = [...others.slice(0, index), room, ...others.slice(index)];
   return {
-    changes: { rooms: rooms.map((each, place) => revise(each, { sortOrder: place * PLACES_APART }, now)) },
+    changes: {
+      rooms: rooms.map((each, place) => revise('rooms', each, { sortOrder: place * PLACES_APART }, author)),
+    },
   };
 }

@@ -1,10 +1,11 @@
 import { type Day, dayOf, dayOfMonth, daysBetween, shiftDay } from '../calendar/days';
-import { anchorOf, countsInMonths, keptWeekday, periodOf } from '../calendar/rhythm';
-import { isFinished, setDate } from '../chore/ticking';
+import { anchoredAt, countsInMonths, periodOf, rhythmOf } from '../calendar/rhythm';
+import { isFinished } from '../chore/state';
+import { moveTo } from '../chore/steps';
 import type { Home } from '../home/home';
 import { dueOn } from '../home/pausing';
 import { liveChores } from '../home/views';
-import { revise } from '../merge/revise';
+import { type Author, LONG_AGO, revise } from '../merge/revise';
 import type { Chore } from '../records/records';
 import { compareCodeUnits } from '../records/text';
 import { createLoad } from './comingLoad';
@@ -26,7 +27,7 @@ const choicesFor = (chore: Chore) =>
 const hasFreeDay = (chore: Chore) =>
   countsInMonths(chore.recurrence)
     ? chore.suggestionId !== null
-    : chore.recurrence !== 'once' && periodOf(chore) > 1 && keptWeekday(chore) === null;
+    : chore.recurrence !== 'once' && periodOf(chore) > 1 && !rhythmOf(chore).weekdays;
 
 export interface SpreadPlan {
   /** Each due chore that may move, and in how many days it is to come. */
@@ -62,11 +63,14 @@ export function planSpread(home: Home, today: Day): SpreadPlan {
   const load = createLoad(today);
   const movable: Movable[] = [];
   let dueCount = 0;
-  for (const chore of liveChores(home).filter((each) => !isFinished(each))) {
+  for (const chore of liveChores(home, today).filter((each) => !isFinished(each))) {
     const daysLate = daysBetween(dueOn(home, chore), today);
     if (daysLate >= 0) dueCount++;
     if (daysLate >= 0 && hasFreeDay(chore)) movable.push({ chore, daysLate });
-    else load.add(load.daysOf(chore, Math.max(0, -daysLate), anchorOf(chore)));
+    else
+      load.add(
+        load.daysOf(chore, Math.max(0, -daysLate), anchoredAt(rhythmOf(chore), chore.dueDate).monthDay),
+      );
   }
 
   const delays = new Map<Chore, number>();
@@ -92,7 +96,7 @@ export function isWorthSpreading(home: Home, today: Day): boolean {
   const isEnough = (chores: readonly Chore[]) =>
     chores.length >= WORTH_SPREADING.any ||
     chores.filter(({ lastDoneAt }) => lastDoneAt === null).length >= WORTH_SPREADING.neverTicked;
-  const movable = liveChores(home).filter((chore) => dueOn(home, chore) <= today && hasFreeDay(chore));
+  const movable = liveChores(home, today).filter((chore) => dueOn(home, chore) <= today && hasFreeDay(chore));
   // About half of them leave at the very least, so a large backlog needs no plan to tell.
   return (
     movable.length >= 10 * WORTH_SPREADING.any ||
@@ -100,15 +104,14 @@ export function isWorthSpreading(home: Home, today: Day): boolean {
   );
 }
 
-export function spreadOut(home: Home, now: Date): Outcome {
-  const today = dayOf(now);
+export function spreadOut(home: Home, author: Author): Outcome {
+  const today = dayOf(author.now);
   const chores = [...planSpread(home, today).delays].flatMap(([chore, delay]) => {
     const day = shiftDay(today, delay);
     if (day === dueOn(home, chore)) return [];
-    const anchored = countsInMonths(chore.recurrence)
-      ? revise(chore, { monthDay: dayOfMonth(day) }, now)
-      : chore;
-    return setDate(anchored, day, now);
+    // Its day of the month is stamped as early as can be, so that one chosen apart from it wins, as the date does.
+    const fields = countsInMonths(chore.recurrence) ? { monthDay: dayOfMonth(day) } : {};
+    return moveTo(revise('chores', chore, fields, { ...author, now: LONG_AGO }), 'putOff', day, author);
   });
   return { changes: { chores } };
 }

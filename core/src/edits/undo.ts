@@ -1,61 +1,34 @@
-import { pinDate, withoutTicks } from '../chore/ticking';
-import type { Home } from '../home/home';
-import { rulingTick, stampOf, storyOf } from '../merge/facts';
-import { addTick, LONG_AGO, revise, revive } from '../merge/revise';
-import { isSameData } from '../records/canonical';
-import { type Deletion, PART_NAMES, PARTS } from '../records/facts';
-import type { HomeRecord } from '../records/kinds';
-import { type Chore, isChore, isRoom } from '../records/records';
+import { findRecord, type Home } from '../home/home';
+import { LONG_AGO } from '../merge/revise';
+import { type Edit, takeBack } from '../merge/takeBack';
+import { isDeleted, type KindedRecord, type RecordSet, recordSetOf, recordsIn } from '../records/kinds';
 import type { Outcome } from './outcome';
 
-/** One record as an action found it, and as it left it. */
-export interface Change<T extends HomeRecord = HomeRecord> {
-  before: T;
-  after: T;
+/** What these changes do to the records that the home already has, for Undo to take back. */
+export const editsIn = (home: Home, changes: RecordSet): Edit[] =>
+  recordsIn(changes).flatMap(({ kind, record: after }) => {
+    const before = findRecord(home, kind, after.id);
+    return before ? { kind, before, after } : [];
+  });
+
+function undoIn(home: Home, edit: Edit, now: Date): KindedRecord[] {
+  const current = findRecord(home, edit.kind, edit.after.id);
+  const record = current && takeBack(edit, current, now);
+  return record && record !== current ? [{ kind: edit.kind, record }] : [];
 }
 
-/** Takes back the action's tick, or puts back the one that it replaced. */
-function undoTick({ before, after }: Change<Chore>, current: Chore, now: Date): Chore {
-  const [replaced, made] = [rulingTick(storyOf(before)), rulingTick(storyOf(after))];
-  const isStanding = storyOf(current).ticks.some(({ stamp, isUndone }) => stamp === made?.stamp && !isUndone);
-  if (!made || made.stamp === replaced?.stamp || !isStanding) return current;
-  return replaced?.by === made.by && replaced.due === made.due
-    ? pinDate(addTick(current, replaced, now), before.dueDate, now)
-    : withoutTicks(current, ({ stamp, by }) => stamp === made.stamp && by === made.by, now);
-}
+/** There is nothing to offer once the records have been deleted, brought back or written whole by someone else. */
+export const canUndo = (home: Home, edits: Edit[]): boolean =>
+  edits.some((edit) => {
+    const { kind, after } = edit;
+    const record = findRecord(home, kind, after.id);
+    return (
+      record &&
+      isDeleted({ kind, record }) === isDeleted({ kind, record: after }) &&
+      undoIn(home, edit, LONG_AGO).length > 0
+    );
+  });
 
-/**
- * Reverses what an action did to a record and nothing else, whatever has happened to it since. It gives
- * `current` itself if nothing is left to reverse.
- */
-function undoChange<T extends HomeRecord>(change: Change<T>, current: T, now: Date): T {
-  const [before, after, latest] = [storyOf(change.before), storyOf(change.after), storyOf(current)];
-  const fields = PART_NAMES.filter(
-    (part) =>
-      stampOf(before, part) !== stampOf(after, part) && stampOf(after, part) === stampOf(latest, part),
-  ).flatMap((part) => PARTS[part].map((field) => [field, (before.values as Record<string, unknown>)[field]]));
-  const record = revise(current, Object.fromEntries(fields) as Partial<T>, now);
-
-  const [deletion] = after.deletions;
-  if (deletion && deletion.stamp !== before.deletions[0]?.stamp) {
-    const isOwn = (other: Deletion) => isSameData(other, deletion);
-    return latest.deletions.some(isOwn) ? revive(record, now, isOwn) : record;
-  }
-  return isChore(record) ? (undoTick(change as Change<Chore>, record, now) as T) : record;
-}
-
-function undoIn(home: Home, change: Change, now: Date): HomeRecord[] {
-  const { id } = change.after;
-  const current = isChore(change.after) ? home.chores.get(id)?.record : home.rooms.get(id)?.record;
-  if (!current || current.deleted !== ('deleted' in change.after && change.after.deleted)) return [];
-  const record = undoChange<HomeRecord>(change, current, now);
-  return record !== current ? [record] : [];
-}
-
-export const canUndo = (home: Home, changes: Change[]): boolean =>
-  changes.some((change) => undoIn(home, change, LONG_AGO).length > 0);
-
-export function undo(home: Home, changes: Change[], now: Date): Outcome {
-  const records = changes.flatMap((change) => undoIn(home, change, now));
-  return { changes: { rooms: records.filter(isRoom), chores: records.filter(isChore) } };
-}
+export const undo = (home: Home, edits: Edit[], now: Date): Outcome => ({
+  changes: recordSetOf(edits.flatMap((edit) => undoIn(home, edit, now))),
+});

@@ -1,4 +1,4 @@
-import type { Grave } from '../merge/purged';
+import type { Purged } from '../records/facts';
 import {
   type HomeRecord,
   type Kind,
@@ -12,7 +12,7 @@ import {
   type WholeHome,
 } from '../records/kinds';
 import type { Household } from '../records/records';
-import { type Membership, NOT_SHARED } from './membership';
+import { hasOldCursor, type Membership, NOT_SHARED } from './membership';
 import { type LocalRecord, recordsOf, type Resolver, resolveTable, type Table } from './table';
 
 export type Tables = { readonly [K in ListKind]: Table<RecordOf<K>> };
@@ -20,11 +20,11 @@ export type Tables = { readonly [K in ListKind]: Table<RecordOf<K>> };
 export interface Home extends Tables {
   readonly household: LocalRecord<Household>;
   /** What is left of the records that were deleted over 30 days ago, by id and oldest first. */
-  readonly graves: ReadonlyMap<string, Grave>;
+  readonly purged: ReadonlyMap<string, Purged>;
   readonly membership: Membership;
 }
 
-/** What a rule needs from outside: the clock and a source of ids. */
+/** What making a record needs from outside: the clock and a source of ids. */
 export interface EditContext {
   now: Date;
   newId: () => string;
@@ -35,7 +35,7 @@ export const isShared = ({ membership }: Home): boolean =>
 
 export const emptyHome = (household: Household, now: Date): Home => ({
   household: { record: household, queued: true },
-  graves: new Map(),
+  purged: new Map(),
   ...perList<Tables>(() => new Map()),
   membership: { ...NOT_SHARED, createdAt: now.toISOString() },
 });
@@ -74,9 +74,11 @@ export function resolveRecords(
 
 /** Takes changes made on this device, and queues them to be sent. */
 export const commit = (home: Home, changes: RecordSet): Home =>
-  resolveRecords(home, changes, (local, record) =>
-    local?.record === record ? local : { record, queued: true, absence: local ? local.absence : 'new' },
-  );
+  resolveRecords(home, changes, (local, record) => {
+    if (!local) return { record, queued: true, absence: 'new' };
+    const replaced = !local.queued && hasOldCursor(home.membership) ? [local.record] : local.replaced;
+    return local.record === record ? local : { ...local, record, queued: true, replaced };
+  });
 
 /** One of a home's records, with its kind and how it stands to the server's copy. */
 export interface Entry extends KindedRecord {

@@ -7,6 +7,8 @@ export interface LocalRecord<T> {
   readonly queued: boolean;
   /** Set while the server may lack it altogether: it is `new` here, or was `missing` from a full snapshot. */
   readonly absence?: 'new' | 'missing';
+  /** The versions that its unsent change replaced, while the others may be on release 1.1.0 or earlier. */
+  readonly replaced?: readonly T[];
 }
 
 export type Table<T> = ReadonlyMap<string, LocalRecord<T>>;

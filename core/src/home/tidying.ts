@@ -1,28 +1,23 @@
 import { type Day, dayOf } from '../calendar/days';
-import { hasExpired } from '../chore/ticking';
-import { graveOf } from '../merge/purged';
-import { tombstoneOf } from '../merge/revise';
+import { hasExpired } from '../chore/state';
+import { purgedOf } from '../merge/purged';
+import { cleanedUp } from '../merge/revise';
 import { isDeleted, LIST_KINDS } from '../records/kinds';
 import { LIMITS, TOMBSTONE_LIFE_MS } from '../records/limits';
-import type { Chore } from '../records/records';
 import { commit, dropRecords, entriesOf, type Home } from './home';
 import { reviveOccupiedRooms, withStandInRooms } from './roomless';
 import { recordsOf } from './table';
 
-/** The clean-up of a one-off yields to whatever could make it unfinished again. */
-export const cleanedUp = (chore: Chore, now: Date): Chore =>
-  tombstoneOf(chore, now, { yieldsTo: ['rhythm', 'date', 'ticks'] });
-
-/** One that is still to be sent waits for that. */
-function buryOldTombstones(home: Home, oldest: string): Home {
+/** Drops the text of records deleted before `oldest`, except a deletion that the others have yet to be told of. */
+function purgeTombstones(home: Home, oldest: string): Home {
   const old = entriesOf(
     home,
     ({ record, queued }) => record.updatedAt < oldest && !(queued && home.membership.joinCode !== null),
   ).filter(isDeleted);
   if (old.length === 0) return home;
-  const buried = new Map(old.map(({ record }) => [record.id, graveOf(record)]));
-  const graves = [...[...home.graves].filter(([id]) => !buried.has(id)), ...buried];
-  return { ...dropRecords(home, buried), graves: new Map(graves.slice(-LIMITS.graves)) };
+  const fresh = new Map(old.map((entry) => [entry.record.id, purgedOf(entry)]));
+  const purged = [...[...home.purged].filter(([id]) => !fresh.has(id)), ...fresh];
+  return { ...dropRecords(home, fresh), purged: new Map(purged.slice(-LIMITS.purged)) };
 }
 
 /** One quick pass, since this is asked after every change and the answer is nearly always no. */
@@ -49,5 +44,5 @@ export function tidyHome(home: Home, now: Date, standInName: string, inUse: read
     (chore) => !chore.deleted && hasExpired(chore, today) && !inUse.includes(chore.id),
   );
   const cleaned = commit(home, { chores: expired.map((chore) => cleanedUp(chore, now)) });
-  return withStandInRooms(buryOldTombstones(reviveOccupiedRooms(cleaned, now), oldest), standInName);
+  return withStandInRooms(purgeTombstones(reviveOccupiedRooms(cleaned), oldest), standInName);
 }

@@ -1,5 +1,5 @@
 import { type Day, shiftDay } from '../calendar/days';
-import { doneOn, isFinished } from '../chore/ticking';
+import { isDoneToday, isFinished } from '../chore/state';
 import type { Chore, Room } from '../records/records';
 import type { Home } from './home';
 import { dueOn, stateIn } from './pausing';
@@ -23,8 +23,8 @@ export function planOfDay(home: Home, today: Day): DayPlan {
   );
   const doneToday: Chore[] = [];
 
-  for (const chore of liveChores(home)) {
-    if (doneOn(chore, today) === today) doneToday.push(chore);
+  for (const chore of liveChores(home, today)) {
+    if (isDoneToday(chore, today)) doneToday.push(chore);
     else if (stateIn(home, chore, today) === 'due') dueByRoom.get(chore.roomId)?.push(chore);
     else if (!isFinished(chore)) byDay.get(dueOn(home, chore))?.push(chore);
   }

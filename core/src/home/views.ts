@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/days';
-import { type ChoreState, hasExpired, isFinished } from '../chore/ticking';
+import { asOf, type ChoreState, hasExpired, isFinished } from '../chore/state';
 import type { Chore, Room } from '../records/records';
 import { compareCodeUnits, compareNames } from '../records/text';
 import { type Home, isShared } from './home';
@@ -22,9 +22,9 @@ export function findRoom(home: Home, id: string): Room | undefined {
 
 const isShown = (home: Home, chore: Chore) => !chore.deleted && findRoom(home, chore.roomId) !== undefined;
 
-export function findChore(home: Home, id: string): Chore | undefined {
+export function findChore(home: Home, id: string, today: Day): Chore | undefined {
   const chore = home.chores.get(id)?.record;
-  return chore && isShown(home, chore) ? chore : undefined;
+  return chore && isShown(home, chore) ? asOf(chore, today) : undefined;
 }
 
 /** In the order that the user gave them. */
@@ -37,21 +37,31 @@ export const liveRooms = (home: Home): Room[] =>
 export const hasAnythingToLose = (home: Home): boolean => liveRooms(home).length > 0 || isShared(home);
 
 // Several screens ask after each change, and a home never changes in place.
-const liveChoresByHome = new WeakMap<Home, readonly Chore[]>();
+const liveChoresByHome = new WeakMap<Home, { today: Day; chores: readonly Chore[] }>();
 
 /** A chore whose room is deleted or missing is neither shown nor counted. */
-export function liveChores(home: Home): readonly Chore[] {
-  const chores = liveChoresByHome.get(home) ?? recordsOf(home.chores).filter((chore) => isShown(home, chore));
-  liveChoresByHome.set(home, chores);
+export function liveChores(home: Home, today: Day): readonly Chore[] {
+  const known = liveChoresByHome.get(home);
+  if (known?.today === today) return known.chores;
+  const chores = recordsOf(home.chores)
+    .filter((chore) => isShown(home, chore))
+    .map((chore) => asOf(chore, today));
+  liveChoresByHome.set(home, { today, chores });
   return chores;
 }
 
+export function countChores(home: Home): number {
+  let count = 0;
+  for (const { record } of home.chores.values()) count += Number(isShown(home, record));
+  return count;
+}
+
 export const choresInRoom = (home: Home, roomId: string, today: Day): Chore[] =>
-  liveChores(home).filter((chore) => chore.roomId === roomId && !hasExpired(chore, today));
+  liveChores(home, today).filter((chore) => chore.roomId === roomId && !hasExpired(chore, today));
 
 function summariesInOrder(home: Home, day: Day): RoomSummary[] {
   const tallies = new Map<string, { due: number; since: Day; name: string }>();
-  for (const chore of liveChores(home)) {
+  for (const chore of liveChores(home, day)) {
     if (stateIn(home, chore, day) !== 'due') continue;
     const [since, { name, roomId }] = [dueOn(home, chore), chore];
     const tally = tallies.get(roomId) ?? { due: 0, since, name };
@@ -80,7 +90,7 @@ export const summariseRooms = (home: Home, day: Day): RoomSummary[] =>
 export const totalDue = (summaries: RoomSummary[]): number =>
   summaries.reduce((sum, { due }) => sum + due, 0);
 
-export function firstDueDate(home: Home, chores = liveChores(home)): Day | null {
+export function firstDueDate(home: Home, chores: readonly Chore[]): Day | null {
   let first: Day | null = null;
   for (const chore of chores) {
     const day = dueOn(home, chore);

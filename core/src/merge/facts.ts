@@ -1,119 +1,99 @@
-import { dayOfMonth, laterDay, weekdayOf } from '../calendar/days';
-import { countsInMonths, nextDueDate, seriesDayOf } from '../calendar/rhythm';
+import { dayNumber } from '../calendar/days';
+import { anchoredAt, rhythmOf } from '../calendar/rhythm';
 import { canonicalText, hashOf } from '../records/canonical';
 import {
-  type Deletion,
-  type Facts,
-  type Part,
-  readTick,
-  type Schedule,
-  type Tick,
-  writeTick,
+  type DeletionValue,
+  FIRST_STAMP,
+  type StepValue,
+  type StoredFacts,
+  type TickValue,
 } from '../records/facts';
-import type { HomeRecord } from '../records/kinds';
-import { type Chore, isChore, isRoom } from '../records/records';
+import { type HomeRecord, isDeleted, type Kind, type RecordOf } from '../records/kinds';
+import type { Chore } from '../records/records';
+import { type Change, changeOf } from './changes';
+import { unpack, unpackSteps } from './packing';
 
-/** A record and its facts in the shape that they are worked on. Events are newest first. */
-export interface Story<T extends HomeRecord = HomeRecord> extends Pick<
-  Facts,
-  'at' | 'since' | 'rank' | 'stamps'
-> {
-  values: T & Schedule;
-  ticks: Tick[];
-  deletions: Deletion[];
+/** A record and what has happened to it, in the shape that they are worked on. */
+export interface Facts<T = HomeRecord> extends Pick<StoredFacts, 'stamp' | 'origin'> {
+  values: T;
+  stamps: ReadonlyMap<string, number>;
+  changes: ReadonlyMap<string, Change[]>;
+  steps: Change<StepValue>[];
+  ticks: Change<TickValue>[];
+  deletions: Change<DeletionValue>[];
+  /** What a later release keeps among its facts. */
+  unknown: object;
 }
 
-/** Whether it comes with no facts, or from a program that changed it without knowing them. */
-export const isWhole = (record: HomeRecord): boolean => record.facts?.at !== Date.parse(record.updatedAt);
+/** False for a record that was written whole: a new one, or one from a program that knows only the spec. */
+export const hasFacts = (record: HomeRecord): record is HomeRecord & { facts: StoredFacts } =>
+  record.facts?.stamp === Date.parse(record.updatedAt);
 
-export const stampOf = (story: Story, part: Part): number => story.stamps[part] ?? story.since;
-
-export const newestTick = ({ ticks }: Story): Tick | undefined => ticks.find(({ isUndone }) => !isUndone);
-
-/** The tick that gives the chore its date: the newest that stands, unless the date was set knowing of it. */
-export function rulingTick(story: Story): Tick | undefined {
-  const tick = newestTick(story);
-  return tick && tick.stamp > (story.values.setAfter ?? -Infinity) ? tick : undefined;
+/** The steps and the tick that lead to a chore's dates exactly as they are. */
+function impliedByDates(chore: Chore, stamp: number): Partial<Facts<Chore>> {
+  const { dueDate, prevDueDate, lastDoneAt, lastDoneBy: by, recurrence } = chore;
+  const [from, to] = [dayNumber((lastDoneAt && prevDueDate) ?? dueDate), dayNumber(dueDate)];
+  const noParts = { monthDay: undefined, weekdays: undefined, seriesStart: undefined };
+  const values = { ...chore, ...noParts, ...anchoredAt(rhythmOf(chore), dueDate) };
+  const first = changeOf<StepValue>(Math.max(stamp - 1, FIRST_STAMP), null, ['putOff', from, from], {
+    knew: [],
+  });
+  if (lastDoneAt === null) return { values, steps: [first] };
+  const tick = changeOf<TickValue>(stamp, by, [null, null, Date.parse(lastDoneAt)], { place: from || stamp });
+  const step = changeOf<StepValue>(stamp, by, [recurrence, from, to], { knew: [first.id] });
+  return { values, ticks: [tick], steps: prevDueDate ? [step, first] : [first] };
 }
 
-/** The facts that lead to a chore's dates exactly as they are. */
-function impliedFacts(chore: Chore, since: number): Partial<Facts> {
-  const { dueDate, prevDueDate, lastDoneAt, lastDoneBy, anchorDay } = chore;
-  const monthDay = countsInMonths(chore.recurrence) ? (anchorDay ?? dayOfMonth(dueDate)) : undefined;
-  const facts = { monthDay, seriesDay: seriesDayOf(chore), setDate: dueDate };
-  if (lastDoneAt === null) return facts;
-  const day = lastDoneAt.slice(0, 10);
-  const tick = { by: lastDoneBy, due: prevDueDate ?? day, day, at: Date.parse(lastDoneAt), stamp: since };
-  const ticks = [writeTick(tick)];
-  return prevDueDate === null
-    ? { ...facts, ticks, setAfter: since }
-    : { ...facts, ticks, setDate: prevDueDate, pinnedTick: since, pinnedDate: dueDate };
-}
-
-function factsOfWhole(record: HomeRecord): Facts {
-  const since = Date.parse(record.updatedAt);
+function impliedFacts(kind: Kind, record: HomeRecord): Facts {
+  const stamp = Date.parse(record.updatedAt);
   const hash = hashOf(canonicalText({ ...record, facts: undefined }));
-  const fate =
-    'deleted' in record && record.deleted ? { rank: -hash, deletions: [{ stamp: since }] } : { rank: hash };
-  return { at: since, since, stamps: {}, ...fate, ...(isChore(record) && impliedFacts(record, since)) };
+  const deletions = isDeleted({ kind, record }) ? [changeOf(stamp, null, {})] : [];
+  return {
+    ...{
+      values: record,
+      stamps: new Map(),
+      changes: new Map(),
+      steps: [],
+      ticks: [],
+      deletions,
+      unknown: {},
+    },
+    stamp,
+    // Of two writes at one instant, a live record beats a deleted one.
+    origin: [stamp, deletions.length > 0 ? -hash : hash],
+    ...(kind === 'chores' && impliedByDates(record as Chore, stamp)),
+  };
 }
 
-export function storyOf<T extends HomeRecord>(record: T): Story<T> {
-  const facts = record.facts && !isWhole(record) ? record.facts : factsOfWhole(record);
-  const { at, since, rank, stamps, ticks = [], deletions = [], ...schedule } = facts;
-  return {
-    values: { ...record, ...schedule },
-    at,
-    since,
-    rank,
-    stamps,
-    ticks: ticks.map(readTick),
+export function factsOf<K extends Kind>(kind: K, record: RecordOf<K>): Facts<RecordOf<K>> {
+  if (!hasFacts(record)) return impliedFacts(kind, record) as Facts<RecordOf<K>>;
+  const {
+    stamp,
+    origin,
+    stamps = {},
+    changes = {},
+    steps,
+    ticks,
     deletions,
-  };
-}
-
-function datesOf(story: Story<Chore>): Partial<Chore> {
-  const { recurrence, interval, monthDay, seriesDay, pinnedTick, pinnedDate, setAfter } = story.values;
-  const { setDate = story.values.dueDate } = story.values;
-  const weekday = recurrence === 'weekly' && seriesDay ? weekdayOf(seriesDay) : null;
-  const anchorDay = countsInMonths(recurrence) ? (monthDay ?? dayOfMonth(setDate)) : weekday;
-
-  function dateAfter({ stamp, due, day }: Tick) {
-    if (stamp === pinnedTick && pinnedDate) return pinnedDate;
-    const own = nextDueDate({ recurrence, interval, anchorDay, seriesDay, dueDate: due }, day);
-    // A date that was set further off stands beside a tick, until a new rhythm has counted from a later tick.
-    return (pinnedTick ?? -Infinity) > (setAfter ?? -Infinity) ? own : laterDay(own, setDate);
-  }
-
-  const [last, ruling] = [newestTick(story), rulingTick(story)];
+    devices,
+    ...unknown
+  } = record.facts;
   return {
-    anchorDay,
-    dueDate: ruling ? dateAfter(ruling) : setDate,
-    lastDoneAt: last ? new Date(last.at).toISOString() : null,
-    lastDoneBy: last?.by ?? null,
-    prevDueDate: ruling?.due ?? null,
+    ...{ values: record, stamp, origin, unknown },
+    stamps: new Map(Object.entries(stamps)),
+    changes: new Map(Object.entries(changes).map(([field, list]) => [field, unpack(list, devices)])),
+    steps: unpackSteps(steps, devices),
+    ticks: unpack(ticks, devices),
+    deletions: unpack(deletions, devices),
   };
 }
 
-const stands = (story: Story, { isUndone, unless = {} }: Deletion) =>
-  !isUndone &&
-  Object.entries(unless).every(([part, seen = Infinity]) => stampOf(story, part as Part) <= seen);
+export const valueOf = ({ values }: Facts, field: string): unknown =>
+  Object.hasOwn(values, field) ? values[field as keyof HomeRecord] : undefined;
 
-/** Works the spec's fields out from a story. No clock or time zone enters, so every device gets the same. */
-export function recordOf<T extends HomeRecord>(story: Story<T>): T {
-  const { values, ticks, deletions, ...times } = story;
-  const { setDate, setAfter, pinnedTick, pinnedDate, monthDay, seriesDay, ...fields } = values;
-  const facts: Facts = {
-    ...times,
-    ...{ setDate, setAfter, pinnedTick, pinnedDate, monthDay, seriesDay },
-    ticks: ticks.length > 0 ? ticks.map(writeTick) : undefined,
-    deletions: deletions.length > 0 ? deletions : undefined,
-  };
-  return {
-    ...(fields as T),
-    ...(isChore(values) && datesOf(story as Story<Chore>)),
-    ...((isChore(values) || isRoom(values)) && { deleted: deletions.some((each) => stands(story, each)) }),
-    updatedAt: new Date(story.at).toISOString(),
-    facts,
-  };
-}
+/** A field that has not changed has its first value as its one change. */
+export const changesOf = (facts: Facts, field: string): Change[] =>
+  facts.changes.get(field) ?? [changeOf(facts.origin[0], null, valueOf(facts, field) ?? null)];
+
+/** The fields of a part change together. Each field is a part of its own, but for a rhythm's interval. */
+export const partOf = (field: string): string => (field === 'interval' ? 'recurrence' : field);

@@ -1,64 +1,61 @@
-import { canonicalText, isSameData } from '../records/canonical';
-import { type Deletion, EVENTS_KEPT, PART_NAMES, PARTS, type Tick } from '../records/facts';
-import type { HomeRecord } from '../records/kinds';
-import { compareCodeUnits } from '../records/text';
-import { isWhole, recordOf, type Story, storyOf } from './facts';
+import { compareData, isSameData } from '../records/canonical';
+import { KEPT } from '../records/facts';
+import type { HomeRecord, Kind, RecordOf } from '../records/kinds';
+import { type Change, union } from './changes';
+import { changesOf, type Facts, factsOf, hasFacts, partOf, valueOf } from './facts';
+import { recordOf } from './outcome';
 
-/** The newest few, one for each key. Of two copies of one event, the one that was taken back is newer. */
-function newest<E extends Tick | Deletion>(events: E[], keyOf: (event: E) => string): E[] {
-  const seen = new Set<string>();
-  return [...events]
-    .sort(
-      (a, b) =>
-        b.stamp - a.stamp ||
-        Number(b.isUndone ?? false) - Number(a.isUndone ?? false) ||
-        (isSameData(a, b) ? 0 : compareCodeUnits(canonicalText(b), canonicalText(a))),
-    )
-    .filter((event) => !seen.has(keyOf(event)) && seen.add(keyOf(event)))
-    .slice(0, EVENTS_KEPT);
+const keysOf = (...maps: ReadonlyMap<string, unknown>[]) => new Set(maps.flatMap((map) => [...map.keys()]));
+
+/** Each part comes from the copy that changed it last. `counts` says whether a change of the other's does at all. */
+function mergeFields<T extends HomeRecord>(
+  base: Facts<T>,
+  other: Facts<T>,
+  counts: (stamp: number) => boolean,
+) {
+  const differing = Object.keys({ ...base.values, ...other.values }).filter(
+    (field) => field !== 'facts' && !isSameData(valueOf(base, field), valueOf(other, field)),
+  );
+  const stamps = new Map(base.stamps);
+  let { values } = base;
+  for (const part of new Set([...differing.map(partOf), ...other.stamps.keys()])) {
+    const [ours = -Infinity, theirs = -Infinity] = [base.stamps.get(part), other.stamps.get(part)];
+    if (!counts(theirs) || theirs < ours) continue;
+    const fields = differing.filter((field) => partOf(field) === part);
+    const valuesIn = (facts: Facts) =>
+      Object.fromEntries(fields.map((field) => [field, valueOf(facts, field)]));
+    // On a tie the content decides. A value that is there sorts before one that is not.
+    if (theirs > ours || compareData(valuesIn(other), valuesIn(base)) < 0)
+      values = { ...values, ...valuesIn(other) };
+    if (theirs > ours) stamps.set(part, theirs);
+  }
+  return { values, stamps };
 }
 
-/** A device that ticks and undoes again and again answers one due date, and so takes one place. */
-export const newestTicks = (ticks: Tick[]) => newest(ticks, ({ by, due }) => `${due} ${by}`);
-
-export const newestDeletions = (deletions: Deletion[]) =>
-  newest(deletions, ({ stamp, by, unless }) => canonicalText([stamp, by, unless]));
-
-const compareOrigins = (a: Story, b: Story) => a.since - b.since || a.rank - b.rank;
-
-const valuesIn = ({ values }: Story, fields: readonly string[]) =>
-  fields.map((field) => (values as Record<string, unknown>)[field]);
-
 /** All that two copies of a record know. It is commutative, associative and idempotent. */
-export function merge<T extends HomeRecord>(a: T, b: T): T {
+export function merge<K extends Kind>(kind: K, a: RecordOf<K>, b: RecordOf<K>): RecordOf<K> {
   if (isSameData(a, b)) return a;
   const later = a.updatedAt > b.updatedAt ? a : b;
-  if (a.updatedAt !== b.updatedAt && isWhole(later)) return later;
-
-  const [ofA, ofB] = [storyOf(a), storyOf(b)];
-  const order = compareOrigins(ofA, ofB);
-  if (isWhole(a) && isWhole(b)) return order > 0 ? a : b;
+  if (a.updatedAt !== b.updatedAt && !hasFacts(later)) return later;
 
   // Writing a record whole replaces all that happened to it before.
+  const [ofA, ofB] = [factsOf(kind, a), factsOf(kind, b)];
+  const order = ofA.origin[0] - ofB.origin[0] || ofA.origin[1] - ofB.origin[1];
   const [base, other] = order > 0 ? [ofA, ofB] : [ofB, ofA];
-  const counts = (stamp: number) => order === 0 || stamp > base.since;
-  const values: Record<string, unknown> = { ...base.values };
-  const stamps = { ...base.stamps };
+  const counts = (stamp: number) => order === 0 || stamp > base.origin[0];
+  if (!counts(other.stamp)) return order > 0 ? a : b;
 
-  for (const part of PART_NAMES) {
-    const [stamp, rival = -Infinity] = [other.stamps[part], stamps[part]];
-    if (stamp === undefined || !counts(stamp) || stamp < rival) continue;
-    const theirs = valuesIn(other, PARTS[part]);
-    if (stamp === rival && JSON.stringify(theirs) <= JSON.stringify(valuesIn(base, PARTS[part]))) continue;
-    stamps[part] = stamp;
-    PARTS[part].forEach((field, index) => (values[field] = theirs[index]));
-  }
-  return recordOf({
-    ...base,
-    values: values as Story<T>['values'],
-    at: Math.max(ofA.at, ofB.at),
-    stamps,
-    ticks: newestTicks([...base.ticks, ...other.ticks.filter(({ stamp }) => counts(stamp))]),
-    deletions: newestDeletions([...base.deletions, ...other.deletions.filter(({ stamp }) => counts(stamp))]),
+  const both = <Value>(listIn: (facts: Facts) => Change<Value>[], kept: number) =>
+    union([...listIn(base), ...listIn(other).filter(({ stamp }) => counts(stamp))], kept);
+  const changed = [...keysOf(base.changes, other.changes)];
+  return recordOf(kind, {
+    ...mergeFields(base, other, counts),
+    stamp: Math.max(base.stamp, other.stamp),
+    origin: base.origin,
+    changes: new Map(changed.map((field) => [field, both((facts) => changesOf(facts, field), KEPT.changes)])),
+    steps: both(({ steps }) => steps, KEPT.steps),
+    ticks: both(({ ticks }) => ticks, KEPT.ticks),
+    deletions: both(({ deletions }) => deletions, KEPT.deletions),
+    unknown: order === 0 && compareData(other.unknown, base.unknown) < 0 ? other.unknown : base.unknown,
   });
 }

@@ -1,22 +1,45 @@
-import * as z from 'zod/mini';
-import { deletionSchema } from '../records/facts';
-import type { HomeRecord } from '../records/kinds';
-import { recordOf, storyOf } from './facts';
-import { newestDeletions } from './merge';
+import { KEPT, type Purged } from '../records/facts';
+import type { Kind, KindedRecord, RecordOf } from '../records/kinds';
+import type { Chore } from '../records/records';
+import { type Change, union } from './changes';
+import { readDates } from './dates';
+import { type Facts, factsOf } from './facts';
+import { recordOf } from './outcome';
+import { pack, unpack, unpackSteps } from './packing';
 
-/** What is left of a tombstone after 30 days: its deletions, and no text. */
-export const graveSchema = z.array(deletionSchema);
-
-export type Grave = z.infer<typeof graveSchema>;
-
-export const graveOf = (tombstone: HomeRecord): Grave => storyOf(tombstone).deletions;
+/** A one-off's clean-up holds only beside the tick that finished it, so that is kept too. */
+export function purgedOf({ kind, record }: KindedRecord): Purged {
+  const facts = factsOf(kind, record);
+  const isCleanedUp =
+    kind === 'chores' && facts.deletions.some(({ value }) => value.finishedBy !== undefined);
+  const strikes = isCleanedUp ? readDates(facts as Facts<Chore>).strikes : [];
+  const devices: string[] = [];
+  return {
+    deletions: pack(facts.deletions, devices),
+    steps: pack(
+      strikes.map(({ step }) => step),
+      devices,
+    ),
+    ticks: pack(
+      facts.ticks.filter(({ id }) => strikes.some(({ tick }) => tick.id === id)),
+      devices,
+    ),
+    devices,
+  };
+}
 
 /** Merges a copy of a record, from a device or a backup that has been long away, with what is left of it. */
-export function mergeWithGrave<T extends HomeRecord>(record: T, grave: Grave = []): T {
-  if (grave.length === 0) return record;
-  const story = storyOf(record);
-  const known = grave.filter(({ stamp }) => stamp >= story.since);
-  if (known.length === 0) return record;
-  const at = Math.max(story.at, ...known.map(({ stamp }) => stamp));
-  return recordOf({ ...story, at, deletions: newestDeletions([...story.deletions, ...known]) });
+export function mergeWithPurged<K extends Kind>(kind: K, record: RecordOf<K>, purged?: Purged): RecordOf<K> {
+  if (!purged) return record;
+  const facts = factsOf(kind, record);
+  const since = <Value>(list: Change<Value>[]) => list.filter(({ stamp }) => stamp > facts.origin[0]);
+  const deletions = since(unpack(purged.deletions, purged.devices));
+  if (deletions.length === 0) return record;
+  return recordOf(kind, {
+    ...facts,
+    stamp: Math.max(facts.stamp, ...deletions.map(({ stamp }) => stamp)),
+    deletions: union([...facts.deletions, ...deletions], KEPT.deletions),
+    steps: union([...facts.steps, ...since(unpackSteps(purged.steps, purged.devices))], KEPT.steps),
+    ticks: union([...facts.ticks, ...since(unpack(purged.ticks, purged.devices))], KEPT.ticks),
+  });
 }

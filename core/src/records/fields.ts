@@ -10,6 +10,7 @@ export const textSchema = (most: number) =>
 export const filledTextSchema = (most: number) => textSchema(most).check(z.minLength(1, 'must not be empty'));
 export const intSchema = (least: number, most: number) => z.int().check(z.gte(least), z.lte(most));
 
+export const versionSchema = z.int().check(z.gte(0));
 export const daySchema = z.iso.date();
 /** `HH:mm`. */
 export const timeSchema = z.iso.time({ precision: -1 });

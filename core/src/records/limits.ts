@@ -12,7 +12,9 @@ export const LIMITS = {
   /** Tombstones included, and well above the app's own limits so that merging two phones fits. */
   sharedRecords: 10_000,
   /** How many long-deleted records a device remembers by id. The server remembers `sharedRecords`. */
-  graves: 2000,
+  purged: 2000,
+  /** Characters of JSON in one record. */
+  unknownFields: 1000,
   firstYear: 2000,
   lastYear: 2199,
 } as const;

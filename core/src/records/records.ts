@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { factsSchema } from './facts';
+import { RECURRENCES } from './facts';
 import {
   daySchema,
   deviceSchema,
@@ -10,6 +10,7 @@ import {
   timeSchema,
 } from './fields';
 import { LIMITS } from './limits';
+import { recordSchemaOf } from './recordSchema';
 
 export const ROOM_TYPES = [
   'kitchen',
@@ -29,8 +30,6 @@ export const ROOM_TYPES = [
   'custom',
 ] as const;
 
-export const RECURRENCES = ['once', 'daily', 'weekly', 'monthly', 'yearly'] as const;
-
 export const PALETTE = {
   red: '#B5443C',
   orange: '#AD5417',
@@ -46,15 +45,13 @@ export const PALETTE = {
   slate: '#56677A',
 } as const;
 
-export const householdSchema = z.object({
+export const householdSchema = recordSchemaOf({
   id: z.guid(),
   name: filledTextSchema(LIMITS.householdName),
   pausedUntil: z.optional(daySchema),
-  updatedAt: instantSchema,
-  facts: z.optional(factsSchema),
 });
 
-export const roomSchema = z.object({
+export const roomSchema = recordSchemaOf({
   id: z.guid(),
   householdId: z.guid(),
   name: filledTextSchema(LIMITS.roomName),
@@ -63,12 +60,10 @@ export const roomSchema = z.object({
   icon: filledTextSchema(LIMITS.icon),
   sortOrder: z.int(),
   pausedUntil: z.optional(daySchema),
-  updatedAt: instantSchema,
   deleted: z.boolean(),
-  facts: z.optional(factsSchema),
 });
 
-export const choreSchema = z.object({
+export const choreSchema = recordSchemaOf({
   id: z.guid(),
   roomId: z.guid(),
   name: filledTextSchema(LIMITS.choreName),
@@ -76,14 +71,16 @@ export const choreSchema = z.object({
   recurrence: z.enum(RECURRENCES),
   interval: intSchema(1, LIMITS.interval),
   anchorDay: z.nullable(intSchema(1, 31)),
+  // The rhythm's own parts, from which `anchorDay` follows. Each counts only under its unit.
+  monthDay: z.optional(intSchema(1, 31)),
+  weekdays: z.optional(z.array(intSchema(1, 7)).check(z.minLength(1), z.maxLength(7))),
+  seriesStart: z.optional(daySchema),
   dueDate: daySchema,
   lastDoneAt: z.nullable(instantSchema),
   lastDoneBy: deviceSchema,
   prevDueDate: z.nullable(daySchema),
   suggestionId: z.nullable(textSchema(100)),
-  updatedAt: instantSchema,
   deleted: z.boolean(),
-  facts: z.optional(factsSchema),
 });
 
 /** Stays on the device. */
@@ -107,9 +104,6 @@ export type Household = z.infer<typeof householdSchema>;
 export type Room = z.infer<typeof roomSchema>;
 export type Chore = z.infer<typeof choreSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
-export const isChore = (record: object): record is Chore => (record as Chore).roomId !== undefined;
-export const isRoom = (record: object): record is Room => (record as Room).householdId !== undefined;
 
 export type RoomType = Room['type'];
 export type RoomColor = Room['color'];
-export type Recurrence = Chore['recurrence'];

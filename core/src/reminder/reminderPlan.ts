@@ -48,9 +48,9 @@ const isAwaitingDelivery = (entry: LoggedEntry, now: Date) =>
   lastOccurrences(entry, now).some(({ at }) => now.getTime() - at.getTime() < DELIVERY_GRACE_MS);
 
 /** What is due stays due until the app runs, unless others can tick it. An every-day chore is back anyway. */
-const staysDue = (home: Home) =>
+const staysDue = (home: Home, today: Day) =>
   !isShared(home) ||
-  liveChores(home).some(({ recurrence, interval }) => recurrence === 'daily' && interval === 1);
+  liveChores(home, today).some(({ recurrence, interval }) => recurrence === 'daily' && interval === 1);
 
 /** The system's repeats have no start date, so one fits only if its next occurrence is on `day`. */
 function fittingRepeat(day: Day, time: string, spentDays: Day[], now: Date): Repeat | undefined {
@@ -71,7 +71,7 @@ export function planReminder({ home, time, log, pending, isUnattended, now }: Pl
     now,
   );
   const { spentDays } = spent;
-  const firstDue = home && time ? firstDueDate(home) : null;
+  const firstDue = home && time ? firstDueDate(home, liveChores(home, today)) : null;
 
   if (!home || !time || !firstDue) {
     const stillAhead = spentDays.filter((day) => daysBetween(day, today) <= DAYS_ACROSS_ZONES);
@@ -85,7 +85,7 @@ export function planReminder({ home, time, log, pending, isUnattended, now }: Pl
 
   const timing = {
     at: instantOn(day, time),
-    repeat: staysDue(home) ? fittingRepeat(day, time, spentDays, now) : undefined,
+    repeat: staysDue(home, today) ? fittingRepeat(day, time, spentDays, now) : undefined,
   };
   const dueRooms = summariseRooms(home, day).filter(({ isQuiet }) => !isQuiet);
   return {

@@ -1,10 +1,13 @@
 import * as z from 'zod/mini';
+import type { Membership } from '../home/membership';
+import { versionSchema } from '../records/fields';
 import { joinCodeSchema } from '../records/joinCode';
 import { type Kind, KINDS, type ListKind, perList, type RecordLists, type RecordOf } from '../records/kinds';
 
 export const OWNER_KEY_HEADER = 'X-Owner-Key';
 
-export const versionSchema = z.int().check(z.gte(0));
+/** The form of records' facts. A server says which it keeps, and an app exchanges nothing with an older one. */
+export const WIRE_FORMAT = 4;
 
 /** Where a device stands: the version that it has pulled to, and the `mark` that came with that. */
 export interface Cursor {
@@ -12,18 +15,31 @@ export interface Cursor {
   mark?: string;
 }
 
-/** Empty from a server of release 1.1 or earlier, which would drop a record's facts. */
-const markSchema = z._default(z.string(), '');
+/** A mark that no version has makes the server send the whole household. */
+export const cursorOf = ({ remoteVersion, mark }: Pick<Membership, 'remoteVersion' | 'mark'>): Cursor => ({
+  since: remoteVersion,
+  mark: mark ?? 'none',
+});
+
+/** A server of an earlier release names no format, and before 1.2.0 no mark. */
+const versionShape = {
+  remoteVersion: versionSchema,
+  mark: z._default(z.string(), ''),
+  format: z._default(z.int(), 0),
+};
+
+export const isFromOldServer = ({ format }: { format: number }): boolean => format < WIRE_FORMAT;
+
 const anyRecordSchema = z.looseObject({ id: z.string() });
 
 const anyListSchema = z._default(z.array(anyRecordSchema), []);
 
 const snapshotEnvelopeSchema = z.object({
-  remoteVersion: versionSchema,
+  ...versionShape,
+  purgedVersion: z._default(versionSchema, 0),
   full: z.boolean(),
   household: z.nullable(anyRecordSchema),
   ...perList<Record<ListKind, typeof anyListSchema>>(() => anyListSchema),
-  mark: markSchema,
 });
 
 /** A record that this release can't read, as a later one may write, is named and stops no other. */
@@ -44,7 +60,7 @@ function readRecords({ household, ...rest }: z.infer<typeof snapshotEnvelopeSche
 }
 
 export const snapshotSchema = z.pipe(snapshotEnvelopeSchema, z.transform(readRecords));
-export const pushReplySchema = z.object({ remoteVersion: versionSchema, mark: markSchema });
+export const pushReplySchema = z.object(versionShape);
 export const shareReplySchema = z.extend(pushReplySchema, { joinCode: joinCodeSchema });
 
 export const ERROR_STATUS = {

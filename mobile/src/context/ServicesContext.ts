@@ -1,4 +1,4 @@
-import { type Home, isShared } from '@room-based-chore/core';
+import { type Author, type Home, isShared, noonOf } from '@room-based-chore/core';
 import { createContext, startTransition, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Services } from '@/services/createServices';
@@ -17,6 +17,12 @@ export const useHome = <T>(select: (home: Home, today: string) => T): T | undefi
   useAppState(({ home, today }) => (home ? select(home, today) : undefined));
 
 export const useToday = () => useAppState((state) => state.today);
+
+/** This device today, for trying a change out to say where it would lead. */
+export const useAuthor = (): Author => ({
+  by: useAppState(({ settings }) => settings.deviceId),
+  now: noonOf(useToday()),
+});
 
 export const useIsShared = () => useHome(isShared) ?? false;
 

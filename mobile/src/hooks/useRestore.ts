@@ -3,36 +3,29 @@ import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
-import { contentsText, fullDate, replacementText, sentences } from '@/locales/phrases';
+import { fullDate, replacementText, sentences } from '@/locales/phrases';
 import type { Backup, BackupProblem } from '@/services/backup/backupFile';
 import { pickBackup } from '@/services/backup/pickBackup';
 
-/** Picks a backup, says what restoring it would do, and does that. */
-export function useRestore() {
+/** Picks a backup, says what restoring it would do, and does that. One of the shared home goes to `onOwnBackup`. */
+export function useRestore(onOwnBackup?: (backup: Backup) => void) {
   const { store, backups } = useServices();
   const { ask } = useSheets();
-  const [problem, setProblem] = useState<BackupProblem | 'noRoom' | 'nothingDeleted' | null>(null);
+  const [problem, setProblem] = useState<BackupProblem | 'noRoom' | null>(null);
   const [busy, setBusy] = useState(false);
 
   async function offer(backup: Backup) {
     const plan = await backups.plan(backup);
+    if (plan.kind === 'bringBack') {
+      backups.takeOwnership(backup);
+      return onOwnBackup?.(backup);
+    }
     const onConfirm = () =>
       void backups.restore(backup, plan).then((isDone) => isDone || setProblem('noRoom'));
     const savedOn = t('backup.savedOn', { date: fullDate(dayOf(new Date(backup.savedAt))) });
     const { home } = store.getState();
-
-    if (plan.kind === 'bringBack') {
-      if (plan.rooms + plan.chores === 0) return setProblem('nothingDeleted');
-      return ask({
-        title: t('backup.bringBackTitle', { contents: contentsText(plan.rooms, plan.chores) }),
-        message: sentences(savedOn, t('backup.bringBackMessage')),
-        confirmLabel: t('backup.bringBack'),
-        isHarmless: true,
-        onConfirm,
-      });
-    }
     if (!home || !hasAnythingToLose(home)) return onConfirm();
-    const question = replacementText(home, plan.home, plan.unsent);
+    const question = replacementText(home, plan.home, plan.missed);
     ask({ ...question, message: sentences(savedOn, question.message, plan.sharingText), onConfirm });
   }
 

@@ -1,19 +1,19 @@
 import {
   type Chore,
   type ChoreState,
+  countChores,
   type Day,
   daysBetween,
   daysDone,
   doneOn,
   type Home,
   isFinished,
-  keptWeekday,
   LIMITS,
-  liveChores,
   liveRooms,
   noonOf,
   type PlannedReminder,
   type Problem,
+  rhythmOf,
   type RoomSummary,
   shiftDay,
 } from '@room-based-chore/core';
@@ -38,10 +38,12 @@ const DAYS_BY_NAME = new Map<number, TextKey>([
 ]);
 
 /** With spaces at which a line never breaks. */
+const unbroken = (day: Day, pattern: string) => format(noonOf(day), pattern).replaceAll(' ', '\u00A0');
+
 export function shortDate(day: Day, today: Day): string {
   const isNear = Math.abs(daysBetween(today, day)) <= DAYS_WITH_WEEKDAY;
   const pattern = isNear ? 'EEE d MMM' : day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy';
-  return format(noonOf(day), pattern).replaceAll(' ', '\u00A0');
+  return unbroken(day, pattern);
 }
 
 export function dayName(day: Day, today: Day): string {
@@ -57,7 +59,10 @@ export const weekdayName = (weekday: number): string => format(noonOf(shiftDay(A
 export const dueText = (day: Day, today: Day): string =>
   t(day > today ? 'room.next' : 'room.dueOn', { day: dayName(day, today) });
 
-export const rhythmOf = ({ recurrence, interval: count }: Pick<Chore, 'recurrence' | 'interval'>): string =>
+export const periodText = ({
+  recurrence,
+  interval: count,
+}: Pick<Chore, 'recurrence' | 'interval'>): string =>
   recurrence === 'once' || count === 1
     ? t(`recurrence.${recurrence}`)
     : t('rhythm', { count, unit: t(`unit.${recurrence}`, { count }) });
@@ -70,18 +75,20 @@ export const roomStatus = (summary: RoomSummary | undefined, today: Day): string
     ? t('pause.status', { day: dayName(summary.pausedUntil, today) })
     : t('rooms.due', { count: summary?.due ?? 0 });
 
+/** All in one format, so that the gaps between them can be seen. */
 export function lastDoneText(chore: Chore, today: Day): string | false {
-  const days = daysDone(chore)
-    .slice(0, DAYS_DONE_SHOWN)
-    .map((day) => dayName(day, today));
-  return days.length > 0 && t('editor.lastDone', { days: days.join(', ') });
+  const days = daysDone(chore, today).slice(0, DAYS_DONE_SHOWN);
+  const pattern = days.every((day) => day.slice(0, 4) === today.slice(0, 4)) ? 'd MMM' : 'd MMM yyyy';
+  return (
+    days.length > 0 && t('editor.lastDone', { days: days.map((day) => unbroken(day, pattern)).join(', ') })
+  );
 }
 
 function seriesOf(chore: Chore): string {
-  const weekday = keptWeekday(chore);
-  if (weekday === null) return rhythmOf(chore);
+  const [weekday] = rhythmOf(chore).weekdays ?? [];
+  if (!weekday) return periodText(chore);
   const weekdays = t('weekdays', { weekday: weekdayName(weekday) });
-  return chore.interval === 1 ? weekdays : t('rhythmOnWeekdays', { rhythm: rhythmOf(chore), weekdays });
+  return chore.interval === 1 ? weekdays : t('rhythmOnWeekdays', { rhythm: periodText(chore), weekdays });
 }
 
 /** A row's small print: its rhythm, or for a struck row when it was done; and when it comes next. */
@@ -116,35 +123,33 @@ export const problemText = (problem: Problem | undefined): string | undefined =>
 export const sentences = (...parts: (string | false | undefined)[]): string =>
   parts.filter(Boolean).join(' ');
 
-export const unsentWarning = (count: number): string | false =>
-  count > 0 && t('share.wouldGoUnsent', { count });
+export const missedWarning = ({ unsent, isBehind }: { unsent: number; isBehind: boolean }): string =>
+  sentences(unsent > 0 && t('share.wouldGoUnsent', { count: unsent }), isBehind && t('share.mayBeBehind'));
 
-/** Such as "1 room and 3 chores", leaving out what there is none of. */
-export function contentsText(roomCount: number, choreCount: number): string {
-  const [rooms, chores] = [t('home.rooms', { count: roomCount }), t('home.chores', { count: choreCount })];
-  return roomCount === 0 ? chores : choreCount === 0 ? rooms : t('home.contents', { rooms, chores });
-}
+/** A lost share may resume, and a deletion would then reach the others too. */
+export const forEveryone = (home: Home | null): string | false =>
+  Boolean(home?.membership.joinCode) && t('share.forEveryone');
 
 export const homeSummary = (home: Home): string =>
   t('home.summary', {
     name: home.household.record.name,
     rooms: t('home.rooms', { count: liveRooms(home).length }),
-    chores: t('home.chores', { count: liveChores(home).length }),
+    chores: t('home.chores', { count: countChores(home) }),
   });
 
 export const endsOwnShare = ({ membership }: Home, next: Home): string | false =>
   membership.role === 'owner' &&
   membership.joinCode !== null &&
   membership.joinCode !== next.membership.joinCode &&
-  t('share.stopsSharing');
+  sentences(t('share.stopsSharing'), t('share.keepCopies'));
 
 /** The question to ask before one home takes the place of another. */
-export const replacementText = (current: Home, next: Home, unsent: number) => ({
+export const replacementText = (current: Home, next: Home, missed: Parameters<typeof missedWarning>[0]) => ({
   title: t('home.replaceTitle', { name: current.household.record.name }),
   message: sentences(
     t('home.replaceMessage', { current: homeSummary(current), next: homeSummary(next) }),
     endsOwnShare(current, next),
-    unsentWarning(unsent),
+    missedWarning(missed),
   ),
   confirmLabel: t('home.replace'),
 });

@@ -8,7 +8,7 @@ type NewChore = Omit<core.ChoreDraft, 'dueDate'> & Partial<Pick<core.Chore, 'id'
 /** What a tap can do to the home. `core` works out the changed records, and they are committed here. */
 export function createActions(store: AppStore, device: ClockAndIds) {
   const context = (): core.EditContext => ({ now: device.now(), newId: device.newId });
-  const deviceId = () => store.getState().settings.deviceId;
+  const author = (): core.Author => ({ by: store.getState().settings.deviceId, now: device.now() });
 
   /** Returns null once the edit is committed, or else why it was refused. With a `kind`, Undo is offered. */
   function apply(edit: (home: core.Home) => core.Outcome, kind?: Undoable['kind']): core.Problems | null {
@@ -22,9 +22,9 @@ export function createActions(store: AppStore, device: ClockAndIds) {
 
   function changeTicks(id: string, change: typeof core.doneYesterday, kind?: Undoable['kind']) {
     apply((home) => {
-      const chore = core.findChore(home, id);
+      const chore = core.findChore(home, id, core.dayOf(device.now()));
       return {
-        changes: { chores: chore ? [change(chore, deviceId(), device.now())] : [] },
+        changes: { chores: chore ? [change(chore, author())] : [] },
       };
     }, kind);
   }
@@ -35,20 +35,19 @@ export function createActions(store: AppStore, device: ClockAndIds) {
     },
     deleteHousehold: () => store.eraseHome(),
     removeFromDevice: () => store.eraseHome({ leavesShare: true }),
-    renameHousehold: (name: string) => apply((home) => core.renameHousehold(home, name, device.now())),
+    renameHousehold: (name: string) => apply((home) => core.renameHousehold(home, name, author())),
 
     addRoom: (id: string, draft: core.RoomDraft) =>
       apply((home) => core.addRoom(home, id, draft, device.now())),
     editRoom: (id: string, edited: Partial<core.RoomDraft>) =>
-      apply((home) => core.editRoom(home, id, edited, device.now())),
+      apply((home) => core.editRoom(home, id, edited, author())),
     moveRoom: (id: string, direction: core.Direction) =>
-      apply((home) => core.moveRoom(home, id, direction, device.now())),
-    deleteRoom: (id: string) =>
-      apply((home) => core.deleteRoom(home, id, deviceId(), device.now()), 'deletion'),
+      apply((home) => core.moveRoom(home, id, direction, author())),
+    deleteRoom: (id: string) => apply((home) => core.deleteRoom(home, id, author()), 'deletion'),
     /** A room, or without one the whole home. */
     pause: (roomId: string | undefined, until: core.Day) =>
-      apply((home) => core.pause(home, roomId, until, device.now())),
-    resume: (roomId?: string) => void apply((home) => core.resume(home, roomId, device.now())),
+      apply((home) => core.pause(home, roomId, until, author())),
+    resume: (roomId?: string) => void apply((home) => core.resume(home, roomId, author())),
 
     /** Without a date, it is due on the day that it is saved. */
     addChore: ({ dueDate = core.dayOf(device.now()), ...draft }: NewChore) =>
@@ -57,27 +56,29 @@ export function createActions(store: AppStore, device: ClockAndIds) {
       apply((home) => core.addSuggestions(home, roomId, picked, context())),
     /** Undo takes back what its toast names, the new room and the putting off, so those are saved apart. */
     editChore(id: string, { roomId, ...fields }: Partial<core.ChoreDraft>, putOff?: core.Postponement) {
-      const now = device.now();
-      const move = (home: core.Home) => core.moveChore(home, id, { roomId, putOff }, now);
+      const editor = author();
+      const move = (home: core.Home) => core.moveChore(home, id, { roomId, putOff }, editor);
       const { home } = store.getState();
       return (
         (home && move(home).problems) ??
-        apply((old) => core.editChore(old, id, fields, now)) ??
+        apply((old) => core.editChore(old, id, fields, editor)) ??
         apply(move, 'move')
       );
     },
-    deleteChore: (id: string) =>
-      apply((home) => core.deleteChore(home, id, deviceId(), device.now()), 'deletion'),
+    deleteChore: (id: string) => apply((home) => core.deleteChore(home, id, author()), 'deletion'),
+    /** The ids are of `deletedItems`, with the same backup. */
+    bringBack: (ids: ReadonlySet<string>, backup?: core.Home) =>
+      apply((home) => core.bringBack(home, ids, device.now(), backup)),
 
     tick: (id: string) => changeTicks(id, core.tick, 'tick'),
     untick: (id: string) => changeTicks(id, core.untick),
     doneYesterday: (id: string) => changeTicks(id, core.doneYesterday, 'doneYesterday'),
     postpone: (id: string, kind: core.Postponement) =>
-      void apply((home) => core.moveChore(home, id, { putOff: kind }, device.now()), 'move'),
-    spreadOut: () => void apply((home) => core.spreadOut(home, device.now()), 'spread'),
+      void apply((home) => core.moveChore(home, id, { putOff: kind }, author()), 'move'),
+    spreadOut: () => void apply((home) => core.spreadOut(home, author()), 'spread'),
     undo() {
-      const changes = undoableAction(store.getState())?.changes ?? [];
-      apply((home) => core.undo(home, changes, device.now()));
+      const edits = undoableAction(store.getState())?.edits ?? [];
+      apply((home) => core.undo(home, edits, device.now()));
       store.setStatus({ lastAction: null });
     },
     expireUndo(action: Undoable) {
@@ -89,9 +90,7 @@ export function createActions(store: AppStore, device: ClockAndIds) {
     catchUpWithClock() {
       const now = device.now();
       const state = store.getState();
-      const inUse = [state.openChoreId, undoableAction(state)?.changes[0]?.after.id].flatMap(
-        (id) => id ?? [],
-      );
+      const inUse = [state.openChoreId, undoableAction(state)?.edits[0]?.after.id].flatMap((id) => id ?? []);
       store.setStatus({ today: core.dayOf(now) });
       store.updateHome((home) => core.tidyHome(home, now, t('rooms.recovered'), inUse));
     },

@@ -1,7 +1,7 @@
 import {
   canUndo,
-  type Change,
   type Day,
+  type Edit,
   EMPTY_REMINDER_LOG,
   type Home,
   type HomeRecord,
@@ -39,7 +39,7 @@ export interface StoredState {
 export interface Undoable {
   kind: 'tick' | 'doneYesterday' | 'move' | 'spread' | 'deletion';
   /** The first is the one that the toast names. */
-  changes: Change[];
+  edits: Edit[];
 }
 
 export type Refusal = 'invalid' | 'full';
@@ -81,4 +81,4 @@ export const blankStoredState = (deviceId: string): StoredState => ({
 
 /** The action that Undo would reverse: none once all that it did has been changed again. */
 export const undoableAction = ({ home, lastAction }: AppState): Undoable | null =>
-  home && lastAction && canUndo(home, lastAction.changes) ? lastAction : null;
+  home && lastAction && canUndo(home, lastAction.edits) ? lastAction : null;

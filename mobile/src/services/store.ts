@@ -2,8 +2,7 @@ import {
   changedFields,
   commit,
   dayOf,
-  findChore,
-  findRoom,
+  editsIn,
   type Home,
   initialSettings,
   isEmpty,
@@ -36,18 +35,6 @@ function withCurrentShare({ home, revocations }: AppState): Revocation[] {
   const { ownerKey, joinCode = null } = home?.membership ?? {};
   return ownerKey ? withRevocation(revocations, { ownerKey, joinCode }) : revocations;
 }
-
-const undoableOf = (
-  kind: Undoable['kind'],
-  home: Home,
-  { rooms = [], chores = [] }: RecordSet,
-): Undoable => ({
-  kind,
-  changes: [...rooms, ...chores].flatMap((after) => {
-    const before = findRoom(home, after.id) ?? findChore(home, after.id);
-    return before ? { before, after } : [];
-  }),
-});
 
 export const newSlot = (device: ClockAndIds): string => device.newId().slice(-8);
 
@@ -83,11 +70,11 @@ export function createAppStore(device: ClockAndIds) {
     commit(changes: RecordSet, kind?: Undoable['kind']) {
       const { home, lastAction } = getState();
       if (!home) return;
-      const action = kind && undoableOf(kind, home, changes);
+      const action = kind && { kind, edits: editsIn(home, changes) };
       setState({
         home: commit(home, changes),
         today: dayOf(device.now()),
-        lastAction: action?.changes.length ? action : lastAction,
+        lastAction: action?.edits.length ? action : lastAction,
       });
     },
 

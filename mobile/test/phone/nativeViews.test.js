@@ -45,7 +45,7 @@ test('Reanimated is given a stroke for each line of the name, and the sink from 
   await openKitchen();
   await tap(box('Dust'), 10);
   const lines = [0, 22].map((y) => ({ x: 0, y, width: 100, height: 22 }));
-  fireEvent(screen.getByText('Dust'), 'textLayout', { nativeEvent: { lines } });
+  fireEvent(screen.getAllByText('Dust')[0], 'textLayout', { nativeEvent: { lines } });
   expect(motionStyles().filter(({ left }) => left === -4)).toMatchObject([
     { top: 0, animationName: { to: { transform: 'scaleX(1)' } }, animationDelay: 0 },
     { top: 22, animationDelay: 120 },
@@ -86,5 +86,5 @@ test('a toast that is not a tick’s is spoken', async () => {
   const { chores, rooms } = store.getState().home;
   act(() => void actions.editChore([...chores.keys()][0], { roomId: [...rooms.keys()][1] }));
   await wait();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Moved: Mop Now in Hall');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Mop Moved to Hall');
 });

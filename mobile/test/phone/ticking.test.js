@@ -30,7 +30,7 @@ test('a tick is felt, spoken and struck through, then sinks, and Undo brings it 
 
   await wait(1600);
   expect(order()).toEqual(['Mop', 'Sweep', 'Dust']);
-  expect(screen.getByText('Dust')).toHaveStyle({ textDecorationLine: 'line-through' });
+  expect(screen.getAllByText('Dust')[0]).toHaveStyle({ textDecorationLine: 'line-through' });
   expect(button('Edit Dust, done today · next: Wed 13 Jan')).toBeOnTheScreen();
 
   await press('Undo');

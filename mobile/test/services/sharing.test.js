@@ -194,13 +194,13 @@ test('a share that another window left running stays when that window shares a n
 });
 
 describe('a server of an earlier release', () => {
-  const withoutMarks = (calls) => (call, name) =>
-    calls.push(name) && call().then((reply) => reply && { ...reply, mark: '' });
+  const withoutFormat = (calls) => (call, name) =>
+    calls.push(name) && call().then((reply) => reply && { ...reply, format: 0 });
 
   test('is sent no change and asked once a round, and gets the change when it has been updated', async () => {
     const { owner, member } = await aSharedHome();
     const calls = [];
-    owner.line.carry = withoutMarks(calls);
+    owner.line.carry = withoutFormat(calls);
     await owner.sync.run();
     owner.actions.tick(owner.chore('Mop').id);
     await owner.sync.run();
@@ -213,7 +213,7 @@ describe('a server of an earlier release', () => {
   test('is neither joined nor left holding a share', async () => {
     const { code } = await aSharedHome();
     const guest = await aPhone({ Shed: ['Tidy'] });
-    guest.line.carry = withoutMarks([]);
+    guest.line.carry = withoutFormat([]);
     expect([await guest.join(code), await guest.sharing.share()]).toEqual(['oldServer', 'oldServer']);
     await guest.sync.run();
     expect([[...server.store.shares.keys()], guest.state().home.membership.ownerKey]).toEqual([[code], null]);
@@ -223,7 +223,7 @@ describe('a server of an earlier release', () => {
 test('the owner stops sharing while the Replace question is open: the code is not found, and the home is kept', async () => {
   const { owner, code } = await aSharedHome();
   const guest = await aPhone({ Shed: ['Tidy'] });
-  expect(await guest.join(code)).toMatchObject({ unsent: 0 });
+  expect(await guest.join(code)).toMatchObject({ missed: { unsent: 0, isBehind: false } });
   owner.sharing.disconnect();
   await owner.sync.run();
   expect([await guest.join(code, 'replace'), choreNames(guest)]).toEqual(['not_found', ['Tidy']]);
@@ -261,7 +261,7 @@ test('a record that can’t be read stops no other, is never overwritten, and is
 
   const asked = jest.spyOn(server.api, 'changes');
   await (await launch(member.device)).sync.run();
-  expect(asked.mock.calls[0][1].mark).toBe('');
+  expect(asked.mock.calls[0][1].mark).toBe('none');
 });
 
 test('leaving waits three seconds for a server that hangs', async () => {
@@ -269,10 +269,10 @@ test('leaving waits three seconds for a server that hangs', async () => {
   member.line.carry = () => new Promise(() => {});
   member.actions.tick(member.chore('Mop').id);
   jest.useFakeTimers();
-  const unsent = member.sharing.sendWhatIsLeft();
+  const unsent = member.sharing.catchUp();
   jest.advanceTimersByTime(3000);
   jest.useRealTimers();
-  expect(await unsent).toBe(1);
+  expect(await unsent).toEqual({ unsent: 1, isBehind: true });
 });
 
 test('after a request hangs, a waiting change is tried again at once', async () => {

@@ -176,7 +176,7 @@ test('a saved chore is scrolled to once it has come to rest, and taps during tha
 
 test('it is told of the one chore that changed without the others being read, and not of sending it', () => {
   const home = homeOf({ Kitchen: numbered(2000) });
-  const chore = tick(named(home.chores, 'Chore 7'), 'device', new Date(2027, 0, 6, 10));
+  const chore = tick(named(home.chores, 'Chore 7'), { by: 'device', now: new Date(2027, 0, 6, 10) });
   const ticked = commit(home, { chores: [chore] });
   const between = (...homes) => changesBetween(...homes.map((each) => ({ home: each, today: '2027-01-06' })));
   const reads = jest.spyOn(ticked.chores, 'get');

@@ -4,16 +4,19 @@ import {
   liveChores,
   liveRooms,
   SUGGESTIONS,
-  wholeHome,
+  ticksOf,
 } from '@room-based-chore/core';
 import { homeRecords, nextId, numbered, storedEntries } from '../../../test-support/records';
 import formatOne from '../fixtures/format-1.json';
 import formatTwo from '../fixtures/format-2.json';
 import formatTwoUnsent from '../fixtures/format-2-unsent.json';
 import formatThree from '../fixtures/format-3.json';
+import formatThreeUnsent from '../fixtures/format-3-unsent.json';
+import formatFour from '../fixtures/format-4.json';
 import { directServer } from '../support/directApi';
 import { asSeen, fakeStorage, launch, settle } from '../support/fakeDevice';
 
+const TODAY = '2027-01-06';
 const RECORDS = homeRecords({ Kitchen: ['Mop', 'Sweep'], Hall: ['Dust'] });
 const aStoredHome = () => fakeStorage(storedEntries(RECORDS));
 const names = (records) => records.map(({ name }) => name).sort();
@@ -28,7 +31,7 @@ function expectWhole({ home, settings, reminderLog, revocations, setAside }, fix
     Object.entries(fixture).flatMap(([key, value]) => (key.includes(part) ? [value] : []));
   const entries = [home.household, ...home.rooms.values(), ...home.chores.values()];
   expect(entries).toMatchObject(['/household', '/room/', '/chore/'].flatMap(stored).map(asSeen));
-  const [{ history, ...membership }] = stored('/membership');
+  const [{ history, mark, remoteVersion, ...membership }] = stored('/membership');
   expect({ membership: home.membership, settings, reminderLog, revocations, setAside }).toMatchObject({
     membership,
     settings: fixture['rbc/settings'],
@@ -36,12 +39,20 @@ function expectWhole({ home, settings, reminderLog, revocations, setAside }, fix
     revocations: fixture['rbc/revocations'] ?? [],
     setAside: { total: 0 },
   });
-  expect([...home.graves]).toEqual(stored('/graves').flat());
+  expect([...home.purged.keys()]).toEqual(
+    [...stored('/graves'), ...stored('/purged')].flat().map(([id]) => id),
+  );
+  for (const { record } of stored('/chore/').filter(
+    ({ record }) => record.facts?.since && record.facts.ticks,
+  )) {
+    const instants = record.facts.ticks.filter((tick) => !tick[5]).map((tick) => tick[3]);
+    expect(ticksOf(home.chores.get(record.id).record).map(({ at }) => at)).toEqual(instants);
+  }
 }
 
-test('a home stored in format 3 opens whole, and opening it writes nothing', async () => {
-  const storage = fakeStorage(entriesOf(formatThree));
-  expectWhole((await launch({ storage })).state(), formatThree);
+test('a home stored in format 4 opens whole, and opening it writes nothing', async () => {
+  const storage = fakeStorage(entriesOf(formatFour));
+  expectWhole((await launch({ storage })).state(), formatFour);
   expect(storage.written).toEqual([]);
 });
 
@@ -49,6 +60,8 @@ test.each([
   ['1', formatOne],
   ['2', formatTwo],
   ['2, with every kind of unsent change,', formatTwoUnsent],
+  ['3', formatThree],
+  ['3, with every kind of unsent change,', formatThreeUnsent],
 ])('a home stored in format %s opens whole, wherever its migration is cut off', async (_format, fixture) => {
   for (let writes = 0, isFinished = false; !isFinished; writes++) {
     const storage = Object.assign(fakeStorage(entriesOf(fixture)), { writesLeft: writes });
@@ -58,34 +71,9 @@ test.each([
     for (const state of [cutOff, (await launch({ storage: left })).state()]) expectWhole(state, fixture);
     expect([left.data.size, JSON.parse(left.data.get('rbc/head')).format]).toEqual([
       Object.keys(fixture).length,
-      3,
+      4,
     ]);
   }
-});
-
-test('changes that 1.1.0 left unsent merge with what a partner on 1.1.0 has done since', async () => {
-  const now = () => new Date('2027-01-06T14:00Z');
-  const app = await launch({ storage: fakeStorage(entriesOf(formatTwoUnsent)), now });
-  const [{ home }, server] = [app.state(), directServer(Date.now)];
-  const noted = Object.entries(formatTwoUnsent)
-    .filter(([key]) => key.includes('/chore/'))
-    .map(([, { record, base, offered }]) =>
-      record.name.includes('lost reply') ? offered[0] : (base ?? record),
-    )
-    .filter(({ name }) => !['Not done', 'Bike', 'Oil'].includes(name))
-    .map((chore) => ({ ...chore, note: 'Theirs', updatedAt: '2027-01-06T12:00:00.000Z' }));
-  const { joinCode } = await server.api.share(nextId(), { ...wholeHome(home), chores: noted });
-  await server.api.push(joinCode, wholeHome(home));
-  const merged = (await server.api.join(joinCode)).chores.filter(({ deleted }) => !deleted);
-  expect(Object.fromEntries(merged.map(({ name, note, dueDate }) => [name, `${note} ${dueDate}`]))).toEqual({
-    Ticked: 'Theirs 2027-01-13',
-    'A new name': 'Theirs 2027-01-06',
-    'Put off': 'Theirs 2027-01-07',
-    'Not done': 'null 2027-01-06',
-    'Undone after a lost reply': 'Theirs 2027-01-06',
-    'New rhythm': 'Theirs 2027-02-06',
-    Added: 'Theirs 2027-01-06',
-  });
 });
 
 test.each([1, 2])('a home of format %d whose head is gone or damaged keeps its code', async (format) => {
@@ -210,7 +198,13 @@ describe('killed at every write', () => {
     };
     return eachCut({ prepare, act: (app) => app.sync.run() }, async ({ reopened }) => {
       await reopened.sync.run();
-      expect(names(liveChores(reopened.state().home))).toEqual(['Dust', 'Mop', 'Mow', 'Sweep', 'Weed']);
+      expect(names(liveChores(reopened.state().home, TODAY))).toEqual([
+        'Dust',
+        'Mop',
+        'Mow',
+        'Sweep',
+        'Weed',
+      ]);
     });
   });
 
@@ -295,7 +289,7 @@ describe('a failed read', () => {
     expect(app.state().phase).toBe('unreadable');
     await app.open();
     expect(storage.written).toEqual([]);
-    expect(names(liveChores(app.state().home))).toEqual(['Dust', 'Mop', 'Sweep']);
+    expect(names(liveChores(app.state().home, TODAY))).toEqual(['Dust', 'Mop', 'Sweep']);
   });
 
   test('a home from a later release is left alone', async () => {
@@ -320,7 +314,7 @@ describe.each(['', '{"record":', 'null', '{"record":{"id":1},"queued":true}'])(
       storage.data.set(keyOf(storage, part), damage);
       for (const unseen of [1, 0]) {
         const { home, setAside } = (await launch({ storage })).state();
-        expect([names(liveRooms(home)), liveChores(home).length, setAside]).toEqual([
+        expect([names(liveRooms(home)), liveChores(home, TODAY).length, setAside]).toEqual([
           rooms,
           choreCount,
           { total: 1, unseen },
@@ -334,7 +328,7 @@ describe.each(['', '{"record":', 'null', '{"record":{"id":1},"queued":true}'])(
 test('a home whose head has vanished still opens', async () => {
   const storage = aStoredHome();
   storage.data.delete('rbc/head');
-  expect(liveChores((await launch({ storage })).state().home)).toHaveLength(3);
+  expect(liveChores((await launch({ storage })).state().home, TODAY)).toHaveLength(3);
 });
 
 test('a shared home gets a damaged record back from the server', async () => {

@@ -33,7 +33,7 @@ export function fakeNotifier() {
 }
 
 /** What a stored entry means to its user, in any format. */
-export const asSeen = ({ record: { updatedAt, suggestionId, ...fields }, queued }) => ({
+export const asSeen = ({ record: { updatedAt, suggestionId, facts, ...fields }, queued }) => ({
   record: fields.deleted ? fields : { ...fields, ...(suggestionId && { suggestionId }) },
   queued,
 });

@@ -25,7 +25,7 @@ export async function syncAll(...phones) {
 }
 
 export const choreNames = (phone) =>
-  liveChores(phone.state().home)
+  liveChores(phone.state().home, phone.state().today)
     .map(({ name }) => name)
     .sort();
 

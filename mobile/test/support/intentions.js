@@ -1,6 +1,6 @@
 // What people did, as each saw it on their own phone, and what that entitles them to. It shares no code with sync.
+import { createMeantDates } from './meantDates';
 
-const TICKS_KEPT = 6;
 const PARTS = {
   name: ['name'],
   note: ['note'],
@@ -22,124 +22,115 @@ export const allRecords = (home) =>
 
 export const liveRecords = (home) => new Map([...allRecords(home)].filter(([, { deleted }]) => !deleted));
 
-/** The stored ticks, as `docs/api.md` describes them. */
-const ticksIn = (record) =>
-  (record?.facts?.ticks ?? []).map(([by, due, , at, stamp = at, isUndone = false]) => ({
-    answer: `${by} ${due}`,
-    id: `${by} ${due} ${stamp}`,
-    stamp,
-    isUndone,
-  }));
-
 export function createIntentions(home) {
-  const stories = new Map();
+  const pasts = new Map();
   const tell = (record) =>
-    stories.set(record.id, {
+    pasts.set(record.id, {
       first: record,
       changes: [],
       deletions: [],
-      ticks: new Map(),
-      wasFinished: false,
+      /** Even by a move that was undone: a room that came back for a chore stays. */
+      roomsEntered: new Set(),
+      dates: 'dueDate' in record ? createMeantDates(record) : undefined,
     });
   liveRecords(home).forEach(tell);
 
-  /** Takes the phone's state before and after one action. */
-  function note({ home: before, lastAction: undoable }, { home: after, lastAction }) {
+  /** Takes the phone's state before and after one action, and what kind it was. */
+  function note({ home: before, lastAction: undoable }, { home: after, lastAction, today }, kind) {
     const [had, has] = [allRecords(before), allRecords(after)];
-    for (const [id, story] of undoable && !lastAction ? stories : [])
-      if (had.get(id) !== has.get(id))
-        story.deletions = story.deletions.filter(({ action }) => action !== undoable);
+    for (const [id, past] of pasts) {
+      if (had.get(id) === has.get(id) || !had.has(id)) continue;
+      if (kind === 'bringBack') {
+        past.deletions = past.deletions.map((each) => ({ ...each, mayBeEnded: true }));
+        past.roomsEntered.add(has.get(id).roomId);
+      }
+      if (kind !== 'undo')
+        past.dates?.note(had.get(id), has.get(id), {
+          kind,
+          day: today,
+          token: lastAction === undoable ? null : lastAction,
+        });
+      else {
+        past.deletions = past.deletions.filter(({ action }) => action !== undoable);
+        past.changes = past.changes.filter(({ action }) => action !== undoable);
+        past.dates?.noteUndo(undoable);
+      }
+    }
+    if (kind === 'undo') return;
 
     const [was, is] = [liveRecords(before), liveRecords(after)];
     for (const [id, record] of is) {
-      if (!stories.has(id)) tell(record);
-      const story = stories.get(id);
-      story.wasFinished ||= record.recurrence === 'once' && record.prevDueDate !== null;
-      for (const tick of ticksIn(record))
-        if (!story.ticks.get(tick.id)?.isUndone) story.ticks.set(tick.id, tick);
+      if (!pasts.has(id)) tell(record);
+      const past = pasts.get(id);
       for (const part of was.has(id) ? Object.keys(PARTS) : []) {
         const [from, to] = [valueOf(was.get(id), part), valueOf(record, part)];
-        if (from !== to) story.changes.push({ part, from, to });
+        if (from !== to && part === 'room') past.roomsEntered.add(record.roomId);
+        if (from !== to)
+          past.changes.push({ part, from, to, action: lastAction === undoable ? null : lastAction });
       }
     }
     for (const [id, record] of was) {
       if (is.has(id)) continue;
       const withRoom = 'roomId' in record && !is.has(record.roomId);
       const choresSeen = [...was.values()].filter(({ roomId }) => roomId === id).map((chore) => chore.id);
-      stories.get(id).deletions.push({ withRoom, choresSeen, action: lastAction });
+      pasts.get(id).deletions.push({ withRoom, choresSeen, action: lastAction });
     }
   }
 
-  const changesOf = (story, part) => story.changes.filter((change) => change.part === part);
+  const changesOf = (past, part) => past.changes.filter((change) => change.part === part);
 
   /** With true clocks the last change stands. With any, it is one that nobody who saw it has replaced. */
-  function faultInValue(story, record, part, areClocksTrue) {
-    const changes = changesOf(story, part);
+  function faultInValue(past, record, part, areClocksTrue) {
+    const changes = changesOf(past, part);
     const value = valueOf(record, part);
-    const last = changes.at(-1)?.to ?? valueOf(story.first, part);
+    const last = changes.at(-1)?.to ?? valueOf(past.first, part);
     if (value === last) return false;
     const chosen = changes.filter(({ to }) => to === value).length;
-    const isChosenTwice = chosen + Number(value === valueOf(story.first, part)) > 1;
+    const isChosenTwice = chosen + Number(value === valueOf(past.first, part)) > 1;
     const mayStand = chosen > 0 && (isChosenTwice || !changes.some(({ from }) => from === value));
     return (areClocksTrue || !mayStand) && `a change of ${part} was lost`;
   }
 
-  /** A chore keeps its newest six answers, and of one device's answers to one due date the last. */
-  function faultInTicks({ ticks }, record) {
-    const made = [...ticks.values()];
-    const lastAnswers = made.filter(
-      (tick) => !made.some(({ answer, stamp }) => answer === tick.answer && stamp > tick.stamp),
-    );
-    const kept = new Map(ticksIn(record).map((tick) => [tick.id, tick]));
-    for (const tick of lastAnswers) {
-      const isAmongNewest = lastAnswers.filter(({ stamp }) => stamp >= tick.stamp).length <= TICKS_KEPT;
-      if (!kept.has(tick.id) && isAmongNewest) return 'a tick was lost';
-      if (kept.has(tick.id) && kept.get(tick.id).isUndone !== tick.isUndone)
-        return 'a tick was taken back, or not, by itself';
-    }
-    const isDone = [...kept.values()].some(({ isUndone }) => !isUndone);
-    return isDone !== Boolean(record.lastDoneAt) && 'a chore’s fields don’t show its ticks';
-  }
-
-  function faultInChore(story, record) {
-    const { deletions, wasFinished, ticks } = story;
-    const wasMoved = changesOf(story, 'room').length > 0;
+  /** `merged` is all that any phone ever knew of the chore. */
+  function faultInChore(past, record, merged) {
+    const { deletions, dates } = past;
+    const wasMoved = changesOf(past, 'room').length > 0;
     if (record)
-      return deletions.some(({ withRoom }) => !withRoom || !wasMoved) && 'a deleted chore came back';
-    // One phone's tick finishes a chore that another has made a one-off.
-    const mayBeFinished =
-      wasFinished ||
-      (ticks.size > 0 &&
-        [story.first.recurrence, ...changesOf(story, 'rhythm').map(({ to }) => to)].join().includes('once'));
-    return deletions.length === 0 && !mayBeFinished && 'a chore vanished';
+      return (
+        deletions.some(({ withRoom, mayBeEnded }) => !mayBeEnded && (!withRoom || !wasMoved)) &&
+        'a deleted chore came back'
+      );
+    return deletions.length === 0 && !dates.isFinished(merged) && 'a chore vanished';
   }
 
   function faultInRoom(id, { deletions }, record) {
     if (!record) return deletions.length === 0 && 'a room vanished';
-    const hasBeenIn = (story) =>
-      story.first.roomId === id || changesOf(story, 'room').some(({ to }) => to.includes(id));
-    const isNewcomer = (story) =>
-      hasBeenIn(story) &&
-      (changesOf(story, 'room').length > 0 ||
-        deletions.some(({ choresSeen }) => !choresSeen.includes(story.first.id)));
-    return deletions.length > 0 && ![...stories.values()].some(isNewcomer) && 'a deleted room came back';
+    const hasBeenIn = (past) => past.first.roomId === id || past.roomsEntered.has(id);
+    const isNewcomer = (past) =>
+      hasBeenIn(past) &&
+      (past.roomsEntered.size > 0 || deletions.some(({ choresSeen }) => !choresSeen.includes(past.first.id)));
+    return (
+      deletions.some(({ mayBeEnded }) => !mayBeEnded) &&
+      ![...pasts.values()].some(isNewcomer) &&
+      'a deleted room came back'
+    );
   }
 
   /** `erased` has the ids whose text was dropped 30 days after a deletion. */
-  function faultIn(end, { areClocksTrue, erased }) {
+  function faultIn(end, { areClocksTrue, erased, merged }) {
     const live = liveRecords(end);
-    for (const [id, story] of stories) {
+    for (const [id, past] of pasts) {
       const record = live.get(id);
-      const isChore = 'roomId' in story.first;
-      const fault = isChore ? faultInChore(story, record) : faultInRoom(id, story, record);
+      const isChore = 'roomId' in past.first;
+      const fault = isChore ? faultInChore(past, record, merged.get(id)) : faultInRoom(id, past, record);
       if (fault) return fault;
       if (record && isChore && !live.has(record.roomId)) return 'a live chore is on no screen';
       if (!record || erased.has(id)) continue;
-      const faults = Object.keys(PARTS).map((part) => faultInValue(story, record, part, areClocksTrue));
-      const lost = faults.find(Boolean) || faultInTicks(story, record);
+      const faults = Object.keys(PARTS).map((part) => faultInValue(past, record, part, areClocksTrue));
+      const lost = faults.find(Boolean) || past.dates?.faultIn(record);
       if (lost) return lost;
     }
-    return [...live.keys()].every((id) => stories.has(id)) ? null : 'a record came from nowhere';
+    return [...live.keys()].every((id) => pasts.has(id)) ? null : 'a record came from nowhere';
   }
 
   return { note, faultIn };

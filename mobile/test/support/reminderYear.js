@@ -129,7 +129,7 @@ export async function simulateYear(seed) {
     await open();
   }
 
-  const anyChore = () => chance.pick(liveChores(app.state().home))?.id;
+  const anyChore = () => chance.pick(liveChores(app.state().home, app.state().today))?.id;
   const soon = () => plusDays(localDay(now), chance.between(-2, 9));
   const tickAllDue = () =>
     openChores(app.state().home).forEach(

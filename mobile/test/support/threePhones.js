@@ -1,6 +1,11 @@
 import {
   blankChoreDraft,
+  deletedItems,
+  entriesOf,
+  canBeDoneYesterday,
+  findChore,
   hasExpired,
+  isFinished,
   isSameData,
   liveChores,
   liveRooms,
@@ -13,7 +18,7 @@ import { seeded } from '../../../test-support/chance';
 import { homeRecords, nextId, storedEntries } from '../../../test-support/records';
 import { directServer, throughEachCall } from './directApi';
 import { fakeStorage, launch, settle } from './fakeDevice';
-import { allRecords, createIntentions, liveRecords } from './intentions';
+import { createIntentions, liveRecords } from './intentions';
 import { DAY, HOUR } from './localClock';
 import { createNetwork } from './network';
 
@@ -21,39 +26,56 @@ const STEPS = 200;
 
 const shown = (home) => Object.fromEntries(liveRecords(home));
 
-function randomEdit(chance, { actions, state }, chosenChore) {
+/** Gives one or two actions, each as its kind and how to do it. */
+function randomEdits(chance, { actions, state }, chosenChore) {
   const { home, today } = state();
   // With none left, an unknown id stands for one that has just been deleted.
-  const chore = chosenChore ?? chance.pick(liveChores(home))?.id ?? nextId();
+  const chore = chosenChore ?? chance.pick(liveChores(home, today))?.id ?? nextId();
   const room = chance.pick(liveRooms(home))?.id ?? nextId();
   const name = `Name ${chance.between(1, 1e9)}`;
   const recurrence = chance.pick(['once', 'daily', 'monthly']);
-  chance.weighted([
-    [14, () => actions.tick(chore)],
-    [3, () => [actions.tick(chore), actions.undo()]],
-    [2, () => actions.postpone(chore, chance.pick(['tomorrow', 'nextWeek', 'skip']))],
-    [1, () => actions.doneYesterday(chore)],
-    [2, actions.spreadOut],
-    [2, () => actions.editChore(chore, { recurrence: chance.pick(RECURRENCES) })],
-    [2, () => actions.editChore(chore, { interval: chance.between(1, 4) })],
-    [1, () => actions.editChore(chore, { keepsWeekday: chance.pick([true, false]) })],
-    [2, () => actions.editChore(chore, { dueDate: shiftDay(today, chance.between(-9, 30)) })],
-    [4, actions.undo],
-    [3, () => actions.untick(chore)],
-    [7, () => actions.editChore(chore, { name })],
-    [7, () => actions.editChore(chore, { note: name })],
-    [5, () => actions.editChore(chore, { roomId: room })],
-    [3, () => actions.deleteChore(chore)],
-    [7, () => actions.addChore({ ...blankChoreDraft(room, today), name, recurrence })],
-    [2, () => actions.moveRoom(room, chance.pick([-1, 1]))],
+  const row = findChore(home, chore, today);
+  // As on screen, a finished one-off can't be ticked again, and Done yesterday is not always offered.
+  const tick = ['tick', () => row && !isFinished(row) && actions.tick(chore)];
+  const undo = ['undo', actions.undo];
+  const editing = (fields, kind = 'edit') => [kind, () => actions.editChore(chore, fields)];
+  const putOff = ['putOff', () => actions.postpone(chore, chance.pick(['tomorrow', 'nextWeek', 'skip']))];
+  const other = (act) => ['other', act];
+  const deleted = chance.pick(deletedItems(home))?.id;
+  const [, ...edits] = chance.weighted(
     [
-      2,
-      () => actions.editRoom(room, chance.pick([{ name }, { color: chance.pick(Object.values(PALETTE)) }])),
-    ],
-    [3, () => actions.addRoom(nextId(), { name, type: 'custom', color: '#2F7A4B', icon: 'home' })],
-    [3, () => actions.deleteRoom(room)],
-    [1, () => actions.renameHousehold(name)],
-  ])();
+      [14, tick],
+      [3, tick, undo],
+      [3, putOff],
+      [1, putOff, undo],
+      [2, ['yesterday', () => row && canBeDoneYesterday(home, row, today) && actions.doneYesterday(chore)]],
+      [2, ['putOff', actions.spreadOut]],
+      [2, editing({ recurrence: chance.pick(RECURRENCES) })],
+      [2, editing({ interval: chance.between(1, 4) })],
+      [1, editing({ keepsWeekday: chance.pick([true, false]) })],
+      [2, editing({ dueDate: shiftDay(today, chance.between(-9, 30)) }, 'date')],
+      [4, undo],
+      [3, ['notDone', () => actions.untick(chore)]],
+      [5, editing({ name })],
+      [5, editing({ note: name })],
+      [5, editing({ roomId: room })],
+      [2, other(() => actions.deleteChore(chore))],
+      [2, ['bringBack', () => actions.bringBack(new Set([deleted]))]],
+      [5, other(() => actions.addChore({ ...blankChoreDraft(room, today), name, recurrence }))],
+      [2, other(() => actions.moveRoom(room, chance.pick([-1, 1])))],
+      [
+        2,
+        other(() =>
+          actions.editRoom(room, chance.pick([{ name }, { color: chance.pick(Object.values(PALETTE)) }])),
+        ),
+      ],
+      [1, other(() => actions.pause(room, shiftDay(today, chance.between(1, 9))))],
+      [3, other(() => actions.addRoom(nextId(), { name, type: 'custom', color: '#2F7A4B', icon: 'home' }))],
+      [2, other(() => actions.deleteRoom(room))],
+      [1, other(() => actions.renameHousehold(name))],
+    ].map((choice) => [choice[0], choice]),
+  );
+  return edits;
 }
 
 /** One run of three phones on one household. Resolves to what went wrong, or null. */
@@ -74,12 +96,14 @@ export async function simulateSharing(seed) {
   let restore = null;
   /** What all the changes come to when each reaches one server, which never forgets. */
   const undisturbed = new Map();
-  const erased = new Set();
+  const [erased, finishedOneOffs] = [new Set(), new Set()];
 
   function witness({ home }) {
-    for (const [id, record] of home ? allRecords(home) : [])
-      undisturbed.set(id, merge(undisturbed.get(id) ?? record, record));
-    for (const id of home?.graves.keys() ?? []) erased.add(id);
+    for (const { kind, record } of home ? entriesOf(home) : [])
+      undisturbed.set(record.id, merge(kind, undisturbed.get(record.id) ?? record, record));
+    for (const { record } of home?.chores.values() ?? [])
+      if (isFinished(record)) finishedOneOffs.add(record.id);
+    for (const id of home?.purged.keys() ?? []) erased.add(id);
   }
 
   async function restart(phone) {
@@ -97,9 +121,11 @@ export async function simulateSharing(seed) {
   }
 
   function edit(phone, chore) {
-    const before = phone.app.state();
-    randomEdit(chance, phone.app, chore);
-    intentions.note(before, phone.app.state());
+    for (const [kind, act] of randomEdits(chance, phone.app, chore)) {
+      const before = phone.app.state();
+      act();
+      intentions.note(before, phone.app.state(), kind);
+    }
     // Skewed clocks make equal stamps; true ones must give a last change.
     if (!hasSkew) now += 10;
   }
@@ -120,6 +146,7 @@ export async function simulateSharing(seed) {
     await network.drain();
     const away = chance.pick(phones);
     for (const phone of phones) phone.isAway = phone === away;
+    for (const { app } of phones) app.actions.expireUndo(app.state().lastAction);
     now += 31 * DAY;
     for (const { key } of await server.store.findTombstones(now - 30 * DAY)) erased.add(key.split('/')[1]);
     await server.purge();
@@ -127,7 +154,7 @@ export async function simulateSharing(seed) {
 
   // Equal stamps need two phones on one chore at one moment, which chance alone seldom arranges.
   function allEditOneChore() {
-    const chore = chance.pick(liveChores(phones[0].app.state().home));
+    const chore = chance.pick(liveChores(phones[0].app.state().home, phones[0].app.state().today));
     for (const phone of phones) edit(phone, chore?.id);
   }
 
@@ -178,10 +205,12 @@ export async function simulateSharing(seed) {
   for (const [id, record] of undisturbed) {
     // A finished one-off is cleaned up as soon as a phone has let go of it.
     if (hasExpired(record, phones[0].app.state().today) && !end.has(id)) continue;
+    // A purge drops a deleted chore's edits. If a move then brings it back, it may be a one-off again, and be finished.
+    if (erased.has(id) && finishedOneOffs.has(id) && record.recurrence !== 'once') continue;
     const isAsItWouldBe = record.deleted
       ? !end.has(id)
       : end.has(id) && (erased.has(id) || isSameData(end.get(id), record));
     if (!isAsItWouldBe) return 'the troubles changed the outcome';
   }
-  return intentions.faultIn(homes[0], { areClocksTrue: !hasSkew, erased });
+  return intentions.faultIn(homes[0], { areClocksTrue: !hasSkew, erased, merged: undisturbed });
 }

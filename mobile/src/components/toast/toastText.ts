@@ -1,43 +1,37 @@
-import {
-  type Chore,
-  type Day,
-  dueOn,
-  findRoom,
-  type Home,
-  isChore,
-  isFinished,
-} from '@room-based-chore/core';
+import { asOf, type Day, dueOn, type Edit, findRoom, type Home, isFinished } from '@room-based-chore/core';
 import { t } from '@/locales';
 import { dayName } from '@/locales/phrases';
 import type { Undoable } from '@/services/state';
 
-export function toastText({ kind, changes }: Undoable, home: Home, today: Day) {
-  if (!changes[0]) return null;
-  const { after: chore } = changes[0];
-  const { name } = chore;
-  if (kind === 'deletion' || !isChore(chore)) return { title: t('toast.deleted', { name }) };
-  const before = changes[0].before as Chore;
-  const back = t('toast.back', { day: dayName(dueOn(home, chore), today) });
-  const unlessFinished = isFinished(chore) ? undefined : back;
+/** The name has the first line to itself, and the second says what became of it. */
+export function toastText({ kind, edits }: Undoable, home: Home, today: Day) {
+  if (!edits[0]) return null;
+  const saying = (title: string, ...details: (string | false)[]) => ({
+    title,
+    detail: details.filter(Boolean).join(' · '),
+  });
+  if (kind === 'deletion') return saying(edits[0].after.name, t('toast.deleted'));
+
+  const chores = edits as Edit<'chores'>[];
+  const { before, after } = edits[0] as Edit<'chores'>;
+  const back =
+    !isFinished(after) && t('toast.back', { day: dayName(dueOn(home, asOf(after, today)), today) });
   switch (kind) {
     case 'tick':
-      return { title: t('toast.ticked', { name }), detail: unlessFinished };
+      return saying(after.name, t('room.done'), back);
     case 'doneYesterday':
-      return { title: t('toast.doneYesterday', { name }), detail: unlessFinished };
+      return saying(after.name, t('room.doneYesterday'), back);
     case 'spread':
-      return {
-        title: t('spread.action'),
-        detail: t('toast.spread', {
-          count: changes.filter(({ after }) => isChore(after) && after.dueDate > today).length,
-        }),
-      };
-    case 'move': {
-      const room = findRoom(home, chore.roomId)?.name ?? '';
-      const moves = [
-        chore.roomId !== before.roomId && t('toast.nowIn', { room }),
-        chore.dueDate !== before.dueDate && back,
-      ];
-      return { title: t('toast.moved', { name }), detail: moves.filter(Boolean).join(' · ') };
-    }
+      return saying(
+        t('spread.action'),
+        t('toast.spread', { count: chores.filter((edit) => edit.after.dueDate > today).length }),
+      );
+    case 'move':
+      return saying(
+        after.name,
+        after.roomId !== before.roomId &&
+          t('toast.movedTo', { room: findRoom(home, after.roomId)?.name ?? '' }),
+        after.dueDate !== before.dueDate && back,
+      );
   }
 }

@@ -1,7 +1,6 @@
 import {
   type Chore,
   choreState,
-  isShared,
   LIMITS,
   liveRooms,
   nameKey,
@@ -20,7 +19,7 @@ import { Button } from '@/components/ui/Button';
 import { useAppState, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
-import { lastDoneText, problemText, sentences, weekdayName } from '@/locales/phrases';
+import { forEveryone, lastDoneText, problemText, sentences, weekdayName } from '@/locales/phrases';
 import { space, useTextScale } from '@/theme';
 import { postponementChoices } from './postponementChoices';
 import { useChoreForm } from './useChoreForm';
@@ -70,10 +69,7 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
   const askToDelete = ({ id, name }: Chore) =>
     ask({
       title: t('editor.deleteTitle', { name }),
-      message: sentences(
-        t('editor.deleteMessage'),
-        home !== null && isShared(home) && t('share.forEveryone'),
-      ),
+      message: sentences(t('editor.deleteMessage'), forEveryone(home)),
       confirmLabel: t('common.delete'),
       onConfirm: () => actions.deleteChore(id),
     });

@@ -31,7 +31,7 @@ export const ChoreRow = memo(function ChoreRow({ tints: pageTints, sink, actions
   const { id, color, roomName, isByDay } = line;
   const { tints: roomTints } = useTheme();
   const today = useToday();
-  const chore = useHome((home) => findChore(home, id));
+  const chore = useHome((home) => findChore(home, id, today));
   const due = useHome((home) => chore && dueOn(home, chore));
   const state = useHome((home) => chore && rowState(home, chore, today, isByDay));
   const isFresh = useStore(sink.store, ({ fresh }) => fresh.has(id));

@@ -1,35 +1,50 @@
-import { type Chore, type Day, dayOf, doneOn, endOfDay, isFinished } from '@room-based-chore/core';
+import {
+  type Author,
+  type Chore,
+  type Day,
+  dayOfTick,
+  hasTime,
+  isFinished,
+  type Tick,
+  ticksTakenBack,
+} from '@room-based-chore/core';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
-import { useAppState, useToday } from '@/context/ServicesContext';
+import { useAuthor, useToday } from '@/context/ServicesContext';
 import { t } from '@/locales';
 import { dayName, timeOfDay } from '@/locales/phrases';
 import { uses24HourClock } from '@/services/device/hourCycle';
 import { useOpenChore } from './useOpenChore';
 import { useTickChoices } from './useTickChoices';
 
-function whenDone({ lastDoneAt, lastDoneBy }: Chore, deviceId: string, today: Day): string | false {
-  if (lastDoneAt === null) return false;
-  const at = new Date(lastDoneAt);
-  const day = dayName(dayOf(at), today);
-  const hasTime = at.getTime() !== endOfDay(dayOf(at)).getTime();
-  const done = hasTime
-    ? t('room.doneAt', { day, time: timeOfDay(at, uses24HourClock()) })
+const isElsewhere = ({ by }: Tick, author: Author) => by !== null && by !== author.by;
+
+function whenDone(made: Tick, author: Author, today: Day): string {
+  const day = dayName(dayOfTick(made), today);
+  const done = hasTime(made)
+    ? t('room.doneAt', { day, time: timeOfDay(new Date(made.at), uses24HourClock()) })
     : t('room.doneOn', { day });
-  return lastDoneBy === null || lastDoneBy === deviceId ? done : t('room.elsewhere', { done });
+  return isElsewhere(made, author) ? t('room.elsewhere', { done }) : done;
+}
+
+/** If Not done would take back someone else's tick along with another, it names them all. */
+function noteOn(chore: Chore, author: Author, today: Day): string {
+  const ticks = ticksTakenBack(chore, author);
+  const lines = ticks.map((made) => whenDone(made, author, today));
+  const namesAll = ticks.length > 1 && ticks.some((made) => isElsewhere(made, author));
+  return namesAll ? [...lines, t('room.takesBackAll')].join('\n') : (lines[0] ?? '');
 }
 
 export function DoneMenu({ chore, onDoneAgain }: { chore: Chore; onDoneAgain: () => void }) {
   const today = useToday();
-  const deviceId = useAppState(({ settings }) => settings.deviceId);
+  const author = useAuthor();
   useOpenChore(chore.id);
 
   const { notDone, doneYesterday, doneAgain } = useTickChoices(chore, onDoneAgain);
-  const yesterday = doneOn(chore, today) === today ? [doneYesterday] : [];
   return (
     <MenuSheet
       title={chore.name}
-      note={whenDone(chore, deviceId, today)}
-      actions={[notDone, ...yesterday, ...(isFinished(chore) ? [] : [doneAgain])]}
+      note={noteOn(chore, author, today)}
+      actions={[notDone, ...doneYesterday, ...(isFinished(chore) ? [] : [doneAgain])]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { type Chore, stateIn } from '@room-based-chore/core';
+import type { Chore } from '@room-based-chore/core';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { useAppState, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
@@ -18,6 +18,5 @@ export function PostponeMenu({ chore }: { chore: Chore }) {
     close();
     actions.postpone(chore.id, kind);
   });
-  const isDue = stateIn(home, chore, today) === 'due';
-  return <MenuSheet title={chore.name} actions={isDue ? [...choices, tickChoices.doneYesterday] : choices} />;
+  return <MenuSheet title={chore.name} actions={[...choices, ...tickChoices.doneYesterday]} />;
 }

@@ -1,4 +1,5 @@
 import {
+  asOf,
   blankChoreDraft,
   type Chore,
   type ChoreDraft,
@@ -6,14 +7,13 @@ import {
   draftOf,
   findChore,
   isPossibleDate,
-  keptWeekday,
-  noonOf,
   type Postponement,
+  rhythmOf,
   weekdayOf,
   withEdits,
 } from '@room-based-chore/core';
 import { useState } from 'react';
-import { useHome, useServices, useToday } from '@/context/ServicesContext';
+import { useAuthor, useHome, useServices, useToday } from '@/context/ServicesContext';
 import { useForm } from '@/hooks/useForm';
 import { useOpenChore } from './useOpenChore';
 
@@ -25,17 +25,19 @@ export function useChoreForm(roomId: string, chore?: Chore) {
   const { actions, newId } = useServices();
   const today = useToday();
   const [id] = useState(() => chore?.id ?? newId());
-  const latest = useHome((home) => findChore(home, id)) ?? chore;
+  const latest = useHome((home) => findChore(home, id, today)) ?? chore;
   const form = useForm<Form>({ ...(chore ? draftOf(chore) : blankChoreDraft(roomId, today)), dueDate: null });
   useOpenChore(id);
 
   const { dueDate: givenDate, ...edited } = form.edited;
-  const ownDate = chore && latest ? withEdits(latest, edited, noonOf(today)).dueDate : today;
+  const author = useAuthor();
+  const saved = (fields: Partial<ChoreDraft>) =>
+    chore && latest && asOf(withEdits(latest, fields, author), today);
+  const ownDate = saved(edited)?.dueDate ?? today;
   const date = givenDate === null || givenDate === undefined ? {} : { dueDate: givenDate };
   const dueDate = givenDate ?? ownDate;
-  const isWhole = isPossibleDate(dueDate);
-  const preview =
-    chore && latest && isWhole ? withEdits(latest, { ...edited, ...date }, noonOf(today)) : undefined;
+  const isRealDate = isPossibleDate(dueDate);
+  const preview = isRealDate ? saved({ ...edited, ...date }) : undefined;
 
   return {
     ...form,
@@ -44,7 +46,7 @@ export function useChoreForm(roomId: string, chore?: Chore) {
     latest,
     /** The chore as saving would leave it. */
     preview,
-    weekday: (preview && keptWeekday(preview)) ?? weekdayOf(isWhole ? dueDate : today),
+    weekday: (preview && rhythmOf(preview).weekdays?.[0]) ?? weekdayOf(isRealDate ? dueDate : today),
     changeDate: (day: Day) => form.change({ dueDate: day === ownDate ? null : day }),
     /** Returns whether it went through. */
     save: (putOff?: Postponement) =>

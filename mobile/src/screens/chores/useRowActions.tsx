@@ -20,7 +20,7 @@ export function useRowActions({ reveal }: Sink) {
       (act: (chore: Chore, isDone: boolean) => void) =>
       ({ id, isByDay }: ChoreLine) => {
         const { home, today } = store.getState();
-        const chore = home && findChore(home, id);
+        const chore = home && findChore(home, id, today);
         if (chore) act(chore, rowState(home, chore, today, isByDay) === 'done');
       };
     function tick(chore: Chore) {

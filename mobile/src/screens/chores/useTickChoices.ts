@@ -1,7 +1,16 @@
-import { type Chore, doneYesterday, dueOn, isFinished, noonOf, tick, untick } from '@room-based-chore/core';
+import {
+  asOf,
+  canBeDoneYesterday,
+  type Chore,
+  doneYesterday,
+  dueOn,
+  isFinished,
+  tick,
+  untick,
+} from '@room-based-chore/core';
 import type { MenuAction } from '@/components/sheets/MenuSheet';
 import type { IconName } from '@/components/ui/Icon';
-import { useAppState, useServices, useToday } from '@/context/ServicesContext';
+import { useAppState, useAuthor, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
 import { dueText } from '@/locales/phrases';
@@ -11,19 +20,25 @@ export function useTickChoices(chore: Chore, onDoneAgain?: () => void) {
   const { actions } = useServices();
   const { closeThen } = useSheets();
   const home = useAppState((state) => state.home);
-  const deviceId = useAppState(({ settings }) => settings.deviceId);
+  const author = useAuthor();
   const today = useToday();
 
   function choice(icon: IconName, label: string, change: typeof doneYesterday, act?: () => void): MenuAction {
-    const after = change(chore, deviceId, noonOf(today));
+    const after = asOf(change(chore, author), today);
     const detail = home && !isFinished(after) ? dueText(dueOn(home, after), today) : undefined;
     return { icon, label, detail, onPress: closeThen(act) };
   }
   return {
     notDone: choice('arrow-undo-outline', t('room.notDone'), untick, () => actions.untick(chore.id)),
-    doneYesterday: choice('moon-outline', t('room.doneYesterday'), doneYesterday, () =>
-      actions.doneYesterday(chore.id),
-    ),
+    /** Empty where it would not be true or useful. */
+    doneYesterday:
+      home && canBeDoneYesterday(home, chore, today)
+        ? [
+            choice('moon-outline', t('room.doneYesterday'), doneYesterday, () =>
+              actions.doneYesterday(chore.id),
+            ),
+          ]
+        : [],
     doneAgain: choice('checkmark-done-outline', t('room.doneAgain'), tick, onDoneAgain),
   };
 }

@@ -1,4 +1,4 @@
-import { liveChores } from '@room-based-chore/core';
+import { countChores } from '@room-based-chore/core';
 import { useState } from 'react';
 import { ReminderRemarks } from '@/components/reminder/ReminderRemarks';
 import { useReminderStatus } from '@/components/reminder/useReminderStatus';
@@ -44,7 +44,7 @@ export function ReminderOffer() {
   const [isAccepted, setAccepted] = useState(false);
   const isEnabled = useAppState(({ settings }) => settings.reminderEnabled);
   const isOffered = useAppState(
-    ({ home, settings }) => !settings.reminderOffered && home !== null && liveChores(home).length > 0,
+    ({ home, settings }) => !settings.reminderOffered && home !== null && countChores(home) > 0,
   );
 
   function accept() {

@@ -1,17 +1,10 @@
-import {
-  choresInRoom,
-  type Direction,
-  isShared,
-  neighbourOf,
-  type Room,
-  summariseRooms,
-} from '@room-based-chore/core';
+import { choresInRoom, type Direction, neighbourOf, type Room, summariseRooms } from '@room-based-chore/core';
 import { useState } from 'react';
 import { type MenuAction, MenuSheet } from '@/components/sheets/MenuSheet';
 import { useAppState, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
-import { sentences } from '@/locales/phrases';
+import { forEveryone, sentences } from '@/locales/phrases';
 import { EditRoomSheet } from './EditRoomSheet';
 import { PauseSheet } from './PauseSheet';
 
@@ -48,7 +41,7 @@ export function RoomMenu({ room }: { room: Room }) {
       title: t('rooms.deleteTitle', { name: room.name }),
       message: sentences(
         t('rooms.deleteMessage', { count: choresInRoom(home, room.id, today).length }),
-        isShared(home) && t('share.forEveryone'),
+        forEveryone(home),
       ),
       confirmLabel: t('common.delete'),
       onConfirm: () => actions.deleteRoom(room.id),

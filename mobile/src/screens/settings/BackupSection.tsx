@@ -4,14 +4,17 @@ import { ActionRow } from '@/components/settings/Row';
 import { Section } from '@/components/settings/Section';
 import { Remark } from '@/components/ui/Remark';
 import { useAppState, useHome, useServices } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
 import { useRestore } from '@/hooks/useRestore';
 import { t } from '@/locales';
 import { sentences } from '@/locales/phrases';
 import { handOverFile } from '@/services/device/files';
+import { RecentlyDeletedSheet } from './RecentlyDeletedSheet';
 
 export function BackupSection() {
   const { backups } = useServices();
-  const { restore, busy, error } = useRestore();
+  const { open } = useSheets();
+  const { restore, busy, error } = useRestore((backup) => open(<RecentlyDeletedSheet backup={backup} />));
   const hasCode = useHome((home) => home.membership.joinCode !== null);
   const news = useAppState((state) => state.restoreNews);
   const [saving, setSaving] = useState<'savedToFolder' | 'notSaved' | null>(null);
@@ -42,6 +45,12 @@ export function BackupSection() {
         label={t('backup.restore')}
         busy={busy}
         onPress={restore}
+      />
+      <ActionRow
+        icon="arrow-undo-outline"
+        color={PALETTE.slate}
+        label={t('deleted.title')}
+        onPress={() => open(<RecentlyDeletedSheet />)}
       />
     </Section>
   );

@@ -6,7 +6,8 @@ import { useHome, useIsShared, useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { useBusy } from '@/hooks/useBusy';
 import { t } from '@/locales';
-import { sentences, unsentWarning } from '@/locales/phrases';
+import { sentences, missedWarning } from '@/locales/phrases';
+import type { Missed } from '@/services/sync/sharing';
 import { HouseholdNameRow } from './HouseholdNameRow';
 import { PauseRow } from './PauseRow';
 import { SyncStatus } from './SyncStatus';
@@ -21,21 +22,21 @@ export function HouseholdSection() {
   const isShared = useIsShared();
   const ownsShare = useHome(({ membership }) => membership.role === 'owner' && membership.joinCode !== null);
 
-  const askToLeave = (unsent: number) =>
+  const askToLeave = (missed: Missed) =>
     ask({
       title: t('settings.leaveTitle', { name }),
-      message: sentences(t('settings.leaveMessage'), unsentWarning(unsent)),
+      message: sentences(t('settings.leaveMessage'), missedWarning(missed)),
       confirmLabel: t('settings.leave'),
       onConfirm: sharing.disconnect,
     });
 
-  const askToDelete = (unsent: number) =>
+  const askToDelete = (missed: Missed) =>
     ask({
       title: t('settings.deleteTitle', { name }),
       message: sentences(
         t('settings.deleteMessage'),
         ownsShare && t('settings.deleteOrRemove'),
-        unsentWarning(unsent),
+        missedWarning(missed),
       ),
       confirmLabel: t('common.delete'),
       onConfirm: actions.deleteHousehold,
@@ -67,7 +68,7 @@ export function HouseholdSection() {
           label={t('settings.leave')}
           destructive
           busy={busy}
-          onPress={() => run(sharing.sendWhatIsLeft, askToLeave)}
+          onPress={() => run(sharing.catchUp, askToLeave)}
         />
       ) : (
         <ActionRow
@@ -76,7 +77,7 @@ export function HouseholdSection() {
           label={t('settings.delete')}
           destructive
           busy={busy}
-          onPress={() => run(sharing.sendWhatIsLeft, askToDelete)}
+          onPress={() => run(sharing.catchUp, askToDelete)}
         />
       )}
     </Section>

@@ -17,9 +17,9 @@ export function ReminderSection() {
   const [isTimeUnfinished, setTimeUnfinished] = useState(false);
 
   function changeTime(typed: string) {
-    const isWhole = timeSchema.safeParse(typed).success;
-    setTimeUnfinished(!isWhole);
-    if (isWhole) actions.changeSettings({ reminderTime: typed });
+    const isComplete = timeSchema.safeParse(typed).success;
+    setTimeUnfinished(!isComplete);
+    if (isComplete) actions.changeSettings({ reminderTime: typed });
   }
 
   if (reminders.reach === 'notInThisBrowser' || reminders.reach === 'notOverHttp')

@@ -8,7 +8,8 @@ import { useAppState, useHome, useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { useBusy } from '@/hooks/useBusy';
 import { t } from '@/locales';
-import { sentences, unsentWarning } from '@/locales/phrases';
+import { sentences, missedWarning } from '@/locales/phrases';
+import type { Missed } from '@/services/sync/sharing';
 import { handOverInvitation, INVITATION_ROUTE } from '@/services/device/invitation';
 import { space } from '@/theme';
 import { shareFailureText } from './failureText';
@@ -26,10 +27,10 @@ export function JoinCodePanel({ code }: { code: string }) {
     void handOverInvitation(
       t('share.invitation', { name, code, link: joinLink(serverAddress ?? '', code) }),
     ).then(setHandedOver);
-  const askToStop = (unsent: number) =>
+  const askToStop = (missed: Missed) =>
     ask({
       title: t('share.stopTitle'),
-      message: sentences(t('share.stopsSharing'), t('share.keepCopies'), unsentWarning(unsent)),
+      message: sentences(t('share.stopsSharing'), t('share.keepCopies'), missedWarning(missed)),
       confirmLabel: t('share.stop'),
       onConfirm: sharing.disconnect,
     });
@@ -52,7 +53,7 @@ export function JoinCodePanel({ code }: { code: string }) {
           kind="plain"
           destructive
           busy={busy}
-          onPress={() => run(sharing.sendWhatIsLeft, askToStop)}
+          onPress={() => run(sharing.catchUp, askToStop)}
         />
       )}
     </>

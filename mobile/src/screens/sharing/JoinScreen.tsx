@@ -8,7 +8,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { useBusy } from '@/hooks/useBusy';
 import { t } from '@/locales';
-import { endsOwnShare, replacementText, sentences } from '@/locales/phrases';
+import { endsOwnShare, missedWarning, replacementText, sentences } from '@/locales/phrases';
 import { watchLinkedCode } from '@/navigation/addresses';
 import type { ScreenProps } from '@/navigation/routes';
 import type { JoinChoice, JoinFailure, Replacement } from '@/services/sync/joining';
@@ -36,13 +36,17 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>) {
     [store, navigation],
   );
 
-  function askToReplace({ current, joined, unsent, keepable }: Replacement) {
-    const question = { ...replacementText(current, joined, unsent), onConfirm: () => submit('replace') };
+  function askToReplace({ current, joined, missed, keepable }: Replacement) {
+    const question = { ...replacementText(current, joined, missed), onConfirm: () => submit('replace') };
     if (keepable === 0) return ask(question);
     ask({
       ...question,
       title: t('join.againTitle', { name: joined.household.record.name }),
-      message: sentences(t('join.againMessage', { count: keepable }), endsOwnShare(current, joined)),
+      message: sentences(
+        t('join.againMessage', { count: keepable }),
+        endsOwnShare(current, joined),
+        missedWarning(missed),
+      ),
       alternative: { label: t('join.keep'), onPress: () => submit('keep') },
     });
   }

@@ -1,12 +1,10 @@
 import type { Suggestion } from '@room-based-chore/core';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { CheckRow } from '@/components/forms/CheckRow';
 import { AppText } from '@/components/ui/AppText';
-import { CheckMark } from '@/components/ui/CheckMark';
-import { Tappable } from '@/components/ui/Tappable';
-import { useTheme } from '@/context/ThemeContext';
 import { t } from '@/locales';
-import { rhythmOf } from '@/locales/phrases';
+import { periodText } from '@/locales/phrases';
 import { space } from '@/theme';
 
 interface Props {
@@ -18,8 +16,6 @@ interface Props {
 }
 
 export const SuggestionRow = memo(function SuggestionRow({ idea, startsGroup, picked, onToggle }: Props) {
-  const { brand } = useTheme();
-  const rhythm = rhythmOf(idea);
   return (
     <>
       {startsGroup && (
@@ -27,35 +23,17 @@ export const SuggestionRow = memo(function SuggestionRow({ idea, startsGroup, pi
           {t(`roomType.${idea.roomType}`)}
         </AppText>
       )}
-      <Tappable
-        role="checkbox"
-        subject={idea.id}
-        repeats
-        aria-checked={picked}
-        aria-label={t('suggestions.idea', { name: idea.name, rhythm })}
+      <CheckRow
+        id={idea.id}
+        name={idea.name}
+        detail={periodText(idea)}
+        checked={picked}
         onPress={() => onToggle(idea)}
-        style={styles.row}
-      >
-        <CheckMark checked={picked} color={brand.accent} />
-        <View style={styles.text}>
-          <AppText>{idea.name}</AppText>
-          <AppText variant="caption" tone="grey">
-            {rhythm}
-          </AppText>
-        </View>
-      </Tappable>
+      />
     </>
   );
 });
 
 const styles = StyleSheet.create({
   group: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xxs },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-  },
-  text: { flex: 1 },
 });

@@ -6,29 +6,19 @@ import {
   type Suggestion,
   suggestionsFor,
 } from '@room-based-chore/core';
-import { FlashList } from '@shopify/flash-list';
-import { type Ref, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { SheetFrame } from '@/components/sheets/SheetFrame';
+import { useCallback, useMemo, useState } from 'react';
+import { ListSheet } from '@/components/sheets/ListSheet';
 import { Button } from '@/components/ui/Button';
-import { Remark } from '@/components/ui/Remark';
 import { useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { useUnsavedInput } from '@/hooks/useForm';
-import { readingOrderProps, useReadingOrder } from '@/hooks/useReadingOrder';
 import { t } from '@/locales';
 import { problemText } from '@/locales/phrases';
-import { space } from '@/theme';
 import { SuggestionRow } from './SuggestionRow';
-
-function OrderedCell({ index, ...rest }: ViewProps & { index: number; ref: Ref<View> }) {
-  return <View {...rest} {...readingOrderProps(index, String(index))} />;
-}
 
 export function SuggestionsSheet({ roomId }: { roomId: string }) {
   const { store, actions } = useServices();
   const { close } = useSheets();
-  const afterLayout = useReadingOrder();
 
   // Read once, so that the list doesn't shift under a finger or empty itself as the sheet leaves.
   const [{ room, ideas }] = useState(() => {
@@ -61,7 +51,7 @@ export function SuggestionsSheet({ roomId }: { roomId: string }) {
   }
 
   return (
-    <SheetFrame
+    <ListSheet
       title={t('suggestions.title')}
       corner={
         ideas.length > 0 && (
@@ -79,39 +69,17 @@ export function SuggestionsSheet({ roomId }: { roomId: string }) {
         disabled: picked.length === 0,
       }}
       error={problemText(problems?.form ?? problems?.roomId)}
-      holdsList
-    >
-      <View style={styles.hint}>
-        <Remark
-          text={
-            ideas.length > 0 ? t('suggestions.hint', { name: room?.name ?? '' }) : t('suggestions.exhausted')
-          }
+      hint={ideas.length > 0 ? t('suggestions.hint', { name: room?.name ?? '' }) : t('suggestions.exhausted')}
+      items={ideas}
+      chosen={picked}
+      renderItem={({ item, index }) => (
+        <SuggestionRow
+          idea={item}
+          startsGroup={room?.type === 'custom' && ideas[index - 1]?.roomType !== item.roomType}
+          picked={pickedNames.has(nameKey(item.name))}
+          onToggle={toggle}
         />
-      </View>
-      {ideas.length > 0 && (
-        <View style={styles.list}>
-          <FlashList
-            data={ideas}
-            extraData={picked}
-            keyExtractor={(idea) => idea.id}
-            CellRendererComponent={OrderedCell}
-            onCommitLayoutEffect={afterLayout}
-            renderItem={({ item, index }) => (
-              <SuggestionRow
-                idea={item}
-                startsGroup={room?.type === 'custom' && ideas[index - 1]?.roomType !== item.roomType}
-                picked={pickedNames.has(nameKey(item.name))}
-                onToggle={toggle}
-              />
-            )}
-          />
-        </View>
       )}
-    </SheetFrame>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-  list: { height: 520, flexShrink: 1 },
-});

@@ -1,11 +1,12 @@
 import {
   type Chore,
+  daysBetween,
   findRoom,
   firstDueDate,
+  liveChores,
+  pausedUntil,
   planOfDay,
   weekdayOf,
-  daysBetween,
-  pausedUntil,
 } from '@room-based-chore/core';
 import { t } from '@/locales';
 import { weekdayName } from '@/locales/phrases';
@@ -31,7 +32,14 @@ export const todayPage: PageSource = (home, today) => {
   return [
     ...(due.length > 0
       ? []
-      : [quietLine(t('today.quiet'), pausedUntil(home, today), firstDueDate(home), today)]),
+      : [
+          quietLine(
+            t('today.quiet'),
+            pausedUntil(home, today),
+            firstDueDate(home, liveChores(home, today)),
+            today,
+          ),
+        ]),
     ...due.flatMap(({ room, chores }) =>
       section({ id: room.id, kind: 'room', room }, chores.map(lineOf(true))),
     ),

@@ -4,18 +4,17 @@ import {
   instantSchema,
   type ListKind,
   type LocalRecord,
-  LONG_AGO,
   membershipSchema,
   perList,
   type Tables,
   timeSchema,
 } from '@room-based-chore/core';
 import * as z from 'zod/mini';
-import { gravesSchema, localSchemaOf } from '../storage/format';
-import { withChangeAsFacts } from '../storage/unsentChanges';
+import { allPurgedSchema, localSchemaOf } from '../storage/format';
+import { upgradeAllPurged, upgradeEntry, upgradeMembership } from '../storage/upgrades';
 
 const APP = 'room-based-chore';
-const BACKUP_FORMAT = 2;
+const BACKUP_FORMAT = 3;
 
 export const MOST_BACKUP_BYTES = 20 * 1024 * 1024;
 
@@ -41,35 +40,31 @@ const backupSchema = z.object({
   ...perList<Record<ListKind, z.ZodMiniType<LocalRecord<HomeRecord>[]>>>((kind) =>
     z.array(localSchemaOf(kind)),
   ),
-  graves: gravesSchema,
+  purged: allPurgedSchema,
 });
 
-// Its unsent changes keep their own times: the device that made it may have sent them since.
-const oldEntrySchema = z.pipe(
-  z.looseObject({}),
-  z.transform((entry) => withChangeAsFacts(entry, LONG_AGO)),
-);
-
-const formatOneSchema = z.pipe(
-  z.looseObject({
-    format: z.literal(1),
-    membership: z.looseObject({}),
-    household: oldEntrySchema,
-    rooms: z.array(oldEntrySchema),
-    chores: z.array(oldEntrySchema),
-  }),
-  z.transform((file) => ({ ...file, format: 2, membership: { ...file.membership, mark: '' }, graves: [] })),
+const earlierFormatSchema = z.pipe(
+  z.looseObject({ format: z.literal([1, 2]), rooms: z.array(z.unknown()), chores: z.array(z.unknown()) }),
+  z.transform((file) => ({
+    ...file,
+    format: BACKUP_FORMAT,
+    membership: upgradeMembership(file.membership),
+    household: upgradeEntry('household', file.household),
+    rooms: file.rooms.map((entry) => upgradeEntry('rooms', entry)),
+    chores: file.chores.map((entry) => upgradeEntry('chores', entry)),
+    purged: upgradeAllPurged(file.graves ?? []),
+  })),
 );
 
 const escaped = (unit: string) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
 /** All in ASCII, so that an editor that saves it in another encoding can't alter a name. */
 export function writeBackup({ home, ...rest }: Backup): string {
-  const { membership, household, graves } = home;
+  const { membership, household, purged } = home;
   const records = {
     household,
     ...perList((kind) => [...home[kind].values()]),
-    graves: [...graves],
+    purged: [...purged],
   };
   const file = { app: APP, format: BACKUP_FORMAT, ...rest, membership, ...records };
   return JSON.stringify(file).replace(/[\u007f-\uffff]/g, escaped);
@@ -89,14 +84,14 @@ export function readBackup(text: string): Backup | BackupProblem {
   const head = headSchema.safeParse(file).data;
   if (!head) return 'foreign';
   if (Number(head.format) > BACKUP_FORMAT) return 'newer';
-  const backup = backupSchema.safeParse(formatOneSchema.safeParse(file).data ?? file).data;
+  const backup = backupSchema.safeParse(earlierFormatSchema.safeParse(file).data ?? file).data;
   if (!backup) return 'damaged';
-  const { savedAt, reminderEnabled, reminderTime, membership, household, graves } = backup;
+  const { savedAt, reminderEnabled, reminderTime, membership, household, purged } = backup;
   const tables = perList<Tables>((kind) => new Map(backup[kind].map((local) => [local.record.id, local])));
   return {
     savedAt,
     reminderEnabled,
     reminderTime,
-    home: { membership, household, ...tables, graves: new Map(graves) },
+    home: { membership, household, ...tables, purged: new Map(purged) },
   };
 }

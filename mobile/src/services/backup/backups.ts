@@ -1,12 +1,12 @@
-import { broughtBack, dayOf, type Home, isShared, NOT_SHARED, withMembership } from '@room-based-chore/core';
+import { cursorOf, dayOf, type Home, isShared, NOT_SHARED, withMembership } from '@room-based-chore/core';
 import { failureKind } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
 import { t } from '@/locales';
-import { contentsText, homeSummary, sentences } from '@/locales/phrases';
+import { homeSummary, sentences } from '@/locales/phrases';
 import type { ClockAndIds } from '../state';
 import type { Persistence } from '../storage/persistence';
 import type { AppStore } from '../store';
-import type { Sharing } from '../sync/sharing';
+import type { Missed, Sharing } from '../sync/sharing';
 import { unlessSlow } from '../unlessSlow';
 import { type Backup, writeBackup } from './backupFile';
 
@@ -20,8 +20,15 @@ interface Services {
 
 /** What restoring a backup would do, for the user to agree to. */
 export type Restoration =
-  | { kind: 'bringBack'; rooms: number; chores: number }
-  | { kind: 'replace'; home: Home; unsent: number; sharingText: string | false };
+  /** It is of the shared household that is here, so it can only bring back what was deleted. */
+  { kind: 'bringBack' } | Replacing;
+
+interface Replacing {
+  kind: 'replace';
+  home: Home;
+  missed: Missed;
+  sharingText: string | false;
+}
 
 export function createBackups(
   { store, api, sharing, persistence, setReminder }: Services,
@@ -29,11 +36,11 @@ export function createBackups(
 ) {
   /** A dead code is kept, since the server may only be on the wrong database, unless this device stopped it. */
   async function withCodeChecked(saved: Home): Promise<{ home: Home; sharingText: string | false }> {
-    const { joinCode, remoteVersion, mark } = saved.membership;
+    const { joinCode } = saved.membership;
     if (!joinCode) return { home: saved, sharingText: false };
     if (store.getState().revocations.some((stopped) => stopped.joinCode === joinCode))
       return { home: withMembership(saved, NOT_SHARED), sharingText: t('backup.code.dead') };
-    const asking = api?.changes(joinCode, { since: remoteVersion, mark }).then(() => 'live', failureKind);
+    const asking = api?.changes(joinCode, cursorOf(saved.membership)).then(() => 'live', failureKind);
     const answer = asking && (await unlessSlow(asking));
     if (answer !== 'not_found')
       return { home: saved, sharingText: t(answer === 'live' ? 'backup.code.live' : 'backup.code.unknown') };
@@ -61,23 +68,25 @@ export function createBackups(
     },
 
     async plan({ home: saved }: Backup): Promise<Restoration> {
-      const [unsent, checked] = await Promise.all([sharing.sendWhatIsLeft(), withCodeChecked(saved)]);
+      const [missed, checked] = await Promise.all([sharing.catchUp(), withCodeChecked(saved)]);
       const { home } = store.getState();
-      if (!home || !isOfThisShare(home, saved)) return { kind: 'replace', unsent, ...checked };
-      const { rooms, chores } = broughtBack(home, saved, device.now());
-      return { kind: 'bringBack', rooms: rooms.length, chores: chores.length };
+      return home && isOfThisShare(home, saved)
+        ? { kind: 'bringBack' }
+        : { kind: 'replace', missed, ...checked };
+    },
+
+    /** Makes this device the owner, if the backup is the owner's and of the same share. Returns whether it did. */
+    takeOwnership({ home: saved }: Backup): boolean {
+      const { role, joinCode, ownerKey } = saved.membership;
+      const own = store.getState().home?.membership;
+      if (role !== 'owner' || !ownerKey || own?.role !== 'member' || own.joinCode !== joinCode) return false;
+      store.updateHome((home) => withMembership(home, { role, ownerKey }));
+      store.setStatus({ restoreNews: t('backup.nowOwner') });
+      return true;
     },
 
     /** Resolves to false, with nothing changed, if storage has no room for it. */
-    async restore(backup: Backup, plan: Restoration): Promise<boolean> {
-      if (plan.kind === 'bringBack') {
-        const { home } = store.getState();
-        const { rooms = [], chores = [] } = home ? broughtBack(home, backup.home, device.now()) : {};
-        store.commit({ rooms, chores });
-        const contents = contentsText(rooms.length, chores.length);
-        store.setStatus({ restoreNews: t('backup.broughtBack', { contents }) });
-        return true;
-      }
+    async restore(backup: Backup, plan: Replacing): Promise<boolean> {
       if (!(await persistence.replaceHome(plan.home))) return false;
       store.changeSettings({ reminderTime: backup.reminderTime });
       const restoreNews = sentences(t('backup.restored', { home: homeSummary(plan.home) }), plan.sharingText);

@@ -1,5 +1,6 @@
 import {
   emptyHome,
+  FROM_THE_START,
   type Home,
   type HomeRecord,
   type ListKind,
@@ -15,7 +16,7 @@ import {
 import * as z from 'zod/mini';
 import { t } from '@/locales';
 import { blankStoredState, revocationSchema, type StoredState, type ClockAndIds } from '../state';
-import { gravesSchema, headSchema, homeKeys, localSchemaOf, KEYS, parseEntry } from './format';
+import { allPurgedSchema, headSchema, homeKeys, localSchemaOf, KEYS, parseEntry } from './format';
 import { type Entries, fullestSlot } from './readEntries';
 
 type Read = <T>(key: string, schema: z.ZodMiniType<T>) => T | undefined;
@@ -40,7 +41,7 @@ function decodeHome(slot: string, entries: Entries, read: Read, device: ClockAnd
   return {
     household,
     ...perList<Tables>(readTable),
-    graves: new Map(read(keys.graves, gravesSchema)),
+    purged: new Map(read(keys.purged, allPurgedSchema)),
     membership:
       read(keys.membership, membershipSchema) ?? emptyHome(household.record, device.now()).membership,
   };
@@ -68,6 +69,6 @@ export function decodeStored(
   const home = decodeHome(slot, entries, read, device);
   const settings = read(KEYS.settings, settingsSchema) ?? blank.settings;
   // A shared home fetches what it lost by reading the server from the start.
-  const mended = damaged.length > 0 ? withMembership(home, { mark: '' }) : home;
+  const mended = damaged.length > 0 ? withMembership(home, FROM_THE_START) : home;
   return { stored: { home: mended, slot, settings, reminderLog, revocations }, damaged };
 }

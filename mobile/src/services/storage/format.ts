@@ -1,7 +1,7 @@
-import { graveSchema, type Kind, KINDS, type LocalRecord, type RecordOf } from '@room-based-chore/core';
+import { type Kind, KINDS, type LocalRecord, purgedSchema, type RecordOf } from '@room-based-chore/core';
 import * as z from 'zod/mini';
 
-export const FORMAT_VERSION = 3;
+export const FORMAT_VERSION = 4;
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -26,7 +26,7 @@ export function homeKeys(slot: string) {
   return {
     all,
     membership: `${all}membership`,
-    graves: `${all}graves`,
+    purged: `${all}purged`,
     /** With no id, what the keys of that kind start with. */
     record: (kind: Kind, id = '') => all + KINDS[kind].singular + (kind === 'household' ? '' : `/${id}`),
   };
@@ -49,6 +49,7 @@ export const localSchemaOf = <K extends Kind>(kind: K): z.ZodMiniType<LocalRecor
     record: KINDS[kind].schema,
     queued: z.boolean(),
     absence: z.optional(z.enum(['new', 'missing'])),
+    replaced: z.optional(z.array(KINDS[kind].schema)),
   }) as z.ZodMiniType<LocalRecord<RecordOf<K>>>;
 
-export const gravesSchema = z.array(z.tuple([z.string(), graveSchema]));
+export const allPurgedSchema = z.array(z.tuple([z.string(), purgedSchema]));

@@ -37,7 +37,7 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, dev
 
   async function readAll() {
     const asStored = await readEntries(storage);
-    const entries = migrate(asStored, device.now());
+    const entries = migrate(asStored);
     const decoded = decodeStored(entries, device);
     // Damage is believed only if it reads the same twice; otherwise it is the read that failed.
     if (decoded.damaged.length > 0 && !sameEntries(asStored, await readEntries(storage))) {

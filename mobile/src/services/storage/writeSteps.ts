@@ -54,10 +54,10 @@ const droppedKeys = (slot: string, previous: Home, next: Home): string[] =>
 function changedRecords(slot: string, previous: Home | undefined, next: Home): Pair[] {
   const keys = homeKeys(slot);
   const entries = inSafeOrder(previous ? changedEntries(previous, next) : entriesOf(next));
-  const graves: Pair[] =
-    previous?.graves === next.graves || next.graves.size === 0 ? [] : [[keys.graves, [...next.graves]]];
+  const purged: Pair[] =
+    previous?.purged === next.purged || next.purged.size === 0 ? [] : [[keys.purged, [...next.purged]]];
   return [
-    ...graves,
+    ...purged,
     ...entries.map(({ kind, record, local }): Pair => [keys.record(kind, record.id), local]),
   ];
 }
@@ -151,6 +151,7 @@ export function migrationSteps(stored: Entries, migrated: Entries): Step[] {
   const changed = [...migrated].filter(([key, value]) => stored.get(key) !== value);
   return [
     ...setText(changed.filter(([key]) => key !== KEYS.head)),
+    ...remove([...stored.keys()].filter((key) => !migrated.has(key))),
     ...setText(changed.filter(([key]) => key === KEYS.head)),
   ];
 }

@@ -4,6 +4,7 @@ import {
   hasAnythingToLose,
   type Home,
   isDeleted,
+  isFromOldServer,
   isShared,
   joinCodeSchema,
   joinedHome,
@@ -15,7 +16,7 @@ import { t } from '@/locales';
 import type { ClockAndIds } from '../state';
 import type { Persistence } from '../storage/persistence';
 import type { AppStore } from '../store';
-import type { Sharing } from './sharing';
+import type { Missed, Sharing } from './sharing';
 
 export type JoinFailure = FailureKind | 'notSetUp' | 'malformed' | 'ownCode' | 'noRoom';
 
@@ -23,8 +24,7 @@ export type JoinFailure = FailureKind | 'notSetUp' | 'malformed' | 'ownCode' | '
 export interface Replacement {
   current: Home;
   joined: Home;
-  /** Changes to the current shared home that would be left unsent. */
-  unsent: number;
+  missed: Missed;
   /** If it is the same household, how many records here hold changes that the server lacks. */
   keepable: number;
 }
@@ -46,7 +46,7 @@ export function createJoining(
 ) {
   /** A share that was lost may be back, and resuming it keeps what was done meanwhile. */
   async function resume(own: Home): Promise<JoinFailure> {
-    if (!isShared(own)) await sharing.sendWhatIsLeft();
+    if (!isShared(own)) await sharing.catchUp();
     const { home, syncFailure } = store.getState();
     return home && isShared(home) ? 'ownCode' : (syncFailure ?? 'not_found');
   }
@@ -61,7 +61,7 @@ export function createJoining(
 
     const reply = await api.join(code).catch(failureKind);
     if (typeof reply === 'string') return reply;
-    if (!reply.mark) return 'oldServer';
+    if (isFromOldServer(reply)) return 'oldServer';
     const household = reply.household ?? standInHousehold(device.newId(), t('home.defaultName'));
     const joinFrom = (from?: Home) => joinedHome(code, { ...reply, household }, device.now(), from);
 
@@ -69,8 +69,7 @@ export function createJoining(
     const merged = current?.household.record.id === household.id ? joinFrom(current) : undefined;
     const keepable = merged ? countChanges(merged) : 0;
     const mustAsk = current && (merged ? keepable > 0 || isShared(current) : hasAnythingToLose(current));
-    if (mustAsk && !choice)
-      return { current, joined: joinFrom(), keepable, unsent: await sharing.sendWhatIsLeft() };
+    if (mustAsk && !choice) return { current, joined: joinFrom(), keepable, missed: await sharing.catchUp() };
     return (await persistence.replaceHome(choice === 'keep' && merged ? merged : joinFrom()))
       ? null
       : 'noRoom';

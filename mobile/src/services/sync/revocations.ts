@@ -25,7 +25,10 @@ export function createRevoking(store: AppStore, device: ClockAndIds, flush: () =
     return joinCode;
   }
 
-  /** The home's own share is among them only if the app was stopped before its end or its replacement was stored. */
+  /**
+   * Forgets the oldest stopped shares. It also drops one for the share that this home still has, which is left
+   * over when the app was killed halfway through stopping it.
+   */
   function stillWanted(all: Revocation[]): Revocation[] {
     const oldest = new Date(device.now().getTime() - MEMORY_MS).toISOString();
     const ownKey = store.getState().home?.membership.ownerKey;

@@ -1,4 +1,4 @@
-import { isShared, queuedEntries, wholeHome, withMembership } from '@room-based-chore/core';
+import { isFromOldServer, isShared, queuedEntries, wholeHome, withMembership } from '@room-based-chore/core';
 import { type FailureKind, failureKind } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
 import type { ClockAndIds, Revocation } from '../state';
@@ -8,6 +8,14 @@ import { unlessSlow } from '../unlessSlow';
 import type { Sync } from './sync';
 
 export type ShareFailure = FailureKind | 'notSetUp' | 'notSaved';
+
+/** What leaving a shared home now would miss. */
+export interface Missed {
+  /** How many of this device's changes the others have yet to get. */
+  unsent: number;
+  /** Whether the others may have changes that could not be fetched. */
+  isBehind: boolean;
+}
 
 /** Starting and ending this household's sharing. */
 export function createSharing(
@@ -51,13 +59,14 @@ export function createSharing(
       if (isCurrent && result !== 'offline') setKey(earlierKey);
       return result;
     }
-    const { joinCode, mark } = result;
-    if (isCurrent && mark) {
+    const { joinCode } = result;
+    const isOld = isFromOldServer(result);
+    if (isCurrent && !isOld) {
       store.updateHome((current) => withMembership(current, { joinCode }));
       revokeIfDisplaced({ ownerKey, joinCode });
     } else store.revoke({ ownerKey, joinCode });
-    if (isCurrent && !mark) setKey(null);
-    return mark ? null : 'oldServer';
+    if (isCurrent && isOld) setKey(null);
+    return isOld ? 'oldServer' : null;
   }
 
   return {
@@ -80,10 +89,11 @@ export function createSharing(
       return failure;
     },
 
-    /** Syncs for a moment, and resolves to how many changes the others would still miss. */
-    async sendWhatIsLeft(): Promise<number> {
-      if (store.getState().home?.membership.joinCode) await unlessSlow(sync.refresh());
-      return queuedEntries(store.getState().home).length;
+    /** Comes before every way out of a shared home: fetches the others' work and sends its own, for a moment. */
+    async catchUp(): Promise<Missed> {
+      const isInTime = store.getState().home?.membership.joinCode && (await unlessSlow(sync.refresh()));
+      const { home } = store.getState();
+      return { unsent: queuedEntries(home).length, isBehind: !isInTime && home !== null && isShared(home) };
     },
   };
 }

@@ -1,4 +1,4 @@
-import { withMembership } from '@room-based-chore/core';
+import { FROM_THE_START, withMembership } from '@room-based-chore/core';
 import { failureKind } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
 import { oneAtATime } from '../oneAtATime';
@@ -20,11 +20,12 @@ export function createSync(
     const atStart = store.getState();
     const { joinCode, unreadable = [] } = atStart.home?.membership ?? {};
     if (!joinCode) return;
-    // This may be the release that can read them.
-    if (isFirstRound && unreadable.length > 0) store.updateHome((home) => withMembership(home, { mark: '' }));
+    // Records that an earlier release couldn't read may be readable now, so each launch asks for them once.
+    if (isFirstRound && unreadable.length > 0)
+      store.updateHome((home) => withMembership(home, FROM_THE_START));
     isFirstRound = false;
 
-    await syncHome(store, server, joinCode, device).catch((error: unknown) => {
+    await syncHome(store, server, joinCode).catch((error: unknown) => {
       if (!isStillInShare(atStart, store.getState())) return;
       if (failureKind(error) !== 'not_found') throw error;
       // The code and the owner's key stay, and so does the asking: the server may only be on the wrong database.

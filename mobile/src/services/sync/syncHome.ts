@@ -1,13 +1,15 @@
 import {
   applySnapshot,
+  cursorOf,
   type Entry,
   type HomeRecord,
+  isFromOldServer,
   type LocalRecord,
   type RecordSet,
 } from '@room-based-chore/core';
 import { ApiFailure } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
-import type { AppState, ClockAndIds, Refusal } from '../state';
+import type { AppState, Refusal } from '../state';
 import type { AppStore } from '../store';
 import { outgoing } from './outgoing';
 import { pushEntries } from './pushing';
@@ -20,7 +22,7 @@ export const isStillInShare = (before: AppState, now: AppState): boolean =>
   before.slot === now.slot && before.home?.membership.joinCode === now.home?.membership.joinCode;
 
 /** One round with the server. Nothing leaves the queue until a pull has shown that the server has it. */
-export async function syncHome(store: AppStore, api: HouseholdsApi, code: string, device: ClockAndIds) {
+export async function syncHome(store: AppStore, api: HouseholdsApi, code: string) {
   const atStart = store.getState();
   const isCurrent = () => isStillInShare(atStart, store.getState());
   const sent = new Set<LocalRecord<HomeRecord>>();
@@ -34,17 +36,19 @@ export async function syncHome(store: AppStore, api: HouseholdsApi, code: string
   }
 
   for (let pulls = 0; pulls < MOST_PULLS && isCurrent(); pulls++) {
-    const { remoteVersion = 0, mark = '' } = store.getState().home?.membership ?? {};
-    // Only a server that has given a mark is known to keep all of a record.
+    const { remoteVersion = 0, mark = null } = store.getState().home?.membership ?? {};
+    // Until a snapshot has come, the server may be one that would drop a record's facts.
     const entries = mark && store.getState().syncFailure !== 'oldServer' ? unsent() : [];
     if (pulls > 0 && entries.length === 0) return;
     for (const { local } of entries) sent.add(local);
     await pushEntries(entries, push, refuse);
 
-    const snapshot = await api.changes(code, { since: remoteVersion, mark });
-    if (!snapshot.mark) throw new ApiFailure('oldServer');
+    const snapshot = await api.changes(code, cursorOf({ remoteVersion, mark }));
+    if (isFromOldServer(snapshot)) throw new ApiFailure('oldServer');
     if (!isCurrent()) return;
-    store.updateHome((home) => applySnapshot(home, snapshot, device.now()));
+    // A restore may have lost what was just sent, and a room's deletion must not arrive without its chores'.
+    if (snapshot.full) sent.clear();
+    store.updateHome((home) => applySnapshot(home, snapshot));
     store.setStatus({ syncFailure: null });
   }
 }

@@ -1,4 +1,4 @@
-import { changedIds, type Chore, choreState, type Day, isSameData } from '@room-based-chore/core';
+import { asOf, changedIds, type Chore, choreState, type Day, isSameData } from '@room-based-chore/core';
 import type { AppState } from '@/services/state';
 
 /** What one write to the store did to the chores, by id. */
@@ -10,7 +10,7 @@ export interface ChoreChanges {
 }
 
 const boxOf = (chore: Chore | undefined, day: Day) =>
-  !chore || chore.deleted ? 'none' : choreState(chore, day) === 'done' ? 'ticked' : 'empty';
+  !chore || chore.deleted ? 'none' : choreState(asOf(chore, day), day) === 'done' ? 'ticked' : 'empty';
 
 export function changesBetween(before: AppState, after: AppState): ChoreChanges {
   const changes: ChoreChanges = { changed: [], ticked: [], flipped: [] };
