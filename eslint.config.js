@@ -6,8 +6,29 @@ const inBackend = (...folders) => folders.map((folder) => `backend/src/${folder}
 
 const UI = inMobile('screens', 'components', 'navigation', 'hooks', 'context');
 
+/** Each of core's folders imports only from the rows above its own. */
+const CORE_LAYERS = [
+  ['records'],
+  ['calendar'],
+  ['merge'],
+  ['chore'],
+  ['home'],
+  ['upgrade'],
+  ['edits', 'sync', 'reminder'],
+];
+
+const coreZones = CORE_LAYERS.flatMap((layer, index) =>
+  layer.map((folder) => ({
+    target: `core/src/${folder}`,
+    from: ['index.ts', ...CORE_LAYERS.slice(index).flat()]
+      .filter((other) => other !== folder)
+      .map((other) => `core/src/${other}`),
+  })),
+);
+
 /** Each zone reads: nothing in `target` may import from `from`. */
 const IMPORT_DIRECTION = [
+  ...coreZones,
   { target: 'core/src', from: ['mobile', 'backend'] },
   { target: 'backend/src', from: 'mobile' },
   { target: 'mobile/src', from: 'backend' },
