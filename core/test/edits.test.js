@@ -1,5 +1,6 @@
 import { nextId, numbered } from '../../test-support/records';
 import * as core from '../src';
+import { SUGGESTIONS, suggestionsFor } from '../src/edits/suggestions';
 import { contextAt, homeOf, local, named } from './support';
 
 const TODAY = '2027-01-06';
@@ -137,8 +138,6 @@ test('tombstones go after 30 days, unless a shared home has yet to send them', (
 });
 
 describe('suggestions', () => {
-  const { SUGGESTIONS } = core;
-
   test('there are over 200, and at least 12 different ones for each of the 14 types', () => {
     const types = core.ROOM_TYPES.filter((type) => type !== 'custom');
     expect(types).toHaveLength(14);
@@ -178,7 +177,7 @@ describe('suggestions', () => {
 
   test('one that the room has is hidden, however it was typed', () => {
     const home = homeOf({ Kitchen: ['WASH  the dishes', 'Empty the toaster’s crumb-tray'] });
-    const offered = core.suggestionsFor(home, named(home.rooms, 'Kitchen'), TODAY);
+    const offered = suggestionsFor(home, named(home.rooms, 'Kitchen'), TODAY);
     const hidden = SUGGESTIONS.filter((idea) => idea.roomType === 'kitchen' && !offered.includes(idea));
     expect(hidden.map(({ name }) => name)).toEqual(['Wash the dishes', "Empty the toaster's crumb tray"]);
   });

@@ -1,6 +1,7 @@
 import { seeded } from '../../test-support/chance';
 import { numbered } from '../../test-support/records';
 import * as core from '../src';
+import { suggestionsFor } from '../src/edits/suggestions';
 import { choresOf, contextAt, homeOf, local, named, on, ZONES } from './support';
 
 const TODAY = '2027-01-06';
@@ -19,7 +20,7 @@ function homeFrom(types, day, isPicked = () => true) {
       core.addSuggestions(
         home,
         room.id,
-        core.suggestionsFor(home, room, day).filter(isPicked),
+        suggestionsFor(home, room, day).filter(isPicked),
         contextAt(local(day)),
       ),
     );

@@ -1,11 +1,5 @@
-import {
-  blankChoreDraft,
-  isShared,
-  liveChores,
-  liveRooms,
-  SUGGESTIONS,
-  ticksOf,
-} from '@room-based-chore/core';
+import { blankChoreDraft, isShared, liveChores, liveRooms, ticksOf } from '@room-based-chore/core';
+import { SUGGESTIONS } from '@room-based-chore/core/suggestions';
 import { homeRecords, nextId, numbered, storedEntries } from '../../../test-support/records';
 import formatOne from '../fixtures/format-1.json';
 import formatTwo from '../fixtures/format-2.json';

@@ -1,11 +1,5 @@
-import {
-  distinctByName,
-  findRoom,
-  nameKey,
-  type Problems,
-  type Suggestion,
-  suggestionsFor,
-} from '@room-based-chore/core';
+import { distinctByName, findRoom, nameKey, type Problems, type Suggestion } from '@room-based-chore/core';
+import { suggestionsFor } from '@room-based-chore/core/suggestions';
 import { useCallback, useMemo, useState } from 'react';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { Button } from '@/components/ui/Button';
