@@ -1,6 +1,7 @@
+import { revise } from '@room-based-chore/core';
 import * as fc from 'fast-check';
 import { createMemoryStore } from '../../test-support/memoryStore';
-import { aChore, homeRecords, numbered } from '../../test-support/records';
+import { aChore, homeRecords, numbered, wellUsed } from '../../test-support/records';
 import { failure, serve, shareHome } from './support';
 
 let store, api;
@@ -113,6 +114,18 @@ describe('bad input', () => {
     ['a broken path', () => api.changes('%E0%A4%A', 0), 400, 'decode'],
     ['a body that is not JSON', () => put('rooms=1', { 'Content-Type': 'text/plain' }), 400, 'JSON body'],
     ['UTF-16', () => put('{}', { 'Content-Type': 'application/json; charset=utf-16' }), 400, 'UTF-8'],
+    [
+      'a malformed step',
+      () => api.push(code, { chores: [aChore({ facts: { stamp: 1, origin: [1, 1], steps: [[1]] } })] }),
+      400,
+      'chores.0.facts.steps',
+    ],
+    [
+      'a large unknown field',
+      () => api.push(code, { chores: [aChore({ photo: 'x'.repeat(1000) })] }),
+      400,
+      'at most 1000 characters',
+    ],
     ['a large join', () => api.join('x'.repeat(9000)), 413, '8 KB'],
     ['two marks', () => api.changes(code, '1&mark=a&mark=b'), 400, 'mark'],
     ['over 8 MB', () => put(`"${'x'.repeat(8 * 1024 * 1024)}"`), 413, '8 MB'],
@@ -121,6 +134,25 @@ describe('bad input', () => {
     ['too many records', () => api.share(homeRecords({ Kitchen: numbered(10_000) })), 413, '10000'],
   ])('%s is refused by name', async (_what, send, status, cause) => {
     expect(await send()).toMatchObject(naming(status, cause));
+  });
+
+  test('unknown fields that are too large only once merged are refused, and the record stays readable', async () => {
+    const chore = aChore();
+    const adding = (field) =>
+      api.push(code, {
+        chores: [revise('chores', chore, { [field]: 'x'.repeat(600) }, { by: field, now: new Date() })],
+      });
+    expect([(await adding('photo')).status, await adding('sketch')]).toMatchObject([
+      200,
+      naming(400, 'too large'),
+    ]);
+  });
+
+  test('a well-used home at the stated limits can be shared', async () => {
+    const home = homeRecords({ Kitchen: numbered(2000) });
+    expect(
+      (await api.share({ ...home, chores: home.chores.map((chore) => wellUsed(chore, 8)) })).status,
+    ).toBe(201);
   });
 
   test('brackets and quotes inside text are not structure', async () => {
