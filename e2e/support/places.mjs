@@ -49,6 +49,10 @@ export const PLACES = {
   'Delete chore': { path: [...EDITOR, 'Delete'] },
   'Discard changes': { path: [...EDITOR, ['Note', 'Gloves'], 'Backdrop'] },
   Settings: { path: ['Settings'] },
+  'Recently deleted': {
+    home: { Hall: [{ name: 'Mat', deleted: true, updatedAt: '2199-01-01T00:00:00.000Z' }] },
+    path: ['Settings', 'Recently deleted', 'Mat, '],
+  },
   'Delete household': { path: ['Settings', 'Delete household'] },
   Share: { path: ['Settings', 'Share'] },
   Shared: { path: ['Settings', 'Share', 'Share'] },

@@ -122,3 +122,32 @@ test(
     await spread();
   },
 );
+
+test('a tick in the year 0000, and one by a clock a year ahead, hide nothing and crash nothing', async ({
+  app,
+}) => {
+  await app.launch({
+    Kitchen: [
+      {
+        name: 'Ancient',
+        lastDoneAt: '0000-01-01T00:00:00.000Z',
+        prevDueDate: '0000-01-01',
+        dueDate: '2027-01-13',
+      },
+      {
+        name: 'Ahead',
+        lastDoneAt: '2028-01-06T15:00:00.000Z',
+        prevDueDate: '2027-01-06',
+        dueDate: '2028-01-13',
+      },
+    ],
+  });
+  await app.openRoom('Kitchen');
+  await app.expectRow('Ahead', 'Weekly');
+  await app.edit('Ancient');
+  await app.press('Cancel');
+  await app.openDoneMenu('Ancient');
+  await app.press('Cancel');
+  await app.tick('Ahead');
+  await expect(app.row('Ahead')).toHaveAccessibleName(/done today · next: Wed.13.Jan$/);
+});

@@ -170,7 +170,7 @@ test('Settings says that the server is too old, and the change waits', async ({ 
   await app.launch(HOME);
   await app.share();
   await app.page.route('**/changes*', async (route) => {
-    const { mark, ...snapshot } = await (await route.fetch()).json();
+    const { format, ...snapshot } = await (await route.fetch()).json();
     await route.fulfill({ json: snapshot });
   });
   await app.openTab('Settings');

@@ -116,5 +116,5 @@ test('a home of format 2 with 2,000 chores and 2,000 tombstones is migrated, and
     aChore({ ...LONGEST, deleted: true, updatedAt: '2027-01-05T10:00:00.000Z' }),
   );
   await expectTickIsKept(app, storedEntries({ ...home, chores: [...home.chores, ...tombstones] }, {}, 2));
-  expect(await app.page.evaluate(() => JSON.parse(localStorage['rbc/head']).format)).toBe(3);
+  expect(await app.page.evaluate(() => JSON.parse(localStorage['rbc/head']).format)).toBe(4);
 });

@@ -38,7 +38,7 @@ export const type = {
   /** For the tab bar, the toast and top bars, whose height other things rely on. */
   bar: sized(16, 21, '600', undefined, 1.25),
   toast: sized(15, 20, '500', undefined, 1.25),
-  toastDetail: sized(13, 18, '400', undefined, 1.25),
+  toastDetail: sized(13, 16, '400', undefined, 1.25),
 };
 
 export type TextVariant = keyof typeof type;

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     ...shadow.floating,
   },
-  message: { flex: 1, paddingLeft: space.sm, paddingVertical: space.xxs },
+  // The name and two lines of detail are exactly as tall as the + beside them.
+  message: { flex: 1, paddingLeft: space.sm, paddingVertical: 2 },
   undo: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: space.xs, paddingRight: space.sm },
 });
