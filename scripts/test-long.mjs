@@ -8,7 +8,7 @@ ensureInstalled();
 await ensureBuilt();
 await ensureBrowser();
 
-node([JEST, 'convergence', 'reminderYear', 'test/long/'], { env: { SEED_FACTOR: '10' } });
+node([JEST, 'convergence', 'laws', 'reminderYear', 'test/long/'], { env: { SEED_FACTOR: '10' } });
 node([JEST, '--selectProjects', 'android']);
 node([PLAYWRIGHT, 'test', '--project', 'long'], { cwd: inRoot('e2e') });
 if (findOnPath('WebKitWebDriver') && findOnPath('xvfb-run'))
