@@ -1,4 +1,5 @@
 import { numbered } from '../../test-support/records.js';
+import { numbered } from '../../test-support/records.js';
 import { at, TODAY } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 
@@ -156,4 +157,13 @@ test('a prompt that is open, or was closed unanswered, is not a refusal', async 
   await expect(app.page.getByRole('alert')).toHaveText('Notifications have not been allowed yet');
   await app.press('Allow notifications');
   await expect(app.page.getByText('Waiting for you to allow')).toBeVisible();
+});
+
+test('a new home with a lot due is offered the reminder first, and Spread out after it', async ({ app }) => {
+  const rooms = numbered(9, 'Room').map((name) => [name, numbered(5)]);
+  await app.launch(Object.fromEntries(rooms), { settings: { reminderOffered: false } });
+  await expect(app.button('Remind me')).toBeVisible();
+  await expect(app.button('Spread out')).toHaveCount(0);
+  await app.press('Not now');
+  await expect(app.button('Spread out')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { daysBetween, type Home, isWorthSpreading, liveRooms } from '@room-based-chore/core';
+import { type Day, daysBetween, type Home, isWorthSpreading, liveRooms } from '@room-based-chore/core';
 import { useMemo } from 'react';
 import { RestoreNews } from '@/components/RestoreNews';
 import { useAppState } from '@/context/ServicesContext';
@@ -9,8 +9,12 @@ import { SpreadOffer } from './SpreadOffer';
 
 const DAYS_DISMISSED = 7;
 
-/** One offer at a time, the most pressing first. */
-export function Offers({ home, today }: { home: Home; today: string }) {
+interface Props {
+  home: Home;
+  today: Day;
+}
+
+function LesserOffer({ home, today }: Props) {
   const dismissedOn = useAppState(({ settings }) => settings.spreadDismissedOn);
   const isDismissed = dismissedOn !== undefined && Math.abs(daysBetween(dismissedOn, today)) < DAYS_DISMISSED;
   const offersSpread = useMemo(
@@ -18,9 +22,13 @@ export function Offers({ home, today }: { home: Home; today: string }) {
     [isDismissed, home, today],
   );
   const isHintSeen = useAppState(({ settings }) => settings.installHintSeen);
-  const hasRestoreNews = useAppState(({ restoreNews }) => restoreNews !== null);
 
-  if (hasRestoreNews) return <RestoreNews />;
   if (offersSpread) return <SpreadOffer home={home} today={today} />;
-  return !isHintSeen && liveRooms(home).length > 0 && isStorageAtRisk() ? <InstallHint /> : <ReminderOffer />;
+  return !isHintSeen && liveRooms(home).length > 0 && isStorageAtRisk() && <InstallHint />;
+}
+
+/** One offer at a time. The reminder is half of what the app is for, so it comes first. */
+export function Offers(props: Props) {
+  const hasRestoreNews = useAppState(({ restoreNews }) => restoreNews !== null);
+  return hasRestoreNews ? <RestoreNews /> : <ReminderOffer otherwise={<LesserOffer {...props} />} />;
 }

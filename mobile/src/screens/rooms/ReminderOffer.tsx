@@ -1,5 +1,5 @@
 import { countChores } from '@room-based-chore/core';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ReminderRemarks } from '@/components/reminder/ReminderRemarks';
 import { useReminderStatus } from '@/components/reminder/useReminderStatus';
 import { Offer } from '@/components/ui/Offer';
@@ -39,7 +39,7 @@ function Outcome({ onDismiss }: { onDismiss: () => void }) {
 }
 
 /** Shown once the first chores exist. If it is accepted, it stays to say what came of that. */
-export function ReminderOffer() {
+export function ReminderOffer({ otherwise }: { otherwise: ReactNode }) {
   const { reminders } = useServices();
   const [isAccepted, setAccepted] = useState(false);
   const isEnabled = useAppState(({ settings }) => settings.reminderEnabled);
@@ -53,5 +53,5 @@ export function ReminderOffer() {
   }
 
   if (isAccepted && isEnabled) return <Outcome onDismiss={() => setAccepted(false)} />;
-  return isOffered && reminders.isPossible ? <Invitation onAccept={accept} /> : null;
+  return isOffered && reminders.isPossible ? <Invitation onAccept={accept} /> : otherwise;
 }
