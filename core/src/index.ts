@@ -1,5 +1,6 @@
 export * from './calendar/days';
 export * from './calendar/rhythm';
+export * from './calendar/setDays';
 export * from './chore/rescheduling';
 export * from './chore/state';
 export * from './chore/steps';
@@ -14,8 +15,8 @@ export * from './edits/puttingOff';
 export * from './edits/roomEdits';
 export * from './edits/roomLooks';
 export * from './edits/spreading';
+export * from './edits/tickEdits';
 export * from './edits/undo';
-export * from './edits/yesterday';
 export * from './home/home';
 export * from './home/membership';
 export * from './home/pausing';

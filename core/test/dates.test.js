@@ -133,7 +133,7 @@ describe.each(ZONES)('in %s', (zone) => {
 
   describe('a weekday', () => {
     const bins = (fields) =>
-      editOn(aChore({ dueDate: '2027-01-05', ...fields }), '2027-01-04', { keepsWeekday: true });
+      editOn(aChore({ dueDate: '2027-01-05', ...fields }), '2027-01-04', { weekdays: [2] });
 
     test.each([
       [1, '04', '2027-01-12'],
@@ -153,8 +153,8 @@ describe.each(ZONES)('in %s', (zone) => {
 
     test.each([
       [{ name: 'Trash', interval: 2 }, 2],
-      [{ dueDate: '2027-01-10' }, 7],
-      [{ keepsWeekday: false }, null],
+      [{ dueDate: '2027-01-10' }, 2],
+      [{ weekdays: null }, null],
       [{ recurrence: 'daily' }, null],
     ])('after the edit %j is %s', (fields, anchorDay) => {
       expect(editOn(bins(), '2027-01-04', fields).anchorDay).toBe(anchorDay);
@@ -291,8 +291,15 @@ describe.each(ZONES)('in %s', (zone) => {
     expect([
       ...due.map(({ room, chores }) => `${room.name} ${names(chores)}`),
       names(doneToday),
-      ...coming.map(({ day, chores }) => `${day} ${names(chores)}`),
-    ]).toEqual(['Kitchen Mop', 'Hall Late', 'Dishes', '2027-01-09 Sheets,Airing', '2027-01-12 Sixth']);
+      ...coming.map(({ day, chores, back }) => `${day} ${names(chores)}|${names(back)}`),
+    ]).toEqual([
+      'Kitchen Mop',
+      'Hall Late',
+      'Dishes',
+      '2027-01-07 |Dishes',
+      '2027-01-09 Sheets,Airing|',
+      '2027-01-12 Sixth|',
+    ]);
   });
 
   describe('Not done', () => {

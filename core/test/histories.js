@@ -36,7 +36,10 @@ export const ACTIONS = {
   choose: editing((n, _home, author) => ({ dueDate: inDays(author, (n % 30) - 3) })),
   unit: editing((n) => ({ recurrence: nth(core.RECURRENCES, n) })),
   interval: editing((n) => ({ interval: 1 + (n % 3) })),
-  keepTo: editing((n) => ({ keepsWeekday: n % 2 === 0 })),
+  keepTo: editing((n) => ({
+    weekdays: nth([null, [3], [2, 5], [1, 2, 3, 4, 5]], n),
+    nthWeekday: nth([null, [1, 6], [-1, 7]], n),
+  })),
   pause: (home, chore, author, n) =>
     core.pause(home, nth([chore.roomId, undefined], n), inDays(author, 1 + (n % 9)), author).changes,
   resume: (home, chore, author, n) => core.resume(home, nth([chore.roomId, undefined], n), author).changes,
@@ -44,7 +47,7 @@ export const ACTIONS = {
   removeRoom: (home, chore, author) =>
     core.liveRooms(home).length > 1 ? core.deleteRoom(home, chore.roomId, author).changes : {},
   /** By a program that knows only the spec's fields. */
-  writeWhole: (_home, { facts, monthDay, weekdays, seriesStart, ...fields }, { now }, n) => ({
+  writeWhole: (_home, { facts, monthDay, weekdays, nthWeekday, seriesStart, ...fields }, { now }, n) => ({
     chores: [{ ...fields, name: `Name ${n}`, updatedAt: now.toISOString() }],
   }),
 };

@@ -22,6 +22,10 @@ test.each([
     withFacts({ changes: { name: [[1, 0, 'Mop']] } }),
     'facts.changes',
   ],
+  ['no set days', { ...used, weekdays: [] }, 'weekdays'],
+  ['an eighth day', { ...used, weekdays: [2, 8] }, 'weekdays.1'],
+  ['a day twice', { ...used, weekdays: [2, 2] }, 'weekdays'],
+  ['a fifth Saturday', { ...used, nthWeekday: [5, 6] }, 'nthWeekday.0'],
   ['a large unknown field', { ...used, photo: 'x'.repeat(1e6) }, ''],
   ['a large unknown fact', withFacts({ more: Array(1000).fill(1) }), ''],
 ])('%s is refused by name', (_what, chore, path) => {
@@ -70,7 +74,7 @@ test('whatever is put anywhere in a chore, it is refused, or can be shown, chang
     const results = [
       ...[core.tick, core.untick, core.doneYesterday].map((change) => change(chore, on(TODAY))),
       core.postpone(home, chore, 'skip', on(TODAY)) ?? chore,
-      core.withEdits(chore, { recurrence: 'monthly' }, on(TODAY)),
+      core.withEdits(home, chore, { recurrence: 'monthly' }, on(TODAY)),
       core.merge('chores', chore, used),
     ];
     for (const result of results) core.choreSchema.parse(stored(result));

@@ -33,7 +33,7 @@ function editsOf(kind, chance) {
     whole(({ deleted }) => ({ deleted: !deleted })),
   ];
   const pause = revise(() => ({ pausedUntil: chance.pick([day(), undefined]) }));
-  const edit = (fields) => (chore, author) => core.withEdits(chore, fields(), author);
+  const edit = (fields) => (chore, author) => core.withEdits(HOME, chore, fields(), author);
   return {
     household: [...common, pause, pause],
     rooms: [...common, ...fates, pause, pause, revise(() => ({ sortOrder: chance.between(0, 3) }))],
@@ -49,7 +49,7 @@ function editsOf(kind, chance) {
       (chore, { now }) => core.cleanedUp(chore, now),
       edit(() => ({ recurrence: chance.pick(core.RECURRENCES) })),
       edit(() => ({ interval: chance.between(1, 3) })),
-      edit(() => ({ keepsWeekday: chance.pick([true, false]) })),
+      edit(() => ({ weekdays: chance.pick([null, [3], [2, 5]]), nthWeekday: chance.pick([null, [1, 6]]) })),
       edit(() => ({ dueDate: day() })),
       edit(() => ({ note: name(), roomId: aChore().roomId })),
       whole(() => ({ dueDate: day(), prevDueDate: chance.pick([day(), null]) })),
@@ -173,8 +173,8 @@ test('Not done leaves the chore not done when someone else ticked it first that 
 
 test('a rhythm and its interval change together', () => {
   const chore = aChore();
-  const monthly = core.withEdits(chore, { recurrence: 'monthly' }, on(TODAY, '12:00'));
-  const everyThird = core.withEdits(chore, { interval: 3 }, on(TODAY, '09:00', 'B'));
+  const monthly = core.withEdits(HOME, chore, { recurrence: 'monthly' }, on(TODAY, '12:00'));
+  const everyThird = core.withEdits(HOME, chore, { interval: 3 }, on(TODAY, '09:00', 'B'));
   expect(merge(monthly, everyThird)).toMatchObject({ recurrence: 'monthly', interval: 1 });
 });
 
@@ -190,7 +190,7 @@ describe('a chore that has been ticked for eleven weeks', () => {
     ['ticks and Undos', undo((chore) => core.tick(chore, on(TODAY)))],
     ['ticks and Not dones', (chore) => core.untick(core.tick(chore, on(TODAY)), on(TODAY, '10:00', 'B'))],
     ['put-offs and Undos', undo((chore) => core.postpone(HOME, chore, 'skip', on(TODAY)))],
-    ['moves and Undos', undo((chore) => core.withEdits(chore, { roomId: aChore().roomId }, on(TODAY)))],
+    ['moves and Undos', undo((chore) => core.withEdits(HOME, chore, { roomId: aChore().roomId }, on(TODAY)))],
   ])('has its history whole after a hundred %s', (_what, fiddle) => {
     const fiddled = merge(used, numbered(100).reduce(fiddle, used));
     expect([outcomeOf(fiddled), core.daysDone(fiddled, TODAY)]).toEqual([
@@ -229,7 +229,7 @@ test.each([
   ['2027-01-09', 'due'],
 ])('a tick dated %s leaves the chore %s on 6 January, and is not erased', (day, state) => {
   const ticked = core.tick(aChore(), on(day));
-  const renamed = core.withEdits(core.asOf(ticked, TODAY), { name: 'Swab' }, on(TODAY));
+  const renamed = core.withEdits(HOME, core.asOf(ticked, TODAY), { name: 'Swab' }, on(TODAY));
   expect([core.choreState(core.asOf(renamed, TODAY), TODAY), core.doneOn(renamed, day)]).toEqual([
     state,
     day,
@@ -252,6 +252,7 @@ describe('what a later release adds', () => {
 
   test('is kept through edits and merges, and the later change to it wins', () => {
     const edited = core.withEdits(
+      HOME,
       core.untick(core.choreSchema.parse(later('old', 2)), on(TODAY)),
       { name: 'Swab' },
       on(TODAY),

@@ -1,5 +1,5 @@
 import { homeRecords, nextId } from '../../test-support/records';
-import { anchorDayOf, commit, emptyHome, recordsOf, rhythmFrom, undo } from '../src';
+import { anchorDayOf, commit, emptyHome, recordsOf, rhythmFrom, undo, weekdayOf } from '../src';
 
 export const ZONES = ['UTC', 'America/New_York', 'America/Santiago', 'Pacific/Auckland'];
 
@@ -34,7 +34,7 @@ export const choresOf = (home) => recordsOf(home.chores).filter(({ deleted }) =>
 
 /** The spec's `anchorDay` for a new chore. */
 export const anchorFor = (recurrence, dueDate, keepsWeekday) =>
-  anchorDayOf(rhythmFrom({ recurrence, keepsWeekday }, dueDate));
+  anchorDayOf(rhythmFrom({ recurrence, weekdays: keepsWeekday ? [weekdayOf(dueDate)] : null }, dueDate));
 
 export const named = (table, name) =>
   [...table.values()].map(({ record }) => record).find((record) => record.name === name);

@@ -4,10 +4,11 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
 import type { Recurrence } from '../records/facts';
 import type { Chore } from '../records/records';
-import { type Day, dayOf, dayOfMonth, daysBetween, laterDay, noonOf, shiftDay, weekdayOf } from './days';
+import { type Day, dayOf, dayOfMonth, daysBetween, laterDay, noonOf, shiftDay } from './days';
+import { hasSetDays, setDayFrom, type SetDays } from './setDays';
 
 /** How a chore repeats. It has only the parts that count under its unit. */
-export type Rhythm = Pick<Chore, 'recurrence' | 'interval' | 'monthDay' | 'weekdays' | 'seriesStart'>;
+export type Rhythm = Pick<Chore, 'recurrence' | 'monthDay'> & SetDays;
 
 export const countsInMonths = (recurrence: Recurrence): boolean =>
   recurrence === 'monthly' || recurrence === 'yearly';
@@ -20,13 +21,25 @@ export const periodOf = ({ recurrence, interval }: Rhythm): number => DAYS_IN[re
 
 export const monthsIn = ({ recurrence, interval }: Rhythm): number => MONTHS_IN[recurrence] * interval;
 
-/** The spec's one field for a rhythm's days. */
-export const anchorDayOf = ({ recurrence, monthDay, weekdays }: Rhythm): number | null =>
-  (countsInMonths(recurrence) ? monthDay : recurrence === 'weekly' ? weekdays?.[0] : null) ?? null;
+/** The spec's one field for a rhythm's days. It has no way to say "the first Saturday". */
+export function anchorDayOf({ recurrence, monthDay, weekdays, nthWeekday }: Rhythm): number | null {
+  if (recurrence === 'weekly') return weekdays?.[0] ?? null;
+  return countsInMonths(recurrence) && !(recurrence === 'monthly' && nthWeekday) ? (monthDay ?? null) : null;
+}
 
 /** `anchorDay` has the last word, since a program that knows only the spec may have changed it. */
-export function rhythmOf({ recurrence, interval, anchorDay, weekdays, seriesStart }: Chore): Rhythm {
-  if (anchorDay === null) return { recurrence, interval };
+export function rhythmOf({
+  recurrence,
+  interval,
+  anchorDay,
+  weekdays,
+  nthWeekday,
+  seriesStart,
+}: Chore): Rhythm {
+  if (anchorDay === null)
+    return recurrence === 'monthly' && nthWeekday
+      ? { recurrence, interval, nthWeekday, seriesStart }
+      : { recurrence, interval };
   if (countsInMonths(recurrence)) return { recurrence, interval, monthDay: anchorDay };
   if (recurrence !== 'weekly' || anchorDay > 7) return { recurrence, interval };
   return {
@@ -39,15 +52,14 @@ export function rhythmOf({ recurrence, interval, anchorDay, weekdays, seriesStar
 
 /** The rhythm with what it leaves open taken from `due`, so that it no longer depends on the date. */
 export function anchoredAt(rhythm: Rhythm, due: Day): Rhythm {
-  const { recurrence, monthDay = dayOfMonth(due), weekdays, seriesStart } = rhythm;
-  if (countsInMonths(recurrence)) return { ...rhythm, monthDay };
-  if (!weekdays || seriesStart) return rhythm;
-  const daysBack = Math.min(...weekdays.map((weekday) => (weekdayOf(due) - weekday + 7) % 7));
-  return { ...rhythm, seriesStart: shiftDay(due, -daysBack) };
+  if (hasSetDays(rhythm))
+    return { ...rhythm, seriesStart: rhythm.seriesStart ?? setDayFrom(rhythm, due, -1) };
+  return countsInMonths(rhythm.recurrence)
+    ? { ...rhythm, monthDay: rhythm.monthDay ?? dayOfMonth(due) }
+    : rhythm;
 }
 
-const nextInSeries = (start: Day, step: number, after: Day): Day =>
-  shiftDay(start, (Math.floor(daysBetween(start, after) / step) + 1) * step);
+export const seriesOf = (chore: Chore): Rhythm => anchoredAt(rhythmOf(chore), chore.dueDate);
 
 /** The anchor day, clamped to the length of the month that is `months` after that of `day`. */
 function anchorIn(day: Day, months: number, anchorDay: number): Day {
@@ -67,18 +79,24 @@ function anchorAfterTick(from: Day, months: number, anchorDay: number, tickedOn:
 /** Where a tick leads. */
 export function nextDueDate(rhythm: Rhythm, due: Day, tickedOn: Day): Day {
   if (rhythm.recurrence === 'once') return due;
-  const { monthDay, weekdays, seriesStart } = anchoredAt(rhythm, due);
+  const series = anchoredAt(rhythm, due);
   const from = laterDay(tickedOn, due);
-  if (monthDay) return anchorAfterTick(from, monthsIn(rhythm), monthDay, tickedOn);
-  return weekdays && seriesStart
-    ? nextInSeries(seriesStart, periodOf(rhythm), from)
-    : shiftDay(from, periodOf(rhythm));
+  if (series.monthDay) return anchorAfterTick(from, monthsIn(rhythm), series.monthDay, tickedOn);
+  if (!hasSetDays(series)) return shiftDay(from, periodOf(rhythm));
+  // A late tick on the eve of a set day counts for that day too, unless the last one was only just now.
+  const next = nextTurn(series, due, from);
+  const isEve = tickedOn > due && daysBetween(tickedOn, next) === 1;
+  return isEve && daysBetween(setDayFrom(series, tickedOn, -1), tickedOn) > 1
+    ? nextTurn(series, due, next)
+    : next;
 }
 
 /** Where skipping leads: the first of the series after the day `after`, or with no series where a tick then would. */
 export function nextTurn(rhythm: Rhythm, dueDate: Day, after: Day): Day {
-  const { monthDay: anchorDay } = anchoredAt(rhythm, dueDate);
-  if (!anchorDay) return nextDueDate(rhythm, dueDate, after);
+  const series = anchoredAt(rhythm, dueDate);
+  const anchorDay = series.monthDay;
+  if (hasSetDays(series)) return setDayFrom(series, shiftDay(after, 1));
+  if (!anchorDay) return shiftDay(after, periodOf(rhythm));
   // A turn that was put off may have slipped into the next month.
   const start = anchorIn(dueDate, 0, anchorDay) > dueDate ? -1 : 0;
   const monthsPassed = differenceInCalendarMonths(noonOf(after), noonOf(dueDate)) - start;

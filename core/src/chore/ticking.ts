@@ -19,20 +19,28 @@ export const addTick = (chore: Chore, value: TickValue, from: Day, to: Day, auth
     return { steps, ticks: withChange(facts.ticks, KEPT.ticks, changeOf(stamp, author.by, short)) };
   });
 
+/** What the chore's home adds to a tick. */
+export interface TickTerms {
+  /** The date that it answers, if a pause has made that later than the chore's own. */
+  due?: Day;
+}
+
 /** `at` is when it was done, if that was not now. */
-export function tick(chore: Chore, author: Author, at = author.now): Chore {
-  const [day, { dueDate }] = [dayOf(at), asOf(chore, dayOf(author.now))];
+export function tick(chore: Chore, author: Author, terms: TickTerms = {}, at = author.now): Chore {
+  const [day, { due = asOf(chore, dayOf(author.now)).dueDate }] = [dayOf(at), terms];
   return addTick(
     chore,
     [dayNumber(day), null, at.getTime()],
-    dueDate,
-    nextDueDate(rhythmOf(chore), dueDate, day),
+    due,
+    nextDueDate(rhythmOf(chore), due, day),
     author,
   );
 }
 
 /** Takes back every tick that strikes the row, this device's others of that day, and any of that day that would then. */
-export function untick(chore: Chore, author: Author, onlyOn?: Day): Chore {
+export const untick = (chore: Chore, author: Author): Chore => untickOn(undefined, chore, author);
+
+function untickOn(onlyOn: Day | undefined, chore: Chore, author: Author): Chore {
   const facts = factsOf('chores', chore);
   const { strikes, ticks } = datesOn(facts, dayOf(author.now));
   const day = strikes[0] && dayOfTick(strikes[0].tick);
@@ -45,7 +53,7 @@ export function untick(chore: Chore, author: Author, onlyOn?: Day): Chore {
     ticks: undoing(facts.ticks),
     steps: undoing(facts.steps),
   }));
-  return untick(next, author, day);
+  return untickOn(day, next, author);
 }
 
 /** A tick that was moved to yesterday has no time of its own, and carries this one. */
@@ -67,11 +75,11 @@ export const withCorrection = (facts: Facts<Chore>, id: string, value: TickValue
   });
 
 /** Moves today's tick to yesterday, or ticks a chore that has none as of yesterday. */
-export function doneYesterday(chore: Chore, author: Author): Chore {
+export function doneYesterday(chore: Chore, author: Author, terms?: TickTerms): Chore {
   const today = dayOf(author.now);
   const day = shiftDay(today, -1);
   const [strike] = datesOn(factsOf('chores', chore), today).strikes;
-  if (!strike || dayOfTick(strike.tick) !== today) return tick(chore, author, endOfDay(day));
+  if (!strike || dayOfTick(strike.tick) !== today) return tick(chore, author, terms, endOfDay(day));
   const {
     step,
     from,

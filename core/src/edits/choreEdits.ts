@@ -1,8 +1,11 @@
-import { type Day, dayOf } from '../calendar/days';
+import { type Day, dayOf, earlierDay } from '../calendar/days';
 import { anchorDayOf, rhythmOf } from '../calendar/rhythm';
-import { reschedule, rhythmFrom } from '../chore/rescheduling';
-import { asOf } from '../chore/state';
+import { hasSetDays } from '../calendar/setDays';
+import { chooseDate, reschedule, rhythmFrom, type Schedule } from '../chore/rescheduling';
+import { asOf, isFinished } from '../chore/state';
+import { moveTo } from '../chore/steps';
 import type { EditContext, Home } from '../home/home';
+import { dueOn, heldUntil, pauseEnd } from '../home/pausing';
 import { choresInRoom, countChores, findChore, findRoom } from '../home/views';
 import { type Author, revise, tombstoneOf } from '../merge/revise';
 import { changedFields, isEmpty } from '../records/canonical';
@@ -21,9 +24,7 @@ import {
 import { postpone, type Postponement } from './puttingOff';
 
 /** What the editor holds: text as typed, not yet checked. */
-export type ChoreDraft = Pick<Chore, 'name' | 'note' | 'recurrence' | 'interval' | 'dueDate' | 'roomId'> & {
-  keepsWeekday?: boolean;
-};
+export type ChoreDraft = Pick<Chore, 'name' | 'note' | 'dueDate' | 'roomId'> & Schedule;
 
 export const blankChoreDraft = (roomId: string, today: Day): ChoreDraft => ({
   name: '',
@@ -32,20 +33,14 @@ export const blankChoreDraft = (roomId: string, today: Day): ChoreDraft => ({
   interval: 1,
   dueDate: today,
   roomId,
-  keepsWeekday: false,
+  weekdays: null,
+  nthWeekday: null,
 });
 
 export function draftOf(chore: Chore): ChoreDraft {
   const { name, note, recurrence, interval, dueDate, roomId } = chore;
-  return {
-    name,
-    note,
-    recurrence,
-    interval,
-    dueDate,
-    roomId,
-    keepsWeekday: rhythmOf(chore).weekdays !== undefined,
-  };
+  const { weekdays = null, nthWeekday = null } = rhythmOf(chore);
+  return { name, note, recurrence, interval, dueDate, roomId, weekdays, nthWeekday };
 }
 
 const tidyDraft = <T extends ChoreDraft>(draft: T): T => ({
@@ -62,45 +57,55 @@ const draftProblems = (home: Home, { name, note, dueDate, roomId }: Partial<Chor
   roomId: roomId === undefined || findRoom(home, roomId) ? undefined : { kind: 'roomGone' },
 });
 
+type NewChore = ChoreDraft & Partial<Pick<Chore, 'id' | 'suggestionId'>>;
+
+export function newChore({ weekdays, nthWeekday, ...draft }: NewChore, { now, newId }: EditContext): Chore {
+  const rhythm = rhythmFrom({ ...draft, weekdays, nthWeekday }, draft.dueDate);
+  return {
+    ...draft,
+    ...(hasSetDays(rhythm) && rhythm),
+    lastDoneAt: null,
+    lastDoneBy: null,
+    prevDueDate: null,
+    id: draft.id ?? newId(),
+    anchorDay: anchorDayOf(rhythm),
+    suggestionId: draft.suggestionId ?? null,
+    updatedAt: now.toISOString(),
+    deleted: false,
+  };
+}
+
 /** Adds all of the drafts, or none. */
-export function addChores(
-  home: Home,
-  typed: (ChoreDraft & Partial<Pick<Chore, 'id' | 'suggestionId'>>)[],
-  context: EditContext,
-): Outcome {
+export function addChores(home: Home, typed: NewChore[], context: EditContext): Outcome {
   if (countChores(home) + typed.length > LIMITS.chores) {
     return { problems: { form: { kind: 'tooManyChores', limit: LIMITS.chores } } };
   }
   const drafts = typed.map(tidyDraft);
   const problems = drafts.map((draft) => draftProblems(home, draft)).find(hasProblems);
   return unlessProblems(problems ?? {}, () => ({
-    chores: drafts.map(({ keepsWeekday, ...draft }) => ({
-      ...draft,
-      lastDoneAt: null,
-      lastDoneBy: null,
-      prevDueDate: null,
-      id: draft.id ?? context.newId(),
-      anchorDay: anchorDayOf(rhythmFrom({ ...draft, keepsWeekday }, draft.dueDate)),
-      suggestionId: draft.suggestionId ?? null,
-      updatedAt: context.now.toISOString(),
-      deleted: false,
-    })),
+    chores: drafts.map((draft) => newChore(draft, context)),
   }));
 }
 
+/** A chore that leaves a room where a pause held it back is not late for those days. */
+function movedTo(home: Home, chore: Chore, roomId: string, author: Author): Chore {
+  const moved = revise('chores', chore, { roomId }, author);
+  const held = heldUntil(chore, earlierDay(pauseEnd(home, chore.roomId), dayOf(author.now)));
+  return held > dueOn(home, moved) && !isFinished(chore) ? moveTo(moved, 'putOff', held, author) : moved;
+}
+
 /** The chore as an edit would leave it, which the editor shows before anything is saved. */
-export function withEdits(chore: Chore, edited: Partial<ChoreDraft>, author: Author): Chore {
-  const {
-    dueDate,
-    recurrence = chore.recurrence,
-    interval = chore.interval,
-    keepsWeekday = draftOf(chore).keepsWeekday,
-    ...fields
-  } = edited;
+export function withEdits(home: Home, chore: Chore, edited: Partial<ChoreDraft>, author: Author): Chore {
+  const { roomId, dueDate } = edited;
+  const wanted = { ...draftOf(chore), ...edited };
+  const scheduled = dueDate
+    ? chooseDate(chore, wanted, dueDate, author)
+    : reschedule(chore, wanted, author, dueOn(home, chore));
   // An idea that has been given a date is the user's own chore from then on.
-  const isOwnNow = dueDate !== undefined && dueDate !== chore.dueDate && chore.suggestionId !== null;
-  const next = reschedule(chore, { recurrence, interval, keepsWeekday, dueDate }, author);
-  return revise('chores', next, isOwnNow ? { ...fields, suggestionId: null } : fields, author);
+  const suggestionId = dueDate && dueDate !== chore.dueDate ? null : chore.suggestionId;
+  const fields = changedFields(chore, { name: wanted.name, note: wanted.note, suggestionId });
+  const next = revise('chores', scheduled, fields, author);
+  return roomId ? movedTo(home, next, roomId, author) : next;
 }
 
 /** Puts only the `edited` fields onto the chore as it is now, so a tick made meanwhile stands. */
@@ -112,7 +117,7 @@ export function editChore(home: Home, id: string, edited: Partial<ChoreDraft>, a
   if (isEmpty(fields)) return { changes: {} };
   const given = edited.dueDate === undefined ? fields : { ...fields, dueDate: edited.dueDate };
   return unlessProblems(draftProblems(home, fields), () => ({
-    chores: [withEdits(chore, given, author)],
+    chores: [withEdits(home, chore, given, author)],
   }));
 }
 

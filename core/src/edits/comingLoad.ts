@@ -1,6 +1,6 @@
-import { type Day, dayOfMonth, daysInMonthOf, shiftDay } from '../calendar/days';
-import { monthsIn, periodOf } from '../calendar/rhythm';
-import type { Chore } from '../records/records';
+import { type Day, dayOfMonth, daysBetween, daysInMonthOf, shiftDay } from '../calendar/days';
+import { monthsIn, periodOf, type Rhythm } from '../calendar/rhythm';
+import { hasSetDays, setDayFrom } from '../calendar/setDays';
 
 /** How many days ahead the load is counted. */
 const HORIZON = 120;
@@ -16,14 +16,23 @@ export function createLoad(today: Day) {
   }
 
   /** The days on which a chore comes, if it first comes on day `first` and is ticked each time. */
-  function daysOf(chore: Chore, first: number, anchorDay?: number): number[] {
+  function daysOf(rhythm: Rhythm, first: number): number[] {
     const days: number[] = [];
-    const step = monthsIn(chore);
-    if (step === 0) for (let day = first; day < HORIZON; day += periodOf(chore)) days.push(day);
+    if (hasSetDays(rhythm)) {
+      for (
+        let day = first;
+        day < HORIZON;
+        day = daysBetween(today, setDayFrom(rhythm, shiftDay(today, day + 1)))
+      )
+        days.push(day);
+      return days;
+    }
+    const step = monthsIn(rhythm);
+    if (step === 0) for (let day = first; day < HORIZON; day += periodOf(rhythm)) days.push(day);
     if (step === 0 || first >= HORIZON) return days;
 
     const firstMonth = months.findIndex(({ start, length }) => first < start + length);
-    const anchor = anchorDay ?? first - (months[firstMonth]?.start ?? 0) + 1;
+    const anchor = rhythm.monthDay ?? first - (months[firstMonth]?.start ?? 0) + 1;
     const later = months
       .filter((_, index) => index > firstMonth && (index - firstMonth) % step === 0)
       .map(({ start, length }) => start + Math.min(anchor, length) - 1);

@@ -7,6 +7,7 @@ export type ProblemKind =
   | 'wasCut'
   | 'impossibleDate'
   | 'notAhead'
+  | 'homeIsPaused'
   | 'tooManyRooms'
   | 'tooManyChores'
   | 'roomGone'

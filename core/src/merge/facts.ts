@@ -1,5 +1,5 @@
 import { dayNumber } from '../calendar/days';
-import { anchoredAt, rhythmOf } from '../calendar/rhythm';
+import { seriesOf } from '../calendar/rhythm';
 import { canonicalText, hashOf } from '../records/canonical';
 import {
   type DeletionValue,
@@ -33,8 +33,8 @@ export const hasFacts = (record: HomeRecord): record is HomeRecord & { facts: St
 function impliedByDates(chore: Chore, stamp: number): Partial<Facts<Chore>> {
   const { dueDate, prevDueDate, lastDoneAt, lastDoneBy: by, recurrence } = chore;
   const [from, to] = [dayNumber((lastDoneAt && prevDueDate) ?? dueDate), dayNumber(dueDate)];
-  const noParts = { monthDay: undefined, weekdays: undefined, seriesStart: undefined };
-  const values = { ...chore, ...noParts, ...anchoredAt(rhythmOf(chore), dueDate) };
+  const noParts = { monthDay: undefined, weekdays: undefined, nthWeekday: undefined, seriesStart: undefined };
+  const values = { ...chore, ...noParts, ...seriesOf(chore) };
   const first = changeOf<StepValue>(Math.max(stamp - 1, FIRST_STAMP), null, ['putOff', from, from], {
     knew: [],
   });

@@ -45,6 +45,16 @@ export const PALETTE = {
   slate: '#56677A',
 } as const;
 
+/** From 1 for Monday. */
+const weekdaysSchema = z.array(intSchema(1, 7)).check(
+  z.minLength(1),
+  z.maxLength(7),
+  z.refine((days) => new Set(days).size === days.length, 'must name each day once'),
+);
+
+/** In `nthWeekday`, the week of a day such as the last Sunday. */
+export const LAST_WEEK = -1;
+
 export const householdSchema = recordSchemaOf({
   id: z.guid(),
   name: filledTextSchema(LIMITS.householdName),
@@ -73,7 +83,8 @@ export const choreSchema = recordSchemaOf({
   anchorDay: z.nullable(intSchema(1, 31)),
   // The rhythm's own parts, from which `anchorDay` follows. Each counts only under its unit.
   monthDay: z.optional(intSchema(1, 31)),
-  weekdays: z.optional(z.array(intSchema(1, 7)).check(z.minLength(1), z.maxLength(7))),
+  weekdays: z.optional(weekdaysSchema),
+  nthWeekday: z.optional(z.tuple([z.literal([1, 2, 3, 4, LAST_WEEK]), intSchema(1, 7)])),
   seriesStart: z.optional(daySchema),
   dueDate: daySchema,
   lastDoneAt: z.nullable(instantSchema),
@@ -89,6 +100,7 @@ export const settingsSchema = z.object({
   reminderTime: timeSchema,
   reminderOffered: z.boolean(),
   spreadDismissedOn: z.optional(daySchema),
+  spreadWeekdays: z.optional(weekdaysSchema),
   installHintSeen: z.optional(z.boolean()),
   deviceId: z.guid(),
 });

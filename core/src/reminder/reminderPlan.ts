@@ -1,5 +1,7 @@
 import { type Day, dayOf, daysBetween, instantOn, lastInstantOn, laterDay, shiftDay } from '../calendar/days';
+import { periodOf } from '../calendar/rhythm';
 import { type Home, isShared } from '../home/home';
+import { dueOn } from '../home/pausing';
 import { firstDueDate, liveChores, summariseRooms, totalDue } from '../home/views';
 import { lastOccurrences, type LoggedEntry, type ReminderLog, type Repeat, spentWith } from './reminderLog';
 
@@ -47,10 +49,13 @@ const logged = ({ at, repeat }: ReminderTiming): LoggedEntry => ({
 const isAwaitingDelivery = (entry: LoggedEntry, now: Date) =>
   lastOccurrences(entry, now).some(({ at }) => now.getTime() - at.getTime() < DELIVERY_GRACE_MS);
 
-/** What is due stays due until the app runs, unless others can tick it. An every-day chore is back anyway. */
-const staysDue = (home: Home, today: Day) =>
+/**
+ * What is due stays due until the app runs, unless others can tick it. Then only an every-day chore that is
+ * already under way by the first reminder's `day` is sure to be back.
+ */
+const staysDue = (home: Home, today: Day, day: Day) =>
   !isShared(home) ||
-  liveChores(home, today).some(({ recurrence, interval }) => recurrence === 'daily' && interval === 1);
+  liveChores(home, today).some((chore) => periodOf(chore) === 1 && dueOn(home, chore) <= day);
 
 /** The system's repeats have no start date, so one fits only if its next occurrence is on `day`. */
 function fittingRepeat(day: Day, time: string, spentDays: Day[], now: Date): Repeat | undefined {
@@ -85,7 +90,7 @@ export function planReminder({ home, time, log, pending, isUnattended, now }: Pl
 
   const timing = {
     at: instantOn(day, time),
-    repeat: staysDue(home, today) ? fittingRepeat(day, time, spentDays, now) : undefined,
+    repeat: staysDue(home, today, day) ? fittingRepeat(day, time, spentDays, now) : undefined,
   };
   const dueRooms = summariseRooms(home, day).filter(({ isQuiet }) => !isQuiet);
   return {

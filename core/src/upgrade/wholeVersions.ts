@@ -1,4 +1,4 @@
-import { anchoredAt, rhythmOf } from '../calendar/rhythm';
+import { rhythmOf, seriesOf } from '../calendar/rhythm';
 import { withRhythm } from '../chore/rescheduling';
 import { ticksOf } from '../chore/state';
 import { addStep, noteNewRhythm } from '../chore/steps';
@@ -13,7 +13,7 @@ import type { Chore } from '../records/records';
 // Up to release 1.1.0 every change wrote its record whole. These turn such changes into ones that merge.
 
 const DATES = ['dueDate', 'lastDoneAt', 'lastDoneBy', 'prevDueDate'];
-const RHYTHM = ['recurrence', 'interval', 'anchorDay', 'monthDay', 'weekdays', 'seriesStart'];
+const RHYTHM = ['recurrence', 'interval', 'anchorDay', 'monthDay', 'weekdays', 'nthWeekday', 'seriesStart'];
 const NOT_REVISED = [...DATES, ...RHYTHM, 'updatedAt', 'deleted', 'suggestionId', 'facts'];
 
 const pick = (record: HomeRecord, fields: string[]) =>
@@ -24,7 +24,7 @@ function replayDates(onto: Chore, before: Chore, after: Chore, now: Date): Chore
   const author = { by: null, now };
   let chore = onto;
   if (!isSameData(rhythmOf(before), rhythmOf(after)))
-    chore = noteNewRhythm(withRhythm(chore, anchoredAt(rhythmOf(after), dueDate), author), author);
+    chore = noteNewRhythm(withRhythm(chore, seriesOf(after), author), author);
   if ((lastDoneAt ?? '') < (before.lastDoneAt ?? ''))
     chore = untick(chore, {
       by: before.lastDoneBy,

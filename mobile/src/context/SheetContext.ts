@@ -6,6 +6,8 @@ import { useRequired } from './required';
 export interface Question {
   title: string;
   message: string;
+  /** A choice that goes with it. */
+  fields?: ReactElement;
   confirmLabel: string;
   cancelLabel?: string;
   /** Set when confirming loses nothing. */

@@ -1,4 +1,4 @@
-import { changedFields, isEmpty, type Problems } from '@room-based-chore/core';
+import { isEmpty, isSameData, type Problems } from '@room-based-chore/core';
 import { useEffect, useState } from 'react';
 import { useSheets } from '@/context/SheetContext';
 
@@ -16,7 +16,9 @@ export function useForm<T extends object>(initial: T | (() => T)) {
   const [draft, setDraft] = useState(opened);
   const [problems, setProblems] = useState<Problems>({});
   const [refusals, setRefusals] = useState(0);
-  const edited = changedFields(opened, draft);
+  const edited = Object.fromEntries(
+    Object.entries(draft).filter(([field, value]) => !isSameData(value, opened[field as keyof T])),
+  ) as Partial<T>;
   useUnsavedInput(!isEmpty(edited));
 
   function change(fields: Partial<T>) {

@@ -1,13 +1,11 @@
 import {
   type Chore,
-  type ChoreState,
   countChores,
   type Day,
+  dayOf,
   daysBetween,
   daysDone,
-  doneOn,
   type Home,
-  isFinished,
   LIMITS,
   liveRooms,
   noonOf,
@@ -15,10 +13,10 @@ import {
   type Problem,
   rhythmOf,
   type RoomSummary,
-  shiftDay,
 } from '@room-based-chore/core';
 import { format } from 'date-fns/format';
 import { t, type TextKey } from '.';
+import { nthWeekdayText, weekdaysText } from './setDays';
 
 const ROOMS_NAMED = 3;
 const DAYS_DONE_SHOWN = 4;
@@ -28,8 +26,8 @@ export const fullDate = (day: Day): string => format(noonOf(day), 'EEE d MMM yyy
 
 export const timeOfDay = (at: Date, is24Hour: boolean): string => format(at, is24Hour ? 'HH:mm' : 'h:mm a');
 
-export const dayAndTime = (at: Date, is24Hour: boolean): string =>
-  `${format(at, 'EEE d MMM')}, ${timeOfDay(at, is24Hour)}`;
+export const dayAndTime = (at: Date, is24Hour: boolean, today: Day): string =>
+  `${format(at, dayOf(at).slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy')}, ${timeOfDay(at, is24Hour)}`;
 
 const DAYS_BY_NAME = new Map<number, TextKey>([
   [-1, 'day.yesterday'],
@@ -51,10 +49,6 @@ export function dayName(day: Day, today: Day): string {
   return name ? t(name) : shortDate(day, today);
 }
 
-const A_SUNDAY = '2026-01-04';
-
-export const weekdayName = (weekday: number): string => format(noonOf(shiftDay(A_SUNDAY, weekday)), 'EEEE');
-
 /** Where a choice leaves a chore. */
 export const dueText = (day: Day, today: Day): string =>
   t(day > today ? 'room.next' : 'room.dueOn', { day: dayName(day, today) });
@@ -66,9 +60,6 @@ export const periodText = ({
   recurrence === 'once' || count === 1
     ? t(`recurrence.${recurrence}`)
     : t('rhythm', { count, unit: t(`unit.${recurrence}`, { count }) });
-
-export const lateness = (due: Day, today: Day): string | null =>
-  due < today ? t('room.late', { count: daysBetween(due, today) }) : null;
 
 export const roomStatus = (summary: RoomSummary | undefined, today: Day): string =>
   summary?.pausedUntil
@@ -84,32 +75,23 @@ export function lastDoneText(chore: Chore, today: Day): string | false {
   );
 }
 
-function seriesOf(chore: Chore): string {
-  const [weekday] = rhythmOf(chore).weekdays ?? [];
-  if (!weekday) return periodText(chore);
-  const weekdays = t('weekdays', { weekday: weekdayName(weekday) });
-  return chore.interval === 1 ? weekdays : t('rhythmOnWeekdays', { rhythm: periodText(chore), weekdays });
+/** `week` has the weekdays in the device's order. */
+export function rhythmText(chore: Chore, week: number[]): string {
+  const { weekdays, nthWeekday, interval } = rhythmOf(chore);
+  if (nthWeekday) return nthWeekdayText(nthWeekday, interval);
+  if (!weekdays) return periodText(chore);
+  const days = weekdaysText(weekdays, week);
+  return interval === 1 ? days : t('rhythmOnWeekdays', { rhythm: periodText(chore), weekdays: days });
 }
 
-/** A row's small print: its rhythm, or for a struck row when it was done; and when it comes next. */
-export function scheduleOf(chore: Chore, state: ChoreState, due: Day, today: Day): string {
-  const done = state === 'done' && doneOn(chore, today);
-  const first = done ? t('room.wasDone', { day: dayName(done, today) }) : seriesOf(chore);
-  return state === 'due' || isFinished(chore) ? first : `${first} · ${dueText(due, today)}`;
-}
-
-/** The same under a heading that gives the day, where it names its room instead. */
-export function scheduleUnderDay(chore: Chore, room: string, isDone: boolean, due: Day, today: Day): string {
-  return isFinished(chore) ? room : `${room} · ${isDone ? dueText(due, today) : seriesOf(chore)}`;
+/** The first few names, and how many more there are. */
+export function namesText(names: string[], most: number): string {
+  const [first, count] = [names.slice(0, most).join(', '), names.length - most];
+  return count > 0 ? t('common.andMore', { names: first, count }) : first;
 }
 
 export function reminderText({ dueCount, roomNames }: PlannedReminder): { title: string; body: string } {
-  const rooms = roomNames.slice(0, ROOMS_NAMED).join(', ');
-  const count = roomNames.length - ROOMS_NAMED;
-  return {
-    title: t('rooms.dueToday', { count: dueCount }),
-    body: count > 0 ? t('reminder.moreRooms', { rooms, count }) : rooms,
-  };
+  return { title: t('rooms.dueToday', { count: dueCount }), body: namesText(roomNames, ROOMS_NAMED) };
 }
 
 export const problemText = (problem: Problem | undefined): string | undefined =>

@@ -1,4 +1,5 @@
 // What the first screen doesn't need. On the web this is a script of its own, with the libraries that only it uses.
+export { WeekdaysField } from '@/components/forms/WeekdaysField';
 export { SheetHost } from '@/components/sheets/SheetHost';
 export { UndoToast } from '@/components/toast/UndoToast';
 export { keepAppOffline } from '@/services/device/releases';

@@ -22,9 +22,10 @@ export function createActions(store: AppStore, device: ClockAndIds) {
 
   function changeTicks(id: string, change: typeof core.doneYesterday, kind?: Undoable['kind']) {
     apply((home) => {
-      const chore = core.findChore(home, id, core.dayOf(device.now()));
+      const today = core.dayOf(device.now());
+      const chore = core.findChore(home, id, today);
       return {
-        changes: { chores: chore ? [change(chore, author())] : [] },
+        changes: { chores: chore ? [change(chore, author(), core.tickTerms(home, chore, today))] : [] },
       };
     }, kind);
   }
@@ -46,12 +47,18 @@ export function createActions(store: AppStore, device: ClockAndIds) {
     deleteRoom: (id: string) => apply((home) => core.deleteRoom(home, id, author()), 'deletion'),
     /** A room, or without one the whole home. */
     pause: (roomId: string | undefined, until: core.Day) =>
-      apply((home) => core.pause(home, roomId, until, author())),
-    resume: (roomId?: string) => void apply((home) => core.resume(home, roomId, author())),
+      apply((home) => core.pause(home, roomId, until, author()), 'pause'),
+    resume: (roomId?: string) => void apply((home) => core.resume(home, roomId, author()), 'pause'),
 
-    /** Without a date, it is due on the day that it is saved. */
-    addChore: ({ dueDate = core.dayOf(device.now()), ...draft }: NewChore) =>
-      apply((home) => core.addChores(home, [{ ...draft, dueDate }], context())),
+    /** Without a date, it is due on the day that it is saved, or its first set day from then. */
+    addChore: ({ dueDate, ...draft }: NewChore) =>
+      apply((home) =>
+        core.addChores(
+          home,
+          [{ ...draft, dueDate: dueDate ?? core.firstTurn(draft, core.dayOf(device.now())) }],
+          context(),
+        ),
+      ),
     addSuggestions: (roomId: string, picked: core.Suggestion[]) =>
       apply((home) => core.addSuggestions(home, roomId, picked, context())),
     /** Undo takes back what its toast names, the new room and the putting off, so those are saved apart. */
@@ -65,6 +72,13 @@ export function createActions(store: AppStore, device: ClockAndIds) {
         apply(move, 'move')
       );
     },
+    /** For a saved chore that is not on the page. A toast that offers to undo its move says where it is already. */
+    sayWhereSaved(id: string) {
+      const { home, lastAction } = store.getState();
+      const after = home?.chores.get(id)?.record;
+      if (after && lastAction?.edits[0]?.after !== after)
+        store.setStatus({ lastAction: { kind: 'saved', edits: [{ kind: 'chores', before: after, after }] } });
+    },
     deleteChore: (id: string) => apply((home) => core.deleteChore(home, id, author()), 'deletion'),
     /** The ids are of `deletedItems`, with the same backup. */
     bringBack: (ids: ReadonlySet<string>, backup?: core.Home) =>
@@ -75,7 +89,11 @@ export function createActions(store: AppStore, device: ClockAndIds) {
     doneYesterday: (id: string) => changeTicks(id, core.doneYesterday, 'doneYesterday'),
     postpone: (id: string, kind: core.Postponement) =>
       void apply((home) => core.moveChore(home, id, { putOff: kind }, author()), 'move'),
-    spreadOut: () => void apply((home) => core.spreadOut(home, author()), 'spread'),
+    spreadOut: () =>
+      void apply(
+        (home) => core.spreadOut(home, author(), store.getState().settings.spreadWeekdays),
+        'spread',
+      ),
     undo() {
       const edits = undoableAction(store.getState())?.edits ?? [];
       apply((home) => core.undo(home, edits, device.now()));

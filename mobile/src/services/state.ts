@@ -35,9 +35,9 @@ export interface StoredState {
   revocations: Revocation[];
 }
 
-/** An action that the toast offers to take back. */
+/** An action that the toast reports. It offers to take back any but `saved`. */
 export interface Undoable {
-  kind: 'tick' | 'doneYesterday' | 'move' | 'spread' | 'deletion';
+  kind: 'tick' | 'doneYesterday' | 'move' | 'spread' | 'deletion' | 'pause' | 'saved';
   /** The first is the one that the toast names. */
   edits: Edit[];
 }
@@ -81,4 +81,4 @@ export const blankStoredState = (deviceId: string): StoredState => ({
 
 /** The action that Undo would reverse: none once all that it did has been changed again. */
 export const undoableAction = ({ home, lastAction }: AppState): Undoable | null =>
-  home && lastAction && canUndo(home, lastAction.edits) ? lastAction : null;
+  home && lastAction && (lastAction.kind === 'saved' || canUndo(home, lastAction.edits)) ? lastAction : null;

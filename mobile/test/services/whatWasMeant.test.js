@@ -179,7 +179,7 @@ describe.each(['A', 'B'])('apart, and then %s syncs first', (first) => {
       at('01-07');
       edit(a, { interval: 2 });
       now += gap;
-      edit(b, { keepsWeekday: false });
+      edit(b, { weekdays: null });
       await expectBoth(
         (phone) => [shown(phone), core.rhythmOf(phone.chore('Mop'))],
         ['done 01-20', { recurrence: 'weekly', interval: 2 }],

@@ -21,7 +21,7 @@ export function useReminderStatus() {
     time: timeOfDay(instantOfTime(reminderTime), is24Hour),
     nextText: next
       ? t('reminder.next', {
-          when: dayAndTime(next.at, is24Hour),
+          when: dayAndTime(next.at, is24Hour, today),
           title: dayOf(next.at) === today ? next.title : t('reminder.dueThen', { count }),
         })
       : t('reminder.none'),

@@ -7,6 +7,7 @@ import { SheetFrame } from './SheetFrame';
 export function QuestionSheet({
   title,
   message,
+  fields,
   confirmLabel,
   cancelLabel = t('common.cancel'),
   isHarmless,
@@ -25,6 +26,7 @@ export function QuestionSheet({
       <AppText tone="grey" role="alert">
         {message}
       </AppText>
+      {fields}
     </SheetFrame>
   );
 }

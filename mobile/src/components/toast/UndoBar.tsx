@@ -36,11 +36,13 @@ export function UndoBar({ isVisible, isOnNotebook }: { isVisible: boolean; isOnN
               )}
             </View>
             {/* The toast library asks for any touch that slides 3 px, even with swiping off. */}
-            <Tappable onPress={actions.undo} cancelable={false} style={styles.undo}>
-              <AppText variant="bar" color={colors.toastAction}>
-                {t('room.undo')}
-              </AppText>
-            </Tappable>
+            {action?.kind !== 'saved' && (
+              <Tappable onPress={actions.undo} cancelable={false} style={styles.undo}>
+                <AppText variant="bar" color={colors.toastAction}>
+                  {t('room.undo')}
+                </AppText>
+              </Tappable>
+            )}
           </View>
         )}
       </View>

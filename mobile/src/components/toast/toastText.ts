@@ -1,6 +1,15 @@
-import { asOf, type Day, dueOn, type Edit, findRoom, type Home, isFinished } from '@room-based-chore/core';
+import {
+  asOf,
+  type Day,
+  dueOn,
+  type Edit,
+  findRoom,
+  type Home,
+  isFinished,
+  type Room,
+} from '@room-based-chore/core';
 import { t } from '@/locales';
-import { dayName } from '@/locales/phrases';
+import { dayName, dueText } from '@/locales/phrases';
 import type { Undoable } from '@/services/state';
 
 /** The name has the first line to itself, and the second says what became of it. */
@@ -11,11 +20,19 @@ export function toastText({ kind, edits }: Undoable, home: Home, today: Day) {
     detail: details.filter(Boolean).join(' · '),
   });
   if (kind === 'deletion') return saying(edits[0].after.name, t('toast.deleted'));
+  if (kind === 'pause') {
+    const { name, pausedUntil: until = today } = edits[0].after as Room;
+    return saying(
+      name,
+      until > today ? t('pause.title', { day: dayName(until, today) }) : t('pause.resumed'),
+    );
+  }
 
   const chores = edits as Edit<'chores'>[];
   const { before, after } = edits[0] as Edit<'chores'>;
-  const back =
-    !isFinished(after) && t('toast.back', { day: dayName(dueOn(home, asOf(after, today)), today) });
+  const due = dueOn(home, asOf(after, today));
+  const back = !isFinished(after) && t('toast.back', { day: dayName(due, today) });
+  const room = findRoom(home, after.roomId)?.name ?? '';
   switch (kind) {
     case 'tick':
       return saying(after.name, t('room.done'), back);
@@ -29,9 +46,10 @@ export function toastText({ kind, edits }: Undoable, home: Home, today: Day) {
     case 'move':
       return saying(
         after.name,
-        after.roomId !== before.roomId &&
-          t('toast.movedTo', { room: findRoom(home, after.roomId)?.name ?? '' }),
-        after.dueDate !== before.dueDate && back,
+        after.roomId !== before.roomId && t('toast.movedTo', { room }),
+        due > today && back,
       );
+    case 'saved':
+      return saying(after.name, room, dueText(due, today));
   }
 }

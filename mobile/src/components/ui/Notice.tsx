@@ -8,17 +8,19 @@ import { Card } from './Card';
 interface Props {
   message: string;
   detail?: string;
+  /** Set for news that is no trouble. */
+  isCalm?: boolean;
   actionLabel: string;
   onAction: () => void;
 }
 
 /** News that stays until the user acts on it. */
-export function Notice({ message, detail, actionLabel, onAction }: Props) {
-  useAnnouncement(message);
+export function Notice({ message, detail, isCalm, actionLabel, onAction }: Props) {
+  useAnnouncement(!isCalm && message);
   return (
-    <Card flush role="alert" style={styles.notice}>
+    <Card flush role={isCalm ? undefined : 'alert'} style={styles.notice}>
       <View style={styles.text}>
-        <AppText variant="action" tone="late">
+        <AppText variant="action" tone={isCalm ? 'ink' : 'late'}>
           {message}
         </AppText>
         {detail && (

@@ -1,6 +1,7 @@
 import {
   type Chore,
   choreState,
+  isPossibleDate,
   LIMITS,
   liveRooms,
   nameKey,
@@ -12,16 +13,16 @@ import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/forms/DateField';
 import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
-import { ToggleField } from '@/components/forms/ToggleField';
 import { SheetFrame } from '@/components/sheets/SheetFrame';
 import { useFirstFocus } from '@/components/sheets/useFirstFocus';
 import { Button } from '@/components/ui/Button';
 import { useAppState, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
-import { forEveryone, lastDoneText, problemText, sentences, weekdayName } from '@/locales/phrases';
+import { dayName, forEveryone, lastDoneText, problemText, sentences } from '@/locales/phrases';
 import { space, useTextScale } from '@/theme';
 import { postponementChoices } from './postponementChoices';
+import { SetDaysFields } from './SetDaysFields';
 import { useChoreForm } from './useChoreForm';
 
 const INTERVALS = Array.from({ length: LIMITS.interval }, (_, index) => ({
@@ -63,7 +64,7 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
   }
   // What else was typed is saved with it. A chore that is put off is not followed down the page.
   const postponing =
-    home && form.preview && choreState(form.preview, today) !== 'done'
+    home && chore && form.preview && choreState(form.preview, today) !== 'done'
       ? postponementChoices(home, form.preview, today, (kind) => form.save(kind) && close())
       : [];
   const askToDelete = ({ id, name }: Chore) =>
@@ -123,7 +124,10 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
         value={form.dueDate}
         onChange={form.changeDate}
         error={problemText(problems.dueDate)}
-        hint={form.latest && lastDoneText(form.latest, today)}
+        hint={sentences(
+          form.heldUntil && t('editor.heldBack', { day: dayName(form.heldUntil, today) }),
+          form.latest && lastDoneText(form.latest, today),
+        )}
       />
       {postponing.length > 0 && (
         <View style={styles.choices}>
@@ -139,13 +143,11 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
           ))}
         </View>
       )}
-      {draft.recurrence === 'weekly' && (
-        <ToggleField
-          label={t('editor.keepTo', { weekday: weekdayName(form.weekday) })}
-          value={draft.keepsWeekday ?? false}
-          onChange={(keepsWeekday) => change({ keepsWeekday })}
-        />
-      )}
+      <SetDaysFields
+        schedule={draft}
+        day={isPossibleDate(form.dueDate) ? form.dueDate : today}
+        onChange={change}
+      />
       <TextField
         label={t('editor.note')}
         value={draft.note ?? ''}

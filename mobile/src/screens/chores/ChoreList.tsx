@@ -6,15 +6,14 @@ import { useBoxColumn } from '@/components/notebook/boxSize';
 import { BINDING } from '@/components/notebook/metrics';
 import { PageFoot } from '@/components/notebook/PageFoot';
 import { IsTakenContext } from '@/components/taps/useTap';
-import { useSheets } from '@/context/SheetContext';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useReadingOrder } from '@/hooks/useReadingOrder';
 import { t } from '@/locales';
 import { space, type Tints } from '@/theme';
-import { ChoreEditor } from './ChoreEditor';
 import { ChoreRow } from './ChoreRow';
 import { HeadingRow } from './HeadingRow';
 import { LinkRow } from './LinkRow';
+import { NoteRow } from './NoteRow';
 import type { Line, PageSource } from './page';
 import { QuietRow } from './QuietRow';
 import { RoomHeadingRow } from './RoomHeadingRow';
@@ -46,8 +45,7 @@ export const ChoreList = memo(function ChoreList({ source, tints, roomId, onOpen
   const lines = useStore(sink.store, (state) => state.lines);
   const linesBeyond = useStore(sink.store, ({ slide }) => slide?.linesBeyond ?? 0);
   const page = useMemo(() => ({ sink, tints }), [sink, tints]);
-  const { open } = useSheets();
-  const actions = useRowActions(sink);
+  const actions = useRowActions(sink, source);
   const refreshControl = usePullToRefresh();
   const keepReadingOrder = useReadingOrder();
   const boxesEnd = BINDING + useBoxColumn();
@@ -74,6 +72,10 @@ export const ChoreList = memo(function ChoreList({ source, tints, roomId, onOpen
           return <LinkRow title={line.title} tints={tints} onPress={() => onOpenRoom(line.room.id)} />;
         case 'quiet':
           return <QuietRow title={line.title} detail={line.detail} tints={tints} />;
+        case 'note':
+          return <NoteRow text={line.text} />;
+        case 'resume':
+          return <LinkRow title={t('pause.resume')} tints={tints} onPress={actions.resumeHome} />;
         case 'end':
           return <View style={styles.end} />;
       }
@@ -82,10 +84,7 @@ export const ChoreList = memo(function ChoreList({ source, tints, roomId, onOpen
   );
   const renderItem = useCallback(({ item }: { item: Line }) => draw(item), [draw]);
   const leavingLines = useMemo(() => <LeavingLines sink={sink} draw={draw} />, [sink, draw]);
-  const addChore = useMemo(
-    () => (roomId ? () => open(<ChoreEditor roomId={roomId} onSaved={sink.reveal} />) : undefined),
-    [open, roomId, sink],
-  );
+  const addChore = useMemo(() => (roomId ? () => actions.add(roomId) : undefined), [actions, roomId]);
 
   function afterLayout() {
     sink.noteLayout();

@@ -1,4 +1,4 @@
-import { dueOn, findChore } from '@room-based-chore/core';
+import { daysLate, findChore } from '@room-based-chore/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -13,10 +13,10 @@ import { useHome, useToday } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useJustChanged } from '@/hooks/useJustChanged';
 import { t } from '@/locales';
-import { lateness, scheduleOf, scheduleUnderDay } from '@/locales/phrases';
 import { space, timing, type Tints } from '@/theme';
 import type { ChoreLine } from './page';
 import { rowState } from './rowState';
+import { smallPrintOf } from './smallPrint';
 import type { Sink } from './sink/sink';
 import type { RowActions } from './useRowActions';
 
@@ -32,20 +32,18 @@ export const ChoreRow = memo(function ChoreRow({ tints: pageTints, sink, actions
   const { tints: roomTints } = useTheme();
   const today = useToday();
   const chore = useHome((home) => findChore(home, id, today));
-  const due = useHome((home) => chore && dueOn(home, chore));
   const state = useHome((home) => chore && rowState(home, chore, today, isByDay));
+  const lateBy = useHome((home) => chore && state === 'due' && daysLate(home, chore, today));
+  const schedule = useHome((home) => chore && state && smallPrintOf(home, chore, state, today, roomName));
   const isFresh = useStore(sink.store, ({ fresh }) => fresh.has(id));
   const hasJustSunk = useJustChanged(id, isFresh, timing.fade);
   const boxColumn = useBoxColumn();
-  if (!chore || !due || !state) return null;
+  if (!chore || !state) return null;
 
   const tints = color ? roomTints[color] : pageTints;
   const isDone = state === 'done';
   const look: TickLook = isDone && isFresh ? 'fresh' : isDone && hasJustSunk ? 'fading' : state;
-  const late = state === 'due' && lateness(due, today);
-  const schedule = roomName
-    ? scheduleUnderDay(chore, roomName, isDone, due, today)
-    : scheduleOf(chore, state, due, today);
+  const late = lateBy ? t('room.late', { count: lateBy }) : null;
   const details = [late, schedule, chore.note].filter(Boolean).join(' · ');
   const smallPrint = isDone ? 'faded' : 'grey';
 

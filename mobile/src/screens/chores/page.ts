@@ -19,6 +19,9 @@ export type Line =
   | { id: string; kind: 'room'; room: Room }
   | { id: string; kind: 'link'; room: Room; title: string }
   | { id: string; kind: 'quiet'; title: string; detail?: string }
+  | { id: string; kind: 'note'; text: string }
+  /** Ends the pause of the whole home. */
+  | { id: string; kind: 'resume' }
   /** The blank paper after the last line. */
   | { id: string; kind: 'end' };
 

@@ -5,15 +5,16 @@ import {
   type ChoreDraft,
   type Day,
   draftOf,
+  dueOn,
   findChore,
+  firstTurn,
   isPossibleDate,
+  newChore,
   type Postponement,
-  rhythmOf,
-  weekdayOf,
   withEdits,
 } from '@room-based-chore/core';
 import { useState } from 'react';
-import { useAuthor, useHome, useServices, useToday } from '@/context/ServicesContext';
+import { useAppState, useAuthor, useHome, useServices, useToday } from '@/context/ServicesContext';
 import { useForm } from '@/hooks/useForm';
 import { useOpenChore } from './useOpenChore';
 
@@ -29,30 +30,39 @@ export function useChoreForm(roomId: string, chore?: Chore) {
   const form = useForm<Form>({ ...(chore ? draftOf(chore) : blankChoreDraft(roomId, today)), dueDate: null });
   useOpenChore(id);
 
-  const { dueDate: givenDate, ...edited } = form.edited;
+  const { dueDate: givenDate = null, ...edited } = form.edited;
   const author = useAuthor();
-  const saved = (fields: Partial<ChoreDraft>) =>
-    chore && latest && asOf(withEdits(latest, fields, author), today);
-  const ownDate = saved(edited)?.dueDate ?? today;
-  const date = givenDate === null || givenDate === undefined ? {} : { dueDate: givenDate };
+  const home = useAppState((state) => state.home);
+
+  /** The chore as saving would leave it, with this date or with its own. */
+  function saved(dueDate?: Day): Chore {
+    if (home && chore && latest)
+      return asOf(withEdits(home, latest, dueDate ? { ...edited, dueDate } : edited, author), today);
+    return newChore(
+      { ...form.draft, id, dueDate: dueDate ?? firstTurn(form.draft, today) },
+      { now: author.now, newId },
+    );
+  }
+  const shownDate = (each: Chore) => (home ? dueOn(home, each) : today);
+
+  const ownDate = shownDate(saved());
   const dueDate = givenDate ?? ownDate;
-  const isRealDate = isPossibleDate(dueDate);
-  const preview = isRealDate ? saved({ ...edited, ...date }) : undefined;
+  const preview = isPossibleDate(dueDate) ? saved(givenDate ?? undefined) : null;
 
   return {
     ...form,
     id,
     dueDate,
     latest,
-    /** The chore as saving would leave it. */
     preview,
-    weekday: (preview && rhythmOf(preview).weekdays?.[0]) ?? weekdayOf(isRealDate ? dueDate : today),
+    /** Set if a pause will make it due later than the date that was given. */
+    heldUntil: preview && shownDate(preview) !== dueDate ? shownDate(preview) : undefined,
     changeDate: (day: Day) => form.change({ dueDate: day === ownDate ? null : day }),
     /** Returns whether it went through. */
     save: (putOff?: Postponement) =>
       form.accept(
         chore
-          ? actions.editChore(id, { ...edited, ...date }, putOff)
+          ? actions.editChore(id, givenDate === null ? edited : { ...edited, dueDate: givenDate }, putOff)
           : actions.addChore({ ...form.draft, id, dueDate: givenDate ?? undefined }),
       ),
   };

@@ -6,6 +6,7 @@ import {
   dueOn,
   isFinished,
   tick,
+  tickTerms,
   untick,
 } from '@room-based-chore/core';
 import type { MenuAction } from '@/components/sheets/MenuSheet';
@@ -24,7 +25,7 @@ export function useTickChoices(chore: Chore, onDoneAgain?: () => void) {
   const today = useToday();
 
   function choice(icon: IconName, label: string, change: typeof doneYesterday, act?: () => void): MenuAction {
-    const after = asOf(change(chore, author), today);
+    const after = asOf(change(chore, author, home ? tickTerms(home, chore, today) : {}), today);
     const detail = home && !isFinished(after) ? dueText(dueOn(home, after), today) : undefined;
     return { icon, label, detail, onPress: closeThen(act) };
   }

@@ -1,4 +1,11 @@
-import { type Day, daysBetween, type Home, isWorthSpreading, liveRooms } from '@room-based-chore/core';
+import {
+  type Day,
+  daysBetween,
+  type Home,
+  isWorthSpreading,
+  lastPauseEnd,
+  liveRooms,
+} from '@room-based-chore/core';
 import { useMemo } from 'react';
 import { RestoreNews } from '@/components/RestoreNews';
 import { useAppState } from '@/context/ServicesContext';
@@ -15,16 +22,23 @@ interface Props {
 }
 
 function LesserOffer({ home, today }: Props) {
-  const dismissedOn = useAppState(({ settings }) => settings.spreadDismissedOn);
-  const isDismissed = dismissedOn !== undefined && Math.abs(daysBetween(dismissedOn, today)) < DAYS_DISMISSED;
+  const {
+    spreadDismissedOn: dismissedOn,
+    spreadWeekdays,
+    installHintSeen,
+  } = useAppState((state) => state.settings);
+  // The pile that a pause ends on is not the one that was sent away.
+  const isDismissed =
+    dismissedOn !== undefined &&
+    Math.abs(daysBetween(dismissedOn, today)) < DAYS_DISMISSED &&
+    dismissedOn >= lastPauseEnd(home, today);
   const offersSpread = useMemo(
-    () => !isDismissed && isWorthSpreading(home, today),
-    [isDismissed, home, today],
+    () => !isDismissed && isWorthSpreading(home, today, spreadWeekdays),
+    [isDismissed, home, today, spreadWeekdays],
   );
-  const isHintSeen = useAppState(({ settings }) => settings.installHintSeen);
 
   if (offersSpread) return <SpreadOffer home={home} today={today} />;
-  return !isHintSeen && liveRooms(home).length > 0 && isStorageAtRisk() && <InstallHint />;
+  return !installHintSeen && liveRooms(home).length > 0 && isStorageAtRisk() && <InstallHint />;
 }
 
 /** One offer at a time. The reminder is half of what the app is for, so it comes first. */

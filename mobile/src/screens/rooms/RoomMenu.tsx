@@ -1,4 +1,11 @@
-import { choresInRoom, type Direction, neighbourOf, type Room, summariseRooms } from '@room-based-chore/core';
+import {
+  canResume,
+  choresInRoom,
+  type Direction,
+  neighbourOf,
+  type Room,
+  summariseRooms,
+} from '@room-based-chore/core';
 import { useState } from 'react';
 import { type MenuAction, MenuSheet } from '@/components/sheets/MenuSheet';
 import { useAppState, useServices, useToday } from '@/context/ServicesContext';
@@ -31,10 +38,16 @@ export function RoomMenu({ room }: { room: Room }) {
     },
   });
 
-  const pauseOrResume: MenuAction =
-    (room.pausedUntil ?? '') > today
-      ? { icon: 'play-outline', label: t('pause.resume'), onPress: closeThen(() => actions.resume(room.id)) }
-      : { icon: 'pause-outline', label: t('pause.room'), onPress: () => open(<PauseSheet room={room} />) };
+  const pause: MenuAction = {
+    icon: 'pause-outline',
+    label: t('pause.room'),
+    onPress: () => open(<PauseSheet room={room} />),
+  };
+  const resume: MenuAction = {
+    icon: 'play-outline',
+    label: t('pause.resume'),
+    onPress: closeThen(() => actions.resume(room.id)),
+  };
 
   const askToDelete = () =>
     ask({
@@ -60,7 +73,8 @@ export function RoomMenu({ room }: { room: Room }) {
           label: t('rooms.edit'),
           onPress: () => open(<EditRoomSheet room={room} />),
         },
-        pauseOrResume,
+        pause,
+        ...(canResume(home, room.id, today) ? [resume] : []),
         { icon: 'trash-outline', label: t('common.delete'), onPress: askToDelete, destructive: true },
       ]}
     />

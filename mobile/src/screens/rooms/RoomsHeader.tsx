@@ -8,6 +8,7 @@ import { useAppState, useHome, useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { t } from '@/locales';
 import { space } from '@/theme';
+import { PausedNotice } from './PausedNotice';
 import { TodayButton } from './TodayButton';
 
 /** `dueCount` is null in a home with no rooms. */
@@ -28,6 +29,7 @@ export function RoomsHeader({ dueCount, children }: { dueCount: number | null; c
         <RefreshButton color={colors.grey} />
       </View>
       {dueCount !== null && <TodayButton dueCount={dueCount} />}
+      <PausedNotice />
       <LostSharingNotice />
       {setAside > 0 && (
         <Notice

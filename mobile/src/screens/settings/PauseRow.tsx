@@ -1,6 +1,6 @@
 import { PALETTE, pausedUntil } from '@room-based-chore/core';
-import { ActionRow, Row } from '@/components/settings/Row';
-import { Button } from '@/components/ui/Button';
+import { View } from 'react-native';
+import { ActionRow } from '@/components/settings/Row';
 import { useHome, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
@@ -12,16 +12,25 @@ export function PauseRow() {
   const { open } = useSheets();
   const today = useToday();
   const until = useHome((home) => pausedUntil(home, today));
-  return until ? (
-    <Row icon="pause" color={PALETTE.orange} label={t('pause.title', { day: dayName(until, today) })}>
-      <Button kind="plain" label={t('pause.resume')} onPress={() => actions.resume()} />
-    </Row>
-  ) : (
-    <ActionRow
-      icon="pause-outline"
-      color={PALETTE.orange}
-      label={t('pause.home')}
-      onPress={() => open(<PauseSheet />)}
-    />
+  const openSheet = () => open(<PauseSheet />);
+  if (!until)
+    return (
+      <ActionRow icon="pause-outline" color={PALETTE.orange} label={t('pause.home')} onPress={openSheet} />
+    );
+  return (
+    <View>
+      <ActionRow
+        icon="pause"
+        color={PALETTE.orange}
+        label={t('pause.title', { day: dayName(until, today) })}
+        onPress={openSheet}
+      />
+      <ActionRow
+        icon="play-outline"
+        color={PALETTE.orange}
+        label={t('pause.resume')}
+        onPress={() => actions.resume()}
+      />
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { liveRooms, summariseRooms, totalDue } from '@room-based-chore/core';
+import { liveRooms, pausedUntil, summariseRooms, totalDue } from '@room-based-chore/core';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback } from 'react';
 import { Notebook } from '@/components/notebook/Notebook';
@@ -17,7 +17,10 @@ import { todayPage } from './todayPage';
 
 export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
   const { brand } = useTheme();
-  const firstRoomId = useHome((home) => liveRooms(home)[0]?.id);
+  const firstRoomId = useHome((home, today) => {
+    const rooms = liveRooms(home);
+    return (rooms.find(({ id }) => !pausedUntil(home, today, id)) ?? rooms[0])?.id;
+  });
   const openRoom = useCallback((roomId: string) => navigation.navigate('Room', { roomId }), [navigation]);
   const topBar = (
     <TopBar color={WHITE}>

@@ -9,8 +9,11 @@ import {
   weekdayOf,
 } from '@room-based-chore/core';
 import { t } from '@/locales';
-import { weekdayName } from '@/locales/phrases';
+import { namesText } from '@/locales/phrases';
+import { weekdayName } from '@/locales/setDays';
 import { type Line, type PageSource, quietLine, section } from '../chores/page';
+
+const MOST_NAMED_BACK = 12;
 
 /** What is due under its rooms' names, then what was done today, then the days ahead. */
 export const todayPage: PageSource = (home, today) => {
@@ -40,13 +43,20 @@ export const todayPage: PageSource = (home, today) => {
             today,
           ),
         ]),
+    ...(pausedUntil(home, today) ? [{ id: 'resume', kind: 'resume' } as const] : []),
     ...due.flatMap(({ room, chores }) =>
       section({ id: room.id, kind: 'room', room }, chores.map(lineOf(true))),
     ),
     ...section(heading('done', t('today.done')), doneToday.map(lineOf(false))),
-    ...coming.flatMap(({ day, chores }) => {
+    ...coming.flatMap(({ day, chores, back }) => {
       const title = daysBetween(today, day) === 1 ? t('today.tomorrow') : weekdayName(weekdayOf(day));
-      return section(heading(day, title), chores.map(lineOf(false)));
+      const names = namesText(
+        back.map(({ name }) => name),
+        MOST_NAMED_BACK,
+      );
+      const note: Line[] =
+        back.length > 0 ? [{ id: `${day} back`, kind: 'note', text: t('today.back', { names }) }] : [];
+      return section(heading(day, title), [...chores.map(lineOf(false)), ...note]);
     }),
   ];
 };

@@ -33,6 +33,8 @@ interface SinkState {
 
 const canBeTapped = (line: Line) => line.kind === 'chore' || 'room' in line;
 
+const isQuiet = ({ kind }: Line) => kind === 'quiet';
+
 const isSameOrder = (a: Line[], b: Line[]) =>
   a.length === b.length && a.every(({ id }, index) => id === b[index]?.id);
 
@@ -93,7 +95,7 @@ export function createSink(readPage: () => Line[], list: SinkList) {
     if (store.getState().slide) return;
     if (!pending) return revealIfAsked();
     const target = (pending.target ??= read(store.getState().lines));
-    const isAnythingDue = !target.some(({ kind }) => kind === 'quiet');
+    const isAnythingDue = !target.some(isQuiet);
     const wait = Math.max(pace.timeLeft(isAnythingDue), stillUntil - performance.now());
     if (wait > 0) return after('wait', wait, proceed);
     const { changed } = pending;
@@ -107,6 +109,8 @@ export function createSink(readPage: () => Line[], list: SinkList) {
     if (isSameOrder(lines, target) && !places.some(([{ id }]) => changed.has(id)))
       return store.setState({ lines: target, fresh: new Set(), heldHeights: new Map() });
 
+    // The last due chore may sink far down the page, with the quiet picture above the screen.
+    if (!lines.some(isQuiet)) toReveal ??= target.find(isQuiet)?.id;
     const { shown, slide } = planSlide(lines, target, changed, list);
     const from = new Map(tappablePlaces());
     const settle = () => {

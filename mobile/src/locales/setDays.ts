@@ -1,0 +1,34 @@
+import { LAST_WEEK, noonOf, type NthWeekday, shiftDay, WEEKDAYS } from '@room-based-chore/core';
+import { format } from 'date-fns/format';
+import { t } from '.';
+
+const A_SUNDAY = '2026-01-04';
+const WEEKS = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', [LAST_WEEK]: 'last' } as const;
+
+const named = (weekday: number, pattern: string) => format(noonOf(shiftDay(A_SUNDAY, weekday)), pattern);
+
+export const weekdayName = (weekday: number): string => named(weekday, 'EEEE');
+export const shortWeekdayName = (weekday: number): string => named(weekday, 'EEE');
+
+export const weekFrom = (firstWeekday: number): number[] =>
+  WEEKDAYS.map((day) => ((firstWeekday + day - 2) % 7) + 1);
+
+/** Such as "Tuesdays", "Tue, Fri" or "Mon to Fri", in the order of `week`. */
+export function weekdaysText(weekdays: number[], week: number[]): string {
+  const chosen = week.filter((day) => weekdays.includes(day));
+  const [first = 1, last = 1] = [chosen[0], chosen.at(-1)];
+  if (chosen.length === 1) return t('weekdays', { weekday: weekdayName(first) });
+  const isRun = chosen.length > 2 && week.indexOf(last) - week.indexOf(first) === chosen.length - 1;
+  return isRun
+    ? t('weekdayRange', { first: shortWeekdayName(first), last: shortWeekdayName(last) })
+    : chosen.map(shortWeekdayName).join(', ');
+}
+
+export const nthWeekdayText = ([week, weekday]: NthWeekday, count: number): string =>
+  t(`${count === 1 ? 'nthWeekday' : 'rhythmOnNthWeekday'}.${WEEKS[week]}`, {
+    weekday: weekdayName(weekday),
+    count,
+  });
+
+export const keepToNthText = ([week, weekday]: NthWeekday): string =>
+  t(`editor.keepToNth.${WEEKS[week]}`, { weekday: weekdayName(weekday) });

@@ -1,0 +1,41 @@
+import { type Day, type Home, planSpread, type SpreadPlan, WEEKDAYS } from '@room-based-chore/core';
+import { useEffect, useState } from 'react';
+import { useAppState, useServices } from '@/context/ServicesContext';
+import { useSheets } from '@/context/SheetContext';
+import { t } from '@/locales';
+import { later } from '../later';
+
+const WeekdaysField = later('WeekdaysField');
+
+/** What Spread out would do, worked out `delayMs` after the screen has shown the home, and how to ask for it. */
+export function useSpread(home: Home | null, today: Day, delayMs: number) {
+  const { actions } = useServices();
+  const remembered = useAppState(({ settings }) => settings.spreadWeekdays) ?? WEEKDAYS;
+  const { ask } = useSheets();
+  const [plan, setPlan] = useState<SpreadPlan>();
+
+  useEffect(() => {
+    const planning = setTimeout(() => home && setPlan(planSpread(home, today, remembered)), delayMs);
+    return () => clearTimeout(planning);
+  }, [home, today, remembered, delayMs]);
+
+  /** It is asked again whenever the days change, so that its counts stay true. */
+  function askWith(weekdays: number[]) {
+    if (!home) return;
+    const { leaving, staying } = planSpread(home, today, weekdays);
+    function changeDays(spreadWeekdays: number[]) {
+      actions.changeSettings({ spreadWeekdays });
+      askWith(spreadWeekdays);
+    }
+    ask({
+      title: t('spread.question', { count: leaving.length }),
+      message: t('spread.explanation', { staying }),
+      fields: <WeekdaysField label={t('spread.days')} value={weekdays} onChange={changeDays} />,
+      confirmLabel: t('spread.action'),
+      isHarmless: true,
+      onConfirm: actions.spreadOut,
+    });
+  }
+
+  return { plan, askToSpread: () => askWith(remembered) };
+}
