@@ -19,10 +19,23 @@ const openChores = (home) =>
   [...home.chores.values()]
     .map(({ record }) => record)
     .filter((chore) => !chore.deleted && !(chore.recurrence === 'once' && chore.prevDueDate));
-const isPaused = (home, { roomId }, day) =>
-  [home.household, home.rooms.get(roomId)].some(({ record }) => record.pausedUntil > day);
-const dueOn = (home, day) =>
-  openChores(home).filter((chore) => chore.dueDate <= day && !isPaused(home, chore, day)).length;
+const isSetDay = ({ weekdays, nthWeekday }, day) => {
+  const weekday = new Date(day).getUTCDay() || 7;
+  return weekdays
+    ? weekdays.includes(weekday)
+    : !nthWeekday || (weekday === nthWeekday[1] && Number(day.slice(8)) <= 7);
+};
+/** A chore that a pause held back is due from the pause's end, or the first of its set days from then. */
+function isDue(home, chore, day) {
+  const [end = ''] = [home.household, home.rooms.get(chore.roomId)]
+    .flatMap(({ record }) => record.pausedUntil ?? [])
+    .sort()
+    .reverse();
+  let due = chore.dueDate;
+  if (due < end) for (due = end; !isSetDay(chore, due);) due = plusDays(due, 1);
+  return due <= day;
+}
+const dueOn = (home, day) => openChores(home).filter((chore) => isDue(home, chore, day)).length;
 const offsetAt = (ms) => new Date(ms).getTimezoneOffset();
 
 /** A year in the life of one phone, in a home that is not shared. Resolves to what went wrong, or null. */
@@ -140,6 +153,12 @@ export async function simulateYear(seed) {
       ...blankChoreDraft(records.rooms[0].id, soon()),
       name: 'New',
       recurrence: chance.pick(['once', 'daily', 'weekly', 'monthly']),
+      ...chance.pick([
+        {},
+        {},
+        { recurrence: 'weekly', weekdays: [2, 5] },
+        { recurrence: 'monthly', nthWeekday: [1, 6] },
+      ]),
     });
 
   const anyPlace = () => chance.pick([undefined, ...records.rooms.map(({ id }) => id)]);
