@@ -46,6 +46,7 @@ export const PLACES = {
   'Done today': { path: [...IN_KITCHEN, 'Dust', { wait: 2500 }, 'Dust'], only: /^Done yesterday/ },
   'New chore': { path: [...IN_KITCHEN, 'Add chore', ['Name', 'Windows']], only: /^(Save|Cancel)/ },
   Editor: { path: EDITOR },
+  'Set days': { path: [...EDITOR, 'Keep to Mondays'], only: /^(Monday|Friday)/ },
   'Delete chore': { path: [...EDITOR, 'Delete'] },
   'Discard changes': { path: [...EDITOR, ['Note', 'Gloves'], 'Backdrop'] },
   Settings: { path: ['Settings'] },

@@ -1,5 +1,4 @@
 import { numbered } from '../../test-support/records.js';
-import { numbered } from '../../test-support/records.js';
 import { at, TODAY } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 
