@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
-import { fullDate, replacementText, sentences } from '@/locales/phrases';
+import { fullDate } from '@/locales/dates';
+import { replacementText, sentences } from '@/locales/phrases';
 import type { Backup, BackupProblem } from '@/services/backup/backupFile';
 import { pickBackup } from '@/services/backup/pickBackup';
 

@@ -17,3 +17,10 @@ i18n.interpolate = (_i18n, message, values) =>
   message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));
 
 export const t = (key: TextKey, values?: Record<string, string | number>): string => i18n.t(key, values);
+
+let tag = 'en-GB';
+
+/** The app's language with the device's region, for `Intl`. */
+export const localeTag = (): string => tag;
+
+export const setRegion = (region: string | null): void => void (tag = `en-${region ?? 'GB'}`);

@@ -2,52 +2,21 @@ import {
   type Chore,
   countChores,
   type Day,
-  dayOf,
-  daysBetween,
   daysDone,
   type Home,
   LIMITS,
   liveRooms,
-  noonOf,
   type PlannedReminder,
   type Problem,
   rhythmOf,
   type RoomSummary,
 } from '@room-based-chore/core';
-import { format } from 'date-fns/format';
-import { t, type TextKey } from '.';
+import { t } from '.';
+import { datesAlike, dayName } from './dates';
 import { nthWeekdayText, weekdaysText } from './setDays';
 
 const ROOMS_NAMED = 3;
 const DAYS_DONE_SHOWN = 4;
-const DAYS_WITH_WEEKDAY = 14;
-
-export const fullDate = (day: Day): string => format(noonOf(day), 'EEE d MMM yyyy');
-
-export const timeOfDay = (at: Date, is24Hour: boolean): string => format(at, is24Hour ? 'HH:mm' : 'h:mm a');
-
-export const dayAndTime = (at: Date, is24Hour: boolean, today: Day): string =>
-  `${format(at, dayOf(at).slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy')}, ${timeOfDay(at, is24Hour)}`;
-
-const DAYS_BY_NAME = new Map<number, TextKey>([
-  [-1, 'day.yesterday'],
-  [0, 'day.today'],
-  [1, 'day.tomorrow'],
-]);
-
-/** With spaces at which a line never breaks. */
-const unbroken = (day: Day, pattern: string) => format(noonOf(day), pattern).replaceAll(' ', '\u00A0');
-
-export function shortDate(day: Day, today: Day): string {
-  const isNear = Math.abs(daysBetween(today, day)) <= DAYS_WITH_WEEKDAY;
-  const pattern = isNear ? 'EEE d MMM' : day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy';
-  return unbroken(day, pattern);
-}
-
-export function dayName(day: Day, today: Day): string {
-  const name = DAYS_BY_NAME.get(daysBetween(today, day));
-  return name ? t(name) : shortDate(day, today);
-}
 
 /** Where a choice leaves a chore. */
 export const dueText = (day: Day, today: Day): string =>
@@ -66,13 +35,9 @@ export const roomStatus = (summary: RoomSummary | undefined, today: Day): string
     ? t('pause.status', { day: dayName(summary.pausedUntil, today) })
     : t('rooms.due', { count: summary?.due ?? 0 });
 
-/** All in one format, so that the gaps between them can be seen. */
 export function lastDoneText(chore: Chore, today: Day): string | false {
-  const days = daysDone(chore, today).slice(0, DAYS_DONE_SHOWN);
-  const pattern = days.every((day) => day.slice(0, 4) === today.slice(0, 4)) ? 'd MMM' : 'd MMM yyyy';
-  return (
-    days.length > 0 && t('editor.lastDone', { days: days.map((day) => unbroken(day, pattern)).join(', ') })
-  );
+  const days = datesAlike(daysDone(chore, today).slice(0, DAYS_DONE_SHOWN), today);
+  return days.length > 0 && t('editor.lastDone', { days: days.join(', ') });
 }
 
 /** `week` has the weekdays in the device's order. */

@@ -1,14 +1,8 @@
-import { LAST_WEEK, noonOf, type NthWeekday, shiftDay, WEEKDAYS } from '@room-based-chore/core';
-import { format } from 'date-fns/format';
+import { LAST_WEEK, type NthWeekday, WEEKDAYS } from '@room-based-chore/core';
 import { t } from '.';
+import { shortWeekdayName, weekdayName } from './dates';
 
-const A_SUNDAY = '2026-01-04';
 const WEEKS = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', [LAST_WEEK]: 'last' } as const;
-
-const named = (weekday: number, pattern: string) => format(noonOf(shiftDay(A_SUNDAY, weekday)), pattern);
-
-export const weekdayName = (weekday: number): string => named(weekday, 'EEEE');
-export const shortWeekdayName = (weekday: number): string => named(weekday, 'EEE');
 
 export const weekFrom = (firstWeekday: number): number[] =>
   WEEKDAYS.map((day) => ((firstWeekday + day - 2) % 7) + 1);

@@ -20,6 +20,7 @@ jest.mock('expo-background-task', () => ({
 }));
 jest.mock('expo-localization', () => ({
   getCalendars: () => [require('./system').system],
+  getLocales: () => require('./system').system.locales,
 }));
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),

@@ -16,6 +16,7 @@ export function resetSystem() {
     timesArmed: 0,
     backgroundTasks: new Set(),
     timeZone: 'UTC',
+    locales: [{ languageTag: 'en-GB', regionCode: 'GB' }],
   });
 }
 resetSystem();

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { dayOf, instantOfTime, noonOf, timeOf } from '@room-based-chore/core';
 import { Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
-import { fullDate, timeOfDay } from '@/locales/phrases';
+import { fullDate, timeOfDay } from '@/locales/dates';
 import { uses24HourClock } from '@/services/device/hourCycle';
 import { GuardedInput } from '../taps/GuardedInput';
 import { AppText } from '../ui/AppText';

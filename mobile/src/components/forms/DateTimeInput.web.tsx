@@ -3,7 +3,7 @@ import { type ChangeEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { unstable_createElement } from 'react-native-web';
 import { useTheme } from '@/context/ThemeContext';
-import { fullDate, timeOfDay } from '@/locales/phrases';
+import { fullDate, timeOfDay } from '@/locales/dates';
 import { uses24HourClock } from '@/services/device/hourCycle';
 import { size, type } from '@/theme';
 import { GuardedInput } from '../taps/GuardedInput';

@@ -1,4 +1,4 @@
-import { shortWeekdayName, weekdayName } from '@/locales/setDays';
+import { shortWeekdayName, weekdayName } from '@/locales/dates';
 import { deviceWeek } from '@/services/device/week';
 import { CheckChips } from './CheckChips';
 

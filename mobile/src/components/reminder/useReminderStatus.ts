@@ -1,7 +1,7 @@
 import { dayOf, instantOfTime } from '@room-based-chore/core';
 import { useAppState, useToday } from '@/context/ServicesContext';
 import { t } from '@/locales';
-import { dayAndTime, timeOfDay } from '@/locales/phrases';
+import { dayAndTime, timeOfDay } from '@/locales/dates';
 import { uses24HourClock } from '@/services/device/hourCycle';
 
 /** How the reminder stands, in the words that Rooms and Settings share. */

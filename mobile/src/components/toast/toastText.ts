@@ -9,7 +9,8 @@ import {
   type Room,
 } from '@room-based-chore/core';
 import { t } from '@/locales';
-import { dayName, dueText } from '@/locales/phrases';
+import { dayName } from '@/locales/dates';
+import { dueText } from '@/locales/phrases';
 import type { Undoable } from '@/services/state';
 
 /** The name has the first line to itself, and the second says what became of it. */

@@ -11,7 +11,7 @@ import {
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { useAuthor, useToday } from '@/context/ServicesContext';
 import { t } from '@/locales';
-import { dayName, timeOfDay } from '@/locales/phrases';
+import { dayName, timeOfDay } from '@/locales/dates';
 import { uses24HourClock } from '@/services/device/hourCycle';
 import { useOpenChore } from './useOpenChore';
 import { useTickChoices } from './useTickChoices';

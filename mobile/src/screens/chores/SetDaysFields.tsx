@@ -2,7 +2,8 @@ import { type Day, isSameData, nthWeekdaysOf, type Schedule, weekdayOf } from '@
 import { ToggleField } from '@/components/forms/ToggleField';
 import { WeekdaysField } from '@/components/forms/WeekdaysField';
 import { t } from '@/locales';
-import { keepToNthText, weekdayName } from '@/locales/setDays';
+import { weekdayName } from '@/locales/dates';
+import { keepToNthText } from '@/locales/setDays';
 
 interface Props {
   schedule: Schedule;

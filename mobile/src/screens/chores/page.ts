@@ -1,6 +1,6 @@
 import type { Day, Home, Room, RoomColor } from '@room-based-chore/core';
 import { t } from '@/locales';
-import { dayName } from '@/locales/phrases';
+import { dayName } from '@/locales/dates';
 
 export interface ChoreLine {
   id: string;

@@ -1,6 +1,6 @@
 import { type Chore, type Day, type Home, type Postponement, postponements } from '@room-based-chore/core';
 import { t } from '@/locales';
-import { shortDate } from '@/locales/phrases';
+import { shortDate } from '@/locales/dates';
 
 const ICONS = {
   tomorrow: 'sunny-outline',

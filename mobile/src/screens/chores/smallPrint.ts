@@ -8,7 +8,8 @@ import {
   isFinished,
 } from '@room-based-chore/core';
 import { t } from '@/locales';
-import { dayName, dueText, rhythmText } from '@/locales/phrases';
+import { dayName } from '@/locales/dates';
+import { dueText, rhythmText } from '@/locales/phrases';
 import { deviceWeek } from '@/services/device/week';
 
 /**

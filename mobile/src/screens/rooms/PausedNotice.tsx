@@ -2,7 +2,7 @@ import { pausedUntil } from '@room-based-chore/core';
 import { Notice } from '@/components/ui/Notice';
 import { useHome, useServices, useToday } from '@/context/ServicesContext';
 import { t } from '@/locales';
-import { dayName } from '@/locales/phrases';
+import { dayName } from '@/locales/dates';
 
 export function PausedNotice() {
   const { actions } = useServices();

@@ -4,7 +4,7 @@ import { ActionRow } from '@/components/settings/Row';
 import { useHome, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
-import { dayName } from '@/locales/phrases';
+import { dayName } from '@/locales/dates';
 import { PauseSheet } from '../rooms/PauseSheet';
 
 export function PauseRow() {

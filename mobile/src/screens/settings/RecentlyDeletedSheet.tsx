@@ -12,7 +12,8 @@ import { ListSheet } from '@/components/sheets/ListSheet';
 import { useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
-import { dayName, fullDate, problemText, sentences } from '@/locales/phrases';
+import { dayName, fullDate } from '@/locales/dates';
+import { problemText, sentences } from '@/locales/phrases';
 import type { Backup } from '@/services/backup/backupFile';
 
 function detailOf({ room, chores, roomName, deletedAt }: DeletedItem, today: Day): string {

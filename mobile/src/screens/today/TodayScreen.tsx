@@ -8,7 +8,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useHome } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { t } from '@/locales';
-import { shortDate } from '@/locales/phrases';
+import { shortDate } from '@/locales/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { WHITE } from '@/theme';
 import { ChoreList } from '../chores/ChoreList';

@@ -10,7 +10,7 @@ import {
 } from '@room-based-chore/core';
 import { t } from '@/locales';
 import { namesText } from '@/locales/phrases';
-import { weekdayName } from '@/locales/setDays';
+import { weekdayName } from '@/locales/dates';
 import { type Line, type PageSource, quietLine, section } from '../chores/page';
 
 const MOST_NAMED_BACK = 12;
