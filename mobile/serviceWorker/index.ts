@@ -19,7 +19,7 @@ self.addEventListener('message', ({ data }) => {
 async function openToday() {
   const [tab] = await self.clients.matchAll({ type: 'window' });
   tab?.postMessage('reminderOpened');
-  await (tab ? tab.focus() : self.clients.openWindow('/today'));
+  await (tab ? tab.focus() : self.clients.openWindow('/today/mine'));
 }
 
 self.addEventListener('notificationclick', (event) => {

@@ -5,7 +5,7 @@ import {
   KINDS,
   LIMITS,
   LIST_KINDS,
-  type ListKind,
+  listsShapeOf,
   perList,
   type RecordLists,
   type RecordSet,
@@ -36,11 +36,9 @@ function withoutOutdatedFacts(sent: unknown): unknown {
   return isOutdated ? { ...(sent as object), facts: undefined } : sent;
 }
 
-const listSchema = z.array(z.unknown());
-
 const envelopeSchema = z.object({
   household: z.optional(z.unknown()),
-  ...perList<Record<ListKind, typeof listSchema>>(() => listSchema),
+  ...listsShapeOf(() => z.unknown()),
 });
 
 /** Counts first and stops at the first bad record, so that a refusal is always quick. */

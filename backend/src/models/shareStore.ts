@@ -14,7 +14,7 @@ export interface Share {
   version: number;
   /** The version of the newest tombstone purged so far. */
   purgedVersion: number;
-  /** Rooms and chores, tombstones included. */
+  /** Its records but for the household, tombstones included. */
   recordCount: number;
   /** The random names of its latest versions, end to end, oldest first. */
   marks: string;

@@ -104,3 +104,7 @@ export function nextTurn(rhythm: Rhythm, dueDate: Day, after: Day): Day {
   const day = anchorIn(dueDate, months, anchorDay);
   return day > after ? day : anchorIn(dueDate, months + monthsIn(rhythm), anchorDay);
 }
+
+/** A quick test, which spares a forecast of the coming days most of its arithmetic. */
+export const canReturnWithinAWeek = (chore: Chore): boolean =>
+  periodOf(chore) < 7 || hasSetDays(rhythmOf(chore));

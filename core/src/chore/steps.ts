@@ -15,9 +15,15 @@ interface NewStep {
   knew?: string[];
 }
 
-/** The steps with one more. It is later than every tick too, so that a tick and its step can share a stamp. */
+/** The steps with one more. A tick shares its step's stamp, so that is also later than every tick, and than Who. */
 export function withStep(facts: Facts<Chore>, { kind, from, to, tick, knew }: NewStep, { by, now }: Author) {
-  const stamp = stampAfter(facts, now, facts.steps[0]?.stamp, facts.ticks[0]?.stamp);
+  const stamp = stampAfter(
+    facts,
+    now,
+    facts.steps[0]?.stamp,
+    facts.ticks[0]?.stamp,
+    facts.changes.get('who')?.[0]?.stamp,
+  );
   const days = [dayNumber(from), dayNumber(to)] as const;
   const value: StepValue = tick ? [kind, ...days, tick] : [kind, ...days];
   return {

@@ -6,7 +6,7 @@ import { type Facts, factsOf } from '../merge/facts';
 import { type Author, rewrite, stampAfter } from '../merge/revise';
 import { KEPT, type TickValue } from '../records/facts';
 import type { Chore } from '../records/records';
-import { asOf, datesOn, dayOfTick, ticksOf } from './state';
+import { asOf, datesOn, dayOfTick, strikingTick, ticksOf } from './state';
 import { withStep } from './steps';
 
 /** Adds a tick and its step, which leads `to` a date. */
@@ -23,6 +23,8 @@ export const addTick = (chore: Chore, value: TickValue, from: Day, to: Day, auth
 export interface TickTerms {
   /** The date that it answers, if a pause has made that later than the chore's own. */
   due?: Day;
+  /** The person whom it counts for. */
+  doneBy?: string;
 }
 
 /** `at` is when it was done, if that was not now. */
@@ -30,7 +32,7 @@ export function tick(chore: Chore, author: Author, terms: TickTerms = {}, at = a
   const [day, { due = asOf(chore, dayOf(author.now)).dueDate }] = [dayOf(at), terms];
   return addTick(
     chore,
-    [dayNumber(day), null, at.getTime()],
+    [dayNumber(day), terms.doneBy ?? null, at.getTime()],
     due,
     nextDueDate(rhythmOf(chore), due, day),
     author,
@@ -66,7 +68,7 @@ export const hasTime = (made: Tick): boolean =>
   (made.at + 1) % QUARTER_HOUR_MS !== 0 && dayOf(new Date(made.at)) === dayOfTick(made);
 
 /** The ticks, with a correction to the one that has this id. */
-export const withCorrection = (facts: Facts<Chore>, id: string, value: TickValue, { by, now }: Author) =>
+const withCorrection = (facts: Facts<Chore>, id: string, value: TickValue, { by, now }: Author) =>
   facts.ticks.map((change) => {
     if (change.id !== id) return change;
     const { corrections = [] } = change;
@@ -98,4 +100,13 @@ export function doneYesterday(chore: Chore, author: Author, terms?: TickTerms): 
 export function ticksTakenBack(chore: Chore, author: Author): Tick[] {
   const left = ticksOf(untick(chore, author)).map(({ id }) => id);
   return ticksOf(chore).filter(({ id }) => !left.includes(id));
+}
+
+/** Counts the tick that strikes the row for another person. */
+export function creditTo(personId: string, chore: Chore, author: Author): Chore {
+  const made = strikingTick(chore, dayOf(author.now));
+  if (!made || made.doneBy === personId) return chore;
+  return rewrite('chores', chore, author.now, (facts) => ({
+    ticks: withCorrection(facts, made.id, [null, personId], author),
+  }));
 }

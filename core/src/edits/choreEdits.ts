@@ -2,13 +2,15 @@ import { type Day, dayOf, earlierDay } from '../calendar/days';
 import { anchorDayOf, rhythmOf } from '../calendar/rhythm';
 import { hasSetDays } from '../calendar/setDays';
 import { chooseDate, reschedule, rhythmFrom, type Schedule } from '../chore/rescheduling';
+import { withWho } from '../chore/rota';
 import { asOf, isFinished } from '../chore/state';
 import { moveTo } from '../chore/steps';
 import type { EditContext, Home } from '../home/home';
 import { dueOn, heldUntil, pauseEnd } from '../home/pausing';
+import { takerIdsOf } from '../home/people';
 import { choresInRoom, countChores, findChore, findRoom } from '../home/views';
 import { type Author, revise, tombstoneOf } from '../merge/revise';
-import { changedFields, isEmpty } from '../records/canonical';
+import { changedFields, isEmpty, isSameData } from '../records/canonical';
 import { isPossibleDate } from '../records/fields';
 import { LIMITS } from '../records/limits';
 import type { Chore } from '../records/records';
@@ -24,7 +26,7 @@ import {
 import { postpone, type Postponement } from './puttingOff';
 
 /** What the editor holds: text as typed, not yet checked. */
-export type ChoreDraft = Pick<Chore, 'name' | 'note' | 'dueDate' | 'roomId'> & Schedule;
+export type ChoreDraft = Pick<Chore, 'name' | 'note' | 'dueDate' | 'roomId' | 'who'> & Schedule;
 
 export const blankChoreDraft = (roomId: string, today: Day): ChoreDraft => ({
   name: '',
@@ -59,10 +61,14 @@ const draftProblems = (home: Home, { name, note, dueDate, roomId }: Partial<Chor
 
 type NewChore = ChoreDraft & Partial<Pick<Chore, 'id' | 'suggestionId'>>;
 
-export function newChore({ weekdays, nthWeekday, ...draft }: NewChore, { now, newId }: EditContext): Chore {
+export function newChore(
+  { weekdays, nthWeekday, who, ...draft }: NewChore,
+  { now, newId }: EditContext,
+): Chore {
   const rhythm = rhythmFrom({ ...draft, weekdays, nthWeekday }, draft.dueDate);
   return {
     ...draft,
+    ...(who?.length ? { who } : {}),
     ...(hasSetDays(rhythm) && rhythm),
     lastDoneAt: null,
     lastDoneBy: null,
@@ -96,7 +102,7 @@ function movedTo(home: Home, chore: Chore, roomId: string, author: Author): Chor
 
 /** The chore as an edit would leave it, which the editor shows before anything is saved. */
 export function withEdits(home: Home, chore: Chore, edited: Partial<ChoreDraft>, author: Author): Chore {
-  const { roomId, dueDate } = edited;
+  const { roomId, dueDate, who } = edited;
   const wanted = { ...draftOf(chore), ...edited };
   const scheduled = dueDate
     ? chooseDate(chore, wanted, dueDate, author)
@@ -104,7 +110,12 @@ export function withEdits(home: Home, chore: Chore, edited: Partial<ChoreDraft>,
   // An idea that has been given a date is the user's own chore from then on.
   const suggestionId = dueDate && dueDate !== chore.dueDate ? null : chore.suggestionId;
   const fields = changedFields(chore, { name: wanted.name, note: wanted.note, suggestionId });
-  const next = revise('chores', scheduled, fields, author);
+  const next = revise(
+    'chores',
+    who && !isSameData(who, takerIdsOf(home, chore)) ? withWho(scheduled, who, author) : scheduled,
+    fields,
+    author,
+  );
   return roomId ? movedTo(home, next, roomId, author) : next;
 }
 

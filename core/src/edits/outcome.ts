@@ -11,7 +11,10 @@ export type ProblemKind =
   | 'tooManyRooms'
   | 'tooManyChores'
   | 'roomGone'
-  | 'choreGone';
+  | 'choreGone'
+  | 'nameTaken'
+  | 'tooManyPeople'
+  | 'personGone';
 
 export interface Problem {
   kind: ProblemKind;

@@ -5,6 +5,7 @@ import { dayOfTick, isDoneToday, ticksOf } from '../chore/state';
 import type { TickTerms } from '../chore/ticking';
 import type { Home } from '../home/home';
 import { dueOn, pausedUntil, stateIn } from '../home/pausing';
+import { creditFor } from '../home/people';
 import type { Chore } from '../records/records';
 
 /** Whether Done yesterday would be true and useful. It is for a chore that is due, or was ticked today. */
@@ -19,7 +20,7 @@ export function canBeDoneYesterday(home: Home, chore: Chore, today: Day): boolea
 }
 
 /** Once a pause is over, a tick answers the set day that the chore came back on, even ahead of that day. */
-export function tickTerms(home: Home, chore: Chore, today: Day): TickTerms {
+export function tickTerms(home: Home, chore: Chore, today: Day, personId?: string): TickTerms {
   const isBack = hasSetDays(rhythmOf(chore)) && pausedUntil(home, today, chore.roomId) === null;
-  return { due: isBack ? dueOn(home, chore) : undefined };
+  return { due: isBack ? dueOn(home, chore) : undefined, doneBy: creditFor(home, chore, personId) };
 }

@@ -1,11 +1,12 @@
-import { type Day, laterDay, shiftDay } from '../calendar/days';
-import { nextDueDate, periodOf, seriesOf } from '../calendar/rhythm';
-import { hasSetDays } from '../calendar/setDays';
-import { isDoneToday, isFinished } from '../chore/state';
+import { type Day, LAST_DAY, laterDay, shiftDay } from '../calendar/days';
+import { canReturnWithinAWeek, nextDueDate, seriesOf } from '../calendar/rhythm';
+import { rotaBefore } from '../chore/rota';
+import { dayOfTick, isDoneToday, isFinished, strikingTick, ticksOf } from '../chore/state';
 import type { Chore, Room } from '../records/records';
 import { compareNames } from '../records/text';
 import type { Home } from './home';
-import { dueOn } from './pausing';
+import { dueOn, stateIn } from './pausing';
+import { namedPerson, takersOf, type TurnFilter, turnOf } from './people';
 import { liveChores, liveRooms, orderChores } from './views';
 
 /** Tomorrow and the five days after it, so that no weekday comes twice. */
@@ -19,22 +20,35 @@ export interface DayPlan {
   coming: { day: Day; chores: Chore[]; back: Chore[] }[];
 }
 
-/** The days up to `last` on which a chore comes after its turn on `due`. */
-function turnsAfter(chore: Chore, due: Day, today: Day, last: Day): Day[] {
-  const [series, day] = [seriesOf(chore), laterDay(due, today)];
-  // Any other is away for at least a week.
-  if (!hasSetDays(series) && periodOf(series) >= 7) return [];
-  const turns: Day[] = [];
-  for (
-    let next = nextDueDate(series, due, day);
-    next <= last && next > (turns.at(-1) ?? day);
-    next = nextDueDate(series, next, next)
-  )
-    turns.push(next);
-  return turns;
+/** Gives the days up to `last` on which a chore comes after its turn on `due`. Many chores have the same. */
+function createForecast(today: Day, last: Day) {
+  const known = new Map<string, Day[]>();
+  return (chore: Chore, due: Day): Day[] => {
+    if (!canReturnWithinAWeek(chore)) return [];
+    const series = seriesOf(chore);
+    const key = JSON.stringify([series, due]);
+    const turns = known.get(key) ?? [];
+    let next = known.has(key) ? LAST_DAY : nextDueDate(series, due, laterDay(due, today));
+    for (; next < LAST_DAY && next <= last; next = nextDueDate(series, next, next)) turns.push(next);
+    known.set(key, turns);
+    return turns;
+  };
 }
 
-export function planOfDay(home: Home, today: Day): DayPlan {
+/** A chore that was ticked today stays with the turn that it ended, and with whoever did it. */
+function wasDoneFor(home: Home, chore: Chore, today: Day, isWanted: TurnFilter): boolean {
+  const first = ticksOf(chore)
+    .filter((tick) => dayOfTick(tick) === today)
+    .at(-1);
+  const doer = namedPerson(home, strikingTick(chore, today)?.doneBy);
+  return (
+    isWanted(takersOf(home, chore, rotaBefore(chore, first?.stamp ?? Infinity))[0]) ||
+    (doer !== undefined && isWanted(doer))
+  );
+}
+
+/** Everyone's, or only the turns that pass `isWanted`. */
+export function planOfDay(home: Home, today: Day, isWanted?: TurnFilter): DayPlan {
   const rooms = liveRooms(home);
   const dueByRoom = new Map(rooms.map(({ id }) => [id, [] as Chore[]]));
   const coming = Array.from({ length: DAYS_AHEAD }, (_, ahead) => ({
@@ -44,16 +58,21 @@ export function planOfDay(home: Home, today: Day): DayPlan {
   }));
   const byDay = new Map(coming.map((each) => [each.day, each]));
   const last = shiftDay(today, DAYS_AHEAD);
+  const turnsAfter = createForecast(today, last);
   const doneToday: Chore[] = [];
   const returning: { chore: Chore; days: Day[] }[] = [];
 
   for (const chore of liveChores(home, today)) {
     const [dueDate, isDone] = [dueOn(home, chore), isDoneToday(chore, today)];
-    if (isDone) doneToday.push(chore);
+    if (isDone && (!isWanted || wasDoneFor(home, chore, today, isWanted))) doneToday.push(chore);
     if (isFinished(chore) || dueDate > last) continue;
-    if (dueDate <= today) dueByRoom.get(chore.roomId)?.push(chore);
-    else if (!isDone) byDay.get(dueDate)?.chores.push(chore);
-    const days = [...(isDone ? [dueDate] : []), ...turnsAfter(chore, dueDate, today, last)];
+    const hasRow = !isDone && (!isWanted || isWanted(turnOf(home, chore)));
+    if (hasRow) (dueDate <= today ? dueByRoom.get(chore.roomId) : byDay.get(dueDate)?.chores)?.push(chore);
+    const later = isDone ? [dueDate, ...turnsAfter(chore, dueDate)] : turnsAfter(chore, dueDate);
+    const takers = isWanted && later.length > 0 ? takersOf(home, chore) : [];
+    const days = isWanted
+      ? later.filter((_, turn) => isWanted(takers[(turn + Number(!isDone)) % takers.length]))
+      : later;
     if (days.length > 0) returning.push({ chore, days });
   }
 
@@ -76,3 +95,8 @@ export function planOfDay(home: Home, today: Day): DayPlan {
       .filter((each) => hasChores(each) || each.back.length > 0),
   };
 }
+
+export const countDue = (home: Home, today: Day, isWanted?: TurnFilter): number =>
+  liveChores(home, today).filter(
+    (chore) => stateIn(home, chore, today) === 'due' && (!isWanted || isWanted(turnOf(home, chore))),
+  ).length;

@@ -3,12 +3,14 @@ export const LIMITS = {
   householdName: 40,
   roomName: 30,
   choreName: 60,
+  personName: 20,
   note: 200,
   icon: 40,
   deviceId: 64,
   interval: 12,
   rooms: 100,
   chores: 2000,
+  people: 8,
   /** Tombstones included, and well above the app's own limits so that merging two phones fits. */
   sharedRecords: 10_000,
   /** How many long-deleted records a device remembers by id. The server remembers `sharedRecords`. */

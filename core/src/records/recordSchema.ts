@@ -4,7 +4,7 @@ import { instantSchema } from './fields';
 import { LIMITS } from './limits';
 
 /** Changing one of these can be undone, so its last few values are kept. Any other field has only a stamp. */
-export const UNDOABLE_FIELDS: readonly string[] = ['roomId', 'pausedUntil', 'monthDay'];
+export const UNDOABLE_FIELDS: readonly string[] = ['roomId', 'pausedUntil', 'monthDay', 'who'];
 
 type Shape = Record<string, z.ZodMiniType>;
 

@@ -73,6 +73,17 @@ export const roomSchema = recordSchemaOf({
   deleted: z.boolean(),
 });
 
+/** Short, since every tick holds one. */
+export const personIdSchema = z.string().check(z.regex(/^[\w-]{1,36}$/));
+
+export const personSchema = recordSchemaOf({
+  id: personIdSchema,
+  name: filledTextSchema(LIMITS.personName),
+  /** The devices that have said that they are this person's. */
+  phones: z.optional(z.array(textSchema(LIMITS.deviceId)).check(z.maxLength(LIMITS.people))),
+  deleted: z.boolean(),
+});
+
 export const choreSchema = recordSchemaOf({
   id: z.guid(),
   roomId: z.guid(),
@@ -90,6 +101,8 @@ export const choreSchema = recordSchemaOf({
   lastDoneAt: z.nullable(instantSchema),
   lastDoneBy: deviceSchema,
   prevDueDate: z.nullable(daySchema),
+  /** Whose it is. Several take turns. Phones that were apart can have added more people than the limit. */
+  who: z.optional(z.array(personIdSchema).check(z.maxLength(4 * LIMITS.people))),
   suggestionId: z.nullable(textSchema(100)),
   deleted: z.boolean(),
 });
@@ -101,6 +114,9 @@ export const settingsSchema = z.object({
   reminderOffered: z.boolean(),
   spreadDismissedOn: z.optional(daySchema),
   spreadWeekdays: z.optional(weekdaysSchema),
+  /** Who this device's user is, and the household in which they were last asked. */
+  personId: z.optional(personIdSchema),
+  askedInHousehold: z.optional(z.string()),
   installHintSeen: z.optional(z.boolean()),
   deviceId: z.guid(),
 });
@@ -115,6 +131,7 @@ export const initialSettings = (deviceId: string): Settings => ({
 export type Household = z.infer<typeof householdSchema>;
 export type Room = z.infer<typeof roomSchema>;
 export type Chore = z.infer<typeof choreSchema>;
+export type Person = z.infer<typeof personSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 
 export type RoomType = Room['type'];

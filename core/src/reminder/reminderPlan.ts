@@ -1,8 +1,10 @@
 import { type Day, dayOf, daysBetween, instantOn, lastInstantOn, laterDay, shiftDay } from '../calendar/days';
 import { periodOf } from '../calendar/rhythm';
 import { type Home, isShared } from '../home/home';
-import { dueOn } from '../home/pausing';
-import { firstDueDate, liveChores, summariseRooms, totalDue } from '../home/views';
+import { takersOf } from '../home/people';
+import { liveRooms } from '../home/views';
+import type { Chore } from '../records/records';
+import { myTurns } from './myTurns';
 import { lastOccurrences, type LoggedEntry, type ReminderLog, type Repeat, spentWith } from './reminderLog';
 
 /** How long the system may take to deliver a reminder before it is given up. */
@@ -30,6 +32,8 @@ export interface ReminderPlan {
 
 interface PlanInput {
   home: Home | null;
+  /** This device's person. */
+  personId?: string;
   /** `HH:mm`, or null when the reminder is off or not permitted. */
   time: string | null;
   log: ReminderLog;
@@ -51,11 +55,10 @@ const isAwaitingDelivery = (entry: LoggedEntry, now: Date) =>
 
 /**
  * What is due stays due until the app runs, unless others can tick it. Then only an every-day chore that is
- * already under way by the first reminder's `day` is sure to be back.
+ * due by the first reminder, and isn't taken in turns, is sure to be back.
  */
-const staysDue = (home: Home, today: Day, day: Day) =>
-  !isShared(home) ||
-  liveChores(home, today).some((chore) => periodOf(chore) === 1 && dueOn(home, chore) <= day);
+const staysDue = (home: Home, due: Chore[]) =>
+  !isShared(home) || due.some((chore) => periodOf(chore) === 1 && takersOf(home, chore).length < 2);
 
 /** The system's repeats have no start date, so one fits only if its next occurrence is on `day`. */
 function fittingRepeat(day: Day, time: string, spentDays: Day[], now: Date): Repeat | undefined {
@@ -66,7 +69,15 @@ function fittingRepeat(day: Day, time: string, spentDays: Day[], now: Date): Rep
   return daysPassedOver < 7 ? { everyDays: 7, time } : undefined;
 }
 
-export function planReminder({ home, time, log, pending, isUnattended, now }: PlanInput): ReminderPlan {
+export function planReminder({
+  home,
+  personId,
+  time,
+  log,
+  pending,
+  isUnattended,
+  now,
+}: PlanInput): ReminderPlan {
   const today = dayOf(now);
   // The two differ if the app was stopped between logging an entry and handing it over.
   const held = pending && (pending.at.toISOString() === log.planned?.at ? log.planned : logged(pending));
@@ -76,9 +87,10 @@ export function planReminder({ home, time, log, pending, isUnattended, now }: Pl
     now,
   );
   const { spentDays } = spent;
-  const firstDue = home && time ? firstDueDate(home, liveChores(home, today)) : null;
+  const turns = home && time ? myTurns(home, personId, today) : undefined;
+  const firstDue = turns?.firstDay();
 
-  if (!home || !time || !firstDue) {
+  if (!home || !time || !turns || !firstDue) {
     const stillAhead = spentDays.filter((day) => daysBetween(day, today) <= DAYS_ACROSS_ZONES);
     return { entry: null, log: { planned: null, ...spent, spentDays: stillAhead } };
   }
@@ -88,13 +100,15 @@ export function planReminder({ home, time, log, pending, isUnattended, now }: Pl
   let day = laterDay(today, firstDue);
   while (spentDays.includes(day) || instantOn(day, time) <= now) day = shiftDay(day, 1);
 
+  const due = turns.dueBy(day);
   const timing = {
     at: instantOn(day, time),
-    repeat: staysDue(home, today, day) ? fittingRepeat(day, time, spentDays, now) : undefined,
+    repeat: staysDue(home, due) ? fittingRepeat(day, time, spentDays, now) : undefined,
   };
-  const dueRooms = summariseRooms(home, day).filter(({ isQuiet }) => !isQuiet);
+  const roomIds = new Set(due.map(({ roomId }) => roomId));
+  const roomNames = liveRooms(home).flatMap(({ id, name }) => (roomIds.has(id) ? name : []));
   return {
-    entry: { ...timing, dueCount: totalDue(dueRooms), roomNames: dueRooms.map(({ room }) => room.name) },
+    entry: { ...timing, dueCount: due.length, roomNames },
     log: { planned: logged(timing), ...spent },
   };
 }

@@ -1,5 +1,5 @@
 /** The web addresses that open the app, with or without a query. */
-export const SCREEN_ADDRESS = /^\/(today|settings|share|join|room\/[\w-]+)?\/?(\?|$)/;
+export const SCREEN_ADDRESS = /^\/(today(\/[\w-]+)?|settings|share|join|room\/[\w-]+)?\/?(\?|$)/;
 
 /** The addresses that only the server answers. Any other leads a browser to the app. */
 export const SERVER_ADDRESS = /^\/(households|health)(\/|\?|$)/;

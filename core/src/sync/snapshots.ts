@@ -73,6 +73,8 @@ export function applySnapshot(home: Home, snapshot: Snapshot): Home {
 /** A deleted record as it was before, if the others have it. Its ticks and edits may still be news to them. */
 function undeleted({ kind, record }: Entry, theirIds: Set<string>): KindedRecord | [] {
   if (!isDeleted({ kind, record })) return { kind, record };
+  // A person who was removed has no name any more.
+  if (kind === 'people') return [];
   const facts = factsOf(kind, record);
   const wasWrittenDeleted = facts.deletions.some(({ stamp }) => stamp <= facts.origin[0]);
   return theirIds.has(record.id) && !wasWrittenDeleted

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type { Membership } from '../home/membership';
 import { versionSchema } from '../records/fields';
 import { joinCodeSchema } from '../records/joinCode';
-import { type Kind, KINDS, type ListKind, perList, type RecordLists, type RecordOf } from '../records/kinds';
+import { type Kind, KINDS, listsShapeOf, perList, type RecordLists, type RecordOf } from '../records/kinds';
 
 export const OWNER_KEY_HEADER = 'X-Owner-Key';
 
@@ -32,14 +32,12 @@ export const isFromOldServer = ({ format }: { format: number }): boolean => form
 
 const anyRecordSchema = z.looseObject({ id: z.string() });
 
-const anyListSchema = z._default(z.array(anyRecordSchema), []);
-
 const snapshotEnvelopeSchema = z.object({
   ...versionShape,
   purgedVersion: z._default(versionSchema, 0),
   full: z.boolean(),
   household: z.nullable(anyRecordSchema),
-  ...perList<Record<ListKind, typeof anyListSchema>>(() => anyListSchema),
+  ...listsShapeOf(() => anyRecordSchema),
 });
 
 /** A record that this release can't read, as a later one may write, is named and stops no other. */

@@ -25,9 +25,25 @@ export function createActions(store: AppStore, device: ClockAndIds) {
       const today = core.dayOf(device.now());
       const chore = core.findChore(home, id, today);
       return {
-        changes: { chores: chore ? [change(chore, author(), core.tickTerms(home, chore, today))] : [] },
+        changes: {
+          chores: chore
+            ? [
+                change(
+                  chore,
+                  author(),
+                  core.tickTerms(home, chore, today, store.getState().settings.personId),
+                ),
+              ]
+            : [],
+        },
       };
     }, kind);
+  }
+
+  function tidyPeople() {
+    const state = store.getState();
+    const undoableId = undoableAction(state)?.edits[0]?.after.id;
+    store.updateHome((home) => core.tidyPeople(home, state.settings.personId, author(), undoableId));
   }
 
   return {
@@ -80,6 +96,20 @@ export function createActions(store: AppStore, device: ClockAndIds) {
         store.setStatus({ lastAction: { kind: 'saved', edits: [{ kind: 'chores', before: after, after }] } });
     },
     deleteChore: (id: string) => apply((home) => core.deleteChore(home, id, author()), 'deletion'),
+
+    addPerson: (name: string) => apply((home) => core.addPerson(home, name, context())),
+    renamePerson: (id: string, name: string) => apply((home) => core.renamePerson(home, id, name, author())),
+    removePerson: (id: string) => void apply((home) => core.removePerson(home, id, author()), 'deletion'),
+    /** Says whose device this is, or with no id that it is nobody's. */
+    setMe(personId?: string) {
+      store.changeSettings({ personId, askedInHousehold: store.getState().home?.household.record.id });
+      tidyPeople();
+    },
+    setWhoInRoom: (roomId: string, who: string[]) =>
+      apply((home) => core.setWhoInRoom(home, roomId, who, author()), 'who'),
+    giveTurn: (id: string, personId: string) =>
+      void apply((home) => core.giveTurn(home, id, personId, author()), 'turn'),
+
     /** The ids are of `deletedItems`, with the same backup. */
     bringBack: (ids: ReadonlySet<string>, backup?: core.Home) =>
       apply((home) => core.bringBack(home, ids, device.now(), backup)),
@@ -87,6 +117,8 @@ export function createActions(store: AppStore, device: ClockAndIds) {
     tick: (id: string) => changeTicks(id, core.tick, 'tick'),
     untick: (id: string) => changeTicks(id, core.untick),
     doneYesterday: (id: string) => changeTicks(id, core.doneYesterday, 'doneYesterday'),
+    doneBy: (id: string, personId: string) =>
+      changeTicks(id, (chore, editor) => core.creditTo(personId, chore, editor), 'tick'),
     postpone: (id: string, kind: core.Postponement) =>
       void apply((home) => core.moveChore(home, id, { putOff: kind }, author()), 'move'),
     spreadOut: () =>
@@ -111,6 +143,7 @@ export function createActions(store: AppStore, device: ClockAndIds) {
       const inUse = [state.openChoreId, undoableAction(state)?.edits[0]?.after.id].flatMap((id) => id ?? []);
       store.setStatus({ today: core.dayOf(now) });
       store.updateHome((home) => core.tidyHome(home, now, t('rooms.recovered'), inUse));
+      tidyPeople();
     },
 
     changeSettings: store.changeSettings,

@@ -5,9 +5,7 @@ import { setBackgroundWork } from './device/backgroundTask';
 import { keepStorage } from './device/installation';
 import { HAS_OTHER_WINDOWS, watchOtherWindows } from './device/otherWindows';
 import { followTimeZone } from './device/timeZone';
-import { outgoing } from './sync/outgoing';
 import { createPolling } from './sync/polling';
-import { isRevoking } from './sync/revocations';
 
 /** Long enough for the tap's own frame to be painted first. */
 const AFTER_CHANGE_MS = 60;
@@ -21,11 +19,10 @@ export function runWhileShown(services: Services): () => void {
   const { store, actions, persistence, reminders, sync } = services;
   let isRunning = true;
   const isInFront = () => isRunning && services.isInFront();
-  const hasNews = () => isRevoking(store.getState()) || outgoing(store.getState()).sendable.length > 0;
   const polling = createPolling(
     sync.run,
     isInFront,
-    () => hasNews() && !['rate_limited', 'oldServer'].includes(store.getState().syncFailure ?? ''),
+    () => sync.hasNews() && !['rate_limited', 'oldServer'].includes(store.getState().syncFailure ?? ''),
   );
   let afterChange: ReturnType<typeof setTimeout> | undefined;
   let beats = 0;
@@ -35,7 +32,7 @@ export function runWhileShown(services: Services): () => void {
     clearTimeout(afterChange);
     afterChange = undefined;
     void reminders.replan();
-    if (hasNews()) void polling.syncNow();
+    if (sync.hasNews()) void polling.syncNow();
   }
 
   /** What the clock does to a home must not be worked out from a copy that another window has overtaken. */

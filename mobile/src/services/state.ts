@@ -37,7 +37,7 @@ export interface StoredState {
 
 /** An action that the toast reports. It offers to take back any but `saved`. */
 export interface Undoable {
-  kind: 'tick' | 'doneYesterday' | 'move' | 'spread' | 'deletion' | 'pause' | 'saved';
+  kind: 'tick' | 'doneYesterday' | 'move' | 'spread' | 'deletion' | 'pause' | 'turn' | 'who' | 'saved';
   /** The first is the one that the toast names. */
   edits: Edit[];
 }

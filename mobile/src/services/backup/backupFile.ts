@@ -2,10 +2,11 @@ import {
   type Home,
   type HomeRecord,
   instantSchema,
-  type ListKind,
+  listsShapeOf,
   type LocalRecord,
   membershipSchema,
   perList,
+  personIdSchema,
   type Tables,
   timeSchema,
 } from '@room-based-chore/core';
@@ -25,6 +26,8 @@ export interface Backup {
   /** Format 1 doesn't say. */
   reminderEnabled?: boolean;
   reminderTime: string;
+  /** Whose device it was. */
+  personId?: string;
   home: Home;
 }
 
@@ -35,11 +38,10 @@ const backupSchema = z.object({
   savedAt: instantSchema,
   reminderEnabled: z.optional(z.boolean()),
   reminderTime: timeSchema,
+  personId: z.optional(personIdSchema),
   membership: membershipSchema,
   household: localSchemaOf('household'),
-  ...perList<Record<ListKind, z.ZodMiniType<LocalRecord<HomeRecord>[]>>>((kind) =>
-    z.array(localSchemaOf(kind)),
-  ),
+  ...listsShapeOf<LocalRecord<HomeRecord>>(localSchemaOf),
   purged: allPurgedSchema,
 });
 
@@ -86,12 +88,13 @@ export function readBackup(text: string): Backup | BackupProblem {
   if (Number(head.format) > BACKUP_FORMAT) return 'newer';
   const backup = backupSchema.safeParse(earlierFormatSchema.safeParse(file).data ?? file).data;
   if (!backup) return 'damaged';
-  const { savedAt, reminderEnabled, reminderTime, membership, household, purged } = backup;
+  const { savedAt, reminderEnabled, reminderTime, personId, membership, household, purged } = backup;
   const tables = perList<Tables>((kind) => new Map(backup[kind].map((local) => [local.record.id, local])));
   return {
     savedAt,
     reminderEnabled,
     reminderTime,
+    personId,
     home: { membership, household, ...tables, purged: new Map(purged) },
   };
 }

@@ -58,11 +58,11 @@ export function createBackups(
     make(): { name: string; text: string } | null {
       const { home, settings } = store.getState();
       const now = device.now();
-      const { reminderEnabled, reminderTime } = settings;
+      const { reminderEnabled, reminderTime, personId } = settings;
       return (
         home && {
           name: `chores-${dayOf(now)}.json`,
-          text: writeBackup({ savedAt: now.toISOString(), reminderEnabled, reminderTime, home }),
+          text: writeBackup({ savedAt: now.toISOString(), reminderEnabled, reminderTime, personId, home }),
         }
       );
     },
@@ -75,20 +75,20 @@ export function createBackups(
         : { kind: 'replace', missed, ...checked };
     },
 
-    /** Makes this device the owner, if the backup is the owner's and of the same share. Returns whether it did. */
-    takeOwnership({ home: saved }: Backup): boolean {
+    /** A device that joined by code takes from a backup of the same share whose it is, and an owner's ownership. */
+    takeIdentity({ home: saved, personId }: Backup) {
+      if (!store.getState().settings.personId) store.changeSettings({ personId });
       const { role, joinCode, ownerKey } = saved.membership;
       const own = store.getState().home?.membership;
-      if (role !== 'owner' || !ownerKey || own?.role !== 'member' || own.joinCode !== joinCode) return false;
+      if (role !== 'owner' || !ownerKey || own?.role !== 'member' || own.joinCode !== joinCode) return;
       store.updateHome((home) => withMembership(home, { role, ownerKey }));
       store.setStatus({ restoreNews: t('backup.nowOwner') });
-      return true;
     },
 
     /** Resolves to false, with nothing changed, if storage has no room for it. */
     async restore(backup: Backup, plan: Replacing): Promise<boolean> {
       if (!(await persistence.replaceHome(plan.home))) return false;
-      store.changeSettings({ reminderTime: backup.reminderTime });
+      store.changeSettings({ reminderTime: backup.reminderTime, personId: backup.personId });
       const restoreNews = sentences(t('backup.restored', { home: homeSummary(plan.home) }), plan.sharingText);
       store.setStatus({ restoreNews });
       if (

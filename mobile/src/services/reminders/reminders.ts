@@ -27,6 +27,7 @@ export function createReminders(
     const { home, settings, reminderLog } = store.getState();
     const { entry, log } = planReminder({
       home,
+      personId: settings.personId,
       time: settings.reminderEnabled && permission === 'granted' ? settings.reminderTime : null,
       log: mayHaveCome ? reminderLog : { ...reminderLog, planned: null },
       pending: mayHaveCome ? pending : undefined,

@@ -4,7 +4,9 @@ import type { HouseholdsApi } from '@/api/households';
 import { oneAtATime } from '../oneAtATime';
 import type { ClockAndIds } from '../state';
 import type { AppStore } from '../store';
-import { createRevoking } from './revocations';
+import { createFarewells } from './farewells';
+import { outgoing } from './outgoing';
+import { createRevoking, isRevoking } from './revocations';
 import { isStillInShare, syncHome } from './syncHome';
 
 export function createSync(
@@ -14,6 +16,7 @@ export function createSync(
   flush: () => Promise<unknown>,
 ) {
   const revoking = createRevoking(store, device, flush);
+  const farewells = createFarewells(store, device);
   let isFirstRound = true;
 
   async function syncIfShared(server: HouseholdsApi) {
@@ -38,7 +41,7 @@ export function createSync(
   /** Resolves to whether all went through. A home that has never been shared makes no request. */
   const run = oneAtATime(async () => {
     if (!api) return true;
-    const results = await Promise.allSettled([syncIfShared(api), revoking.send(api)]);
+    const results = await Promise.allSettled([syncIfShared(api), revoking.send(api), farewells.send(api)]);
     const rejected = results.find((result) => result.status === 'rejected');
     store.setStatus({ syncFailure: rejected ? failureKind(rejected.reason) : null });
     return !rejected;
@@ -46,6 +49,9 @@ export function createSync(
 
   return {
     run,
+    /** Whether the server has anything to be told. */
+    hasNews: () =>
+      isRevoking(store.getState()) || farewells.isWaiting() || outgoing(store.getState()).sendable.length > 0,
     noteOpening: revoking.repeatOnce,
     refresh() {
       store.setStatus({ refused: new Map() });

@@ -6,6 +6,7 @@ import {
   isFromOldServer,
   type LocalRecord,
   type RecordSet,
+  withChoresOfDeletedRooms,
 } from '@room-based-chore/core';
 import { ApiFailure } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
@@ -36,19 +37,18 @@ export async function syncHome(store: AppStore, api: HouseholdsApi, code: string
   }
 
   for (let pulls = 0; pulls < MOST_PULLS && isCurrent(); pulls++) {
-    const { remoteVersion = 0, mark = null } = store.getState().home?.membership ?? {};
+    const { home } = store.getState();
+    const { remoteVersion = 0, mark = null } = home?.membership ?? {};
     // Until a snapshot has come, the server may be one that would drop a record's facts.
     const entries = mark && store.getState().syncFailure !== 'oldServer' ? unsent() : [];
     if (pulls > 0 && entries.length === 0) return;
     for (const { local } of entries) sent.add(local);
-    await pushEntries(entries, push, refuse);
+    await pushEntries(home ? withChoresOfDeletedRooms(home, entries) : [], push, refuse);
 
     const snapshot = await api.changes(code, cursorOf({ remoteVersion, mark }));
     if (isFromOldServer(snapshot)) throw new ApiFailure('oldServer');
     if (!isCurrent()) return;
-    // A restore may have lost what was just sent, and a room's deletion must not arrive without its chores'.
-    if (snapshot.full) sent.clear();
-    store.updateHome((home) => applySnapshot(home, snapshot));
+    store.updateHome((latest) => applySnapshot(latest, snapshot));
     store.setStatus({ syncFailure: null });
   }
 }
