@@ -24,6 +24,9 @@ export const useAuthor = (): Author => ({
   now: noonOf(useToday()),
 });
 
+/** Who this device's user has said that they are. */
+export const usePersonId = () => useAppState(({ settings }) => settings.personId);
+
 export const useIsShared = () => useHome(isShared) ?? false;
 
 /** The state, a moment late, for parts that need not hold up a tick's own frame. */

@@ -18,7 +18,7 @@ export function useRestore(onOwnBackup?: (backup: Backup) => void) {
   async function offer(backup: Backup) {
     const plan = await backups.plan(backup);
     if (plan.kind === 'bringBack') {
-      backups.takeOwnership(backup);
+      backups.takeIdentity(backup);
       return onOwnBackup?.(backup);
     }
     const onConfirm = () =>

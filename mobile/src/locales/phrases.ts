@@ -2,6 +2,7 @@ import {
   type Chore,
   countChores,
   type Day,
+  dayOfTick,
   daysDone,
   type Home,
   LIMITS,
@@ -10,9 +11,11 @@ import {
   type Problem,
   rhythmOf,
   type RoomSummary,
+  ticksOf,
 } from '@room-based-chore/core';
 import { t } from '.';
 import { datesAlike, dayName } from './dates';
+import { doerName } from './people';
 import { nthWeekdayText, weekdaysText } from './setDays';
 
 const ROOMS_NAMED = 3;
@@ -35,8 +38,14 @@ export const roomStatus = (summary: RoomSummary | undefined, today: Day): string
     ? t('pause.status', { day: dayName(summary.pausedUntil, today) })
     : t('rooms.due', { count: summary?.due ?? 0 });
 
-export function lastDoneText(chore: Chore, today: Day): string | false {
-  const days = datesAlike(daysDone(chore, today).slice(0, DAYS_DONE_SHOWN), today);
+export function lastDoneText(home: Home, chore: Chore, today: Day): string | false {
+  const done = daysDone(chore, today).slice(0, DAYS_DONE_SHOWN);
+  const days = datesAlike(done, today).map((day, index) => {
+    const doers = ticksOf(chore).flatMap(
+      (made) => (dayOfTick(made) === done[index] && doerName(home, made)) || [],
+    );
+    return doers.length > 0 ? t('who.dayWithNames', { day, names: [...new Set(doers)].join(', ') }) : day;
+  });
   return days.length > 0 && t('editor.lastDone', { days: days.join(', ') });
 }
 

@@ -1,3 +1,4 @@
+import { hasHousehold } from '@room-based-chore/core';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
@@ -18,7 +19,7 @@ import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { RoomsScreen } from '@/screens/rooms/RoomsScreen';
 import { linkingFor } from './addresses';
 import { PillTabBar } from './PillTabBar';
-import type { StackRoutes, TabRoutes } from './routes';
+import { MINE, type StackRoutes, type TabRoutes } from './routes';
 import { SheetRoute } from './SheetRoute';
 import { useSheetHistory } from './useSheetHistory';
 
@@ -65,7 +66,7 @@ export function AppNavigator() {
   const slot = useAppState((state) => state.slot);
   const hasHome = slot !== null;
   const linking = useMemo(() => linkingFor(hasHome), [hasHome]);
-  const { reminders } = useServices();
+  const { reminders, store } = useServices();
   const { isDark } = useTheme();
   const navigation = useNavigationContainerRef<StackRoutes>();
 
@@ -76,9 +77,10 @@ export function AppNavigator() {
     if (!hasHome) return;
     return reminders.onOpened(() => {
       navigation.navigate('Tabs', { screen: 'Rooms' }, { pop: true });
-      navigation.navigate('Today');
+      const { home } = store.getState();
+      navigation.navigate('Today', home && hasHousehold(home) ? { whose: MINE } : undefined);
     });
-  }, [reminders, navigation, hasHome]);
+  }, [reminders, store, navigation, hasHome]);
 
   return (
     <>

@@ -8,7 +8,7 @@ const WITH_HOME: LinkingOptions<StackRoutes>['config'] = {
   screens: {
     Tabs: { initialRouteName: 'Rooms', screens: { Rooms: '', Settings: 'settings' } },
     Room: 'room/:roomId',
-    Today: 'today',
+    Today: 'today/:whose?',
     Share: 'share',
     Join: 'join',
   },

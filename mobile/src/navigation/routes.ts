@@ -1,13 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export const MINE = 'mine';
+
 export type TabRoutes = { Rooms: undefined; Settings: undefined };
 
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
   Room: { roomId: string };
-  Today: undefined;
+  /** `MINE` or a person's id. Without it, everyone's chores. */
+  Today: { whose?: string } | undefined;
   Share: undefined;
   Join: undefined;
   Sheet: undefined;

@@ -3,6 +3,7 @@ export { WeekdaysField } from '@/components/forms/WeekdaysField';
 export { SheetHost } from '@/components/sheets/SheetHost';
 export { UndoToast } from '@/components/toast/UndoToast';
 export { keepAppOffline } from '@/services/device/releases';
+export { WhoAreYouOffer } from './people/WhoAreYouOffer';
 export { RoomScreen } from './room/RoomScreen';
 export { AddRoomSheet } from './rooms/AddRoomSheet';
 export { RoomMenu } from './rooms/RoomMenu';

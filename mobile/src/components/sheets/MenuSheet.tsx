@@ -8,7 +8,11 @@ import { Remark } from '../ui/Remark';
 import { Tappable } from '../ui/Tappable';
 import { type SheetAction, SheetFrame } from './SheetFrame';
 
-export type MenuAction = SheetAction & { icon: IconName };
+export type MenuAction = SheetAction & {
+  icon: IconName;
+  /** For a label that another may share. */
+  id?: string;
+};
 
 interface Props {
   title: string;
@@ -23,8 +27,8 @@ export function MenuSheet({ title, note, actions, closeLabel = t('common.cancel'
     <SheetFrame title={title} cancel={{ label: closeLabel, onPress: close }}>
       <Remark text={note} />
       <RowGroup>
-        {actions.map(({ icon, label, detail, destructive, ...control }) => (
-          <Tappable key={label} aria-label={detail ? `${label}, ${detail}` : label} {...control}>
+        {actions.map(({ id, icon, label, detail, destructive, ...control }) => (
+          <Tappable key={id ?? label} aria-label={detail ? `${label}, ${detail}` : label} {...control}>
             <Row
               icon={icon}
               color={destructive ? PALETTE.red : PALETTE.green}

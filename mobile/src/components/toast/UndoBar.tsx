@@ -17,7 +17,7 @@ export function UndoBar({ isVisible, isOnNotebook }: { isVisible: boolean; isOnN
   const { colors } = useTheme();
   const state = useTrailingState();
   const action = undoableAction(state);
-  const text = action && state.home && toastText(action, state.home, state.today);
+  const text = action && state.home && toastText(action, state.home, state.today, state.settings.personId);
   // A phone doesn't speak a `status`. A tick has been spoken already, with its haptic.
   useAnnouncement(action?.kind !== 'tick' && sentences(text?.title, text?.detail));
   return (

@@ -7,20 +7,25 @@ import {
   type Home,
   isFinished,
   type Room,
+  strikingTick,
+  takersOf,
+  ticksOf,
 } from '@room-based-chore/core';
 import { t } from '@/locales';
 import { dayName } from '@/locales/dates';
+import { doerName, turnText, whoText } from '@/locales/people';
 import { dueText } from '@/locales/phrases';
 import type { Undoable } from '@/services/state';
 
 /** The name has the first line to itself, and the second says what became of it. */
-export function toastText({ kind, edits }: Undoable, home: Home, today: Day) {
+export function toastText({ kind, edits }: Undoable, home: Home, today: Day, personId?: string) {
   if (!edits[0]) return null;
   const saying = (title: string, ...details: (string | false)[]) => ({
     title,
     detail: details.filter(Boolean).join(' · '),
   });
-  if (kind === 'deletion') return saying(edits[0].after.name, t('toast.deleted'));
+  if (kind === 'deletion')
+    return saying(edits[0].after.name, t(edits[0].kind === 'people' ? 'people.removed' : 'toast.deleted'));
   if (kind === 'pause') {
     const { name, pausedUntil: until = today } = edits[0].after as Room;
     return saying(
@@ -34,11 +39,17 @@ export function toastText({ kind, edits }: Undoable, home: Home, today: Day) {
   const due = dueOn(home, asOf(after, today));
   const back = !isFinished(after) && t('toast.back', { day: dayName(due, today) });
   const room = findRoom(home, after.roomId)?.name ?? '';
+  const made = strikingTick(after, today) ?? ticksOf(after)[0];
+  const doer = made?.doneBy !== personId && doerName(home, made);
   switch (kind) {
     case 'tick':
-      return saying(after.name, t('room.done'), back);
+      return saying(after.name, doer ? t('who.toastDoneBy', { name: doer }) : t('room.done'), back);
     case 'doneYesterday':
-      return saying(after.name, t('room.doneYesterday'), back);
+      return saying(
+        after.name,
+        doer ? t('who.doneOnBy', { day: t('day.yesterday'), name: doer }) : t('room.doneYesterday'),
+        back,
+      );
     case 'spread':
       return saying(
         t('spread.action'),
@@ -50,6 +61,10 @@ export function toastText({ kind, edits }: Undoable, home: Home, today: Day) {
         after.roomId !== before.roomId && t('toast.movedTo', { room }),
         due > today && back,
       );
+    case 'turn':
+      return saying(after.name, turnText(home, after, personId) ?? false);
+    case 'who':
+      return saying(room, whoText(takersOf(home, after)));
     case 'saved':
       return saying(after.name, room, dueText(due, today));
   }

@@ -22,6 +22,7 @@ import { t } from '@/locales';
 import { dayName } from '@/locales/dates';
 import { forEveryone, lastDoneText, problemText, sentences } from '@/locales/phrases';
 import { space, useTextScale } from '@/theme';
+import { WhoField } from '../people/WhoField';
 import { postponementChoices } from './postponementChoices';
 import { SetDaysFields } from './SetDaysFields';
 import { useChoreForm } from './useChoreForm';
@@ -127,7 +128,7 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
         error={problemText(problems.dueDate)}
         hint={sentences(
           form.heldUntil && t('editor.heldBack', { day: dayName(form.heldUntil, today) }),
-          form.latest && lastDoneText(form.latest, today),
+          home !== null && form.latest && lastDoneText(home, form.latest, today),
         )}
       />
       {postponing.length > 0 && (
@@ -149,6 +150,7 @@ export function ChoreEditor({ roomId, chore, onSaved }: Props) {
         day={isPossibleDate(form.dueDate) ? form.dueDate : today}
         onChange={change}
       />
+      <WhoField value={draft.who ?? []} onChange={(who) => change({ who })} />
       <TextField
         label={t('editor.note')}
         value={draft.note ?? ''}

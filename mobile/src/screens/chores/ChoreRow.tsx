@@ -9,7 +9,7 @@ import { TickBox } from '@/components/notebook/TickBox';
 import type { TickLook } from '@/components/notebook/tickLook';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
-import { useHome, useToday } from '@/context/ServicesContext';
+import { useHome, usePersonId, useToday } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useJustChanged } from '@/hooks/useJustChanged';
 import { t } from '@/locales';
@@ -31,10 +31,13 @@ export const ChoreRow = memo(function ChoreRow({ tints: pageTints, sink, actions
   const { id, color, roomName, isByDay } = line;
   const { tints: roomTints } = useTheme();
   const today = useToday();
+  const personId = usePersonId();
   const chore = useHome((home) => findChore(home, id, today));
   const state = useHome((home) => chore && rowState(home, chore, today, isByDay));
   const lateBy = useHome((home) => chore && state === 'due' && daysLate(home, chore, today));
-  const schedule = useHome((home) => chore && state && smallPrintOf(home, chore, state, today, roomName));
+  const schedule = useHome(
+    (home) => chore && state && smallPrintOf(home, chore, state, { today, personId, roomName }),
+  );
   const isFresh = useStore(sink.store, ({ fresh }) => fresh.has(id));
   const hasJustSunk = useJustChanged(id, isFresh, timing.fade);
   const boxColumn = useBoxColumn();

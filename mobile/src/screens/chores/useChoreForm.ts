@@ -11,6 +11,7 @@ import {
   isPossibleDate,
   newChore,
   type Postponement,
+  takerIdsOf,
   withEdits,
 } from '@room-based-chore/core';
 import { useState } from 'react';
@@ -26,13 +27,17 @@ export function useChoreForm(roomId: string, chore?: Chore) {
   const { actions, newId } = useServices();
   const today = useToday();
   const [id] = useState(() => chore?.id ?? newId());
+  const home = useAppState((state) => state.home);
   const latest = useHome((home) => findChore(home, id, today)) ?? chore;
-  const form = useForm<Form>({ ...(chore ? draftOf(chore) : blankChoreDraft(roomId, today)), dueDate: null });
+  const form = useForm<Form>({
+    ...(chore ? draftOf(chore) : blankChoreDraft(roomId, today)),
+    who: home && chore ? takerIdsOf(home, chore) : [],
+    dueDate: null,
+  });
   useOpenChore(id);
 
   const { dueDate: givenDate = null, ...edited } = form.edited;
   const author = useAuthor();
-  const home = useAppState((state) => state.home);
 
   /** The chore as saving would leave it, with this date or with its own. */
   function saved(dueDate?: Day): Chore {

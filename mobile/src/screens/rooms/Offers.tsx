@@ -1,6 +1,8 @@
 import {
   type Day,
   daysBetween,
+  findPerson,
+  hasHousehold,
   type Home,
   isWorthSpreading,
   lastPauseEnd,
@@ -10,9 +12,12 @@ import { useMemo } from 'react';
 import { RestoreNews } from '@/components/RestoreNews';
 import { useAppState } from '@/context/ServicesContext';
 import { isStorageAtRisk } from '@/services/device/installation';
+import { later } from '../later';
 import { InstallHint } from './InstallHint';
 import { ReminderOffer } from './ReminderOffer';
 import { SpreadOffer } from './SpreadOffer';
+
+const WhoAreYouOffer = later('WhoAreYouOffer');
 
 const DAYS_DISMISSED = 7;
 
@@ -26,6 +31,8 @@ function LesserOffer({ home, today }: Props) {
     spreadDismissedOn: dismissedOn,
     spreadWeekdays,
     installHintSeen,
+    personId,
+    askedInHousehold,
   } = useAppState((state) => state.settings);
   // The pile that a pause ends on is not the one that was sent away.
   const isDismissed =
@@ -37,6 +44,9 @@ function LesserOffer({ home, today }: Props) {
     [isDismissed, home, today, spreadWeekdays],
   );
 
+  const isUnasked =
+    askedInHousehold !== home.household.record.id && hasHousehold(home) && !findPerson(home, personId);
+  if (isUnasked) return <WhoAreYouOffer home={home} />;
   if (offersSpread) return <SpreadOffer home={home} today={today} />;
   return !installHintSeen && liveRooms(home).length > 0 && isStorageAtRisk() && <InstallHint />;
 }

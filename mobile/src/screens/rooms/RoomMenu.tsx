@@ -2,6 +2,7 @@ import {
   canResume,
   choresInRoom,
   type Direction,
+  hasHousehold,
   neighbourOf,
   type Room,
   summariseRooms,
@@ -12,6 +13,7 @@ import { useAppState, useServices, useToday } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
 import { forEveryone, sentences } from '@/locales/phrases';
+import { RoomWhoSheet } from '../people/RoomWhoSheet';
 import { EditRoomSheet } from './EditRoomSheet';
 import { PauseSheet } from './PauseSheet';
 
@@ -38,6 +40,12 @@ export function RoomMenu({ room }: { room: Room }) {
     },
   });
 
+  const choreCount = choresInRoom(home, room.id, today).length;
+  const who: MenuAction = {
+    icon: 'person-outline',
+    label: t('who.room'),
+    onPress: () => open(<RoomWhoSheet room={room} />),
+  };
   const pause: MenuAction = {
     icon: 'pause-outline',
     label: t('pause.room'),
@@ -52,10 +60,7 @@ export function RoomMenu({ room }: { room: Room }) {
   const askToDelete = () =>
     ask({
       title: t('rooms.deleteTitle', { name: room.name }),
-      message: sentences(
-        t('rooms.deleteMessage', { count: choresInRoom(home, room.id, today).length }),
-        forEveryone(home),
-      ),
+      message: sentences(t('rooms.deleteMessage', { count: choreCount }), forEveryone(home)),
       confirmLabel: t('common.delete'),
       onConfirm: () => actions.deleteRoom(room.id),
     });
@@ -73,6 +78,7 @@ export function RoomMenu({ room }: { room: Room }) {
           label: t('rooms.edit'),
           onPress: () => open(<EditRoomSheet room={room} />),
         },
+        ...(hasHousehold(home) && choreCount > 0 ? [who] : []),
         pause,
         ...(canResume(home, room.id, today) ? [resume] : []),
         { icon: 'trash-outline', label: t('common.delete'), onPress: askToDelete, destructive: true },

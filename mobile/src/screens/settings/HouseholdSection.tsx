@@ -8,6 +8,7 @@ import { useBusy } from '@/hooks/useBusy';
 import { t } from '@/locales';
 import { sentences, missedWarning } from '@/locales/phrases';
 import type { Missed } from '@/services/sync/sharing';
+import { PeopleSheet } from '../people/PeopleSheet';
 import { HouseholdNameRow } from './HouseholdNameRow';
 import { PauseRow } from './PauseRow';
 import { SyncStatus } from './SyncStatus';
@@ -15,7 +16,7 @@ import { SyncStatus } from './SyncStatus';
 export function HouseholdSection() {
   const navigation = useNavigation();
   const { actions, sharing } = useServices();
-  const { ask } = useSheets();
+  const { ask, open } = useSheets();
   const { busy, run } = useBusy();
   const name = useHome((home) => home.household.record.name) ?? '';
   const isMember = useHome((home) => home.membership.role === 'member');
@@ -48,6 +49,12 @@ export function HouseholdSection() {
   return (
     <Section title={t('settings.household')} footer={<SyncStatus />}>
       <HouseholdNameRow />
+      <ActionRow
+        icon="person-outline"
+        color={PALETTE.pink}
+        label={t('people.title')}
+        onPress={() => open(<PeopleSheet />)}
+      />
       <PauseRow />
       <ActionRow
         icon="people-outline"

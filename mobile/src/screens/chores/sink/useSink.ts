@@ -51,6 +51,7 @@ export function useSink(source: PageSource) {
       const isPageAsItWas =
         state.today === previous.today &&
         state.home?.rooms === previous.home?.rooms &&
+        state.home?.people === previous.home?.people &&
         state.home?.household === previous.home?.household;
       if (changes.changed.length > 0 || !isPageAsItWas) sink.follow(changes);
     });
