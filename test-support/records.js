@@ -36,6 +36,14 @@ const aChore = (fields) => ({
   ...fields,
 });
 
+const aPerson = (fields) => ({
+  id: nextId().slice(-8),
+  name: 'Sam',
+  updatedAt: LONG_AGO,
+  deleted: false,
+  ...fields,
+});
+
 /** `{ Kitchen: ['Mop', { name: 'Sweep', dueDate }], Hall: { color, chores: [] } }` as a whole home's records. */
 function homeRecords(plan) {
   const household = aHousehold();
@@ -52,7 +60,7 @@ function homeRecords(plan) {
 }
 
 /** The same records as storage holds them, in today's format or an earlier one. */
-function storedEntries({ household, rooms, chores }, settings, format = 4) {
+function storedEntries({ household, rooms, chores, people = [] }, settings, format = 4) {
   const kept = (record) => ({ record, queued: true });
   const entries = {
     'rbc/head': { format, slot: 'test' },
@@ -80,12 +88,17 @@ function storedEntries({ household, rooms, chores }, settings, format = 4) {
     },
     ...Object.fromEntries(rooms.map((room) => [`rbc/home/test/room/${room.id}`, kept(room)])),
     ...Object.fromEntries(chores.map((chore) => [`rbc/home/test/chore/${chore.id}`, kept(chore)])),
+    ...Object.fromEntries(people.map((person) => [`rbc/home/test/person/${person.id}`, kept(person)])),
   };
   return Object.entries(entries).map(([key, value]) => [key, JSON.stringify(value)]);
 }
 
-/** A chore with as many facts as years of use give it: renamed, moved, and full lists from `phones` phones. */
+/**
+ * A chore with as many facts as years of use give it: renamed, moved, and full lists from `phones` phones. If it
+ * has a `who`, that was set later, and they have taken turns.
+ */
 function wellUsed(chore, phones = 2) {
+  const { who } = chore;
   const stamp = Date.parse(chore.updatedAt);
   const due = Date.parse(chore.dueDate) / 86_400_000;
   const devices = Array.from({ length: phones }, (_, phone) => chore.id.slice(0, -1) + phone);
@@ -95,9 +108,17 @@ function wellUsed(chore, phones = 2) {
     stamp,
     origin: [stamp - 99, 4_000_000_000],
     stamps: { name: stamp, note: stamp, recurrence: stamp },
-    changes: { roomId: latest(2, () => chore.roomId) },
+    changes: {
+      roomId: latest(2, () => chore.roomId),
+      ...(who && {
+        who: [
+          [stamp - 50, 0, who],
+          [stamp - 99, null, null],
+        ],
+      }),
+    },
     steps: latest(8, (day, age) => [age === 0 ? 'putOff' : 'weekly', day, day + 7]),
-    ticks: latest(13, (day) => [day]).slice(1),
+    ticks: latest(13, (day, age) => (who ? [day, who[age % who.length]] : [day])).slice(1),
     devices,
   };
   return { ...chore, lastDoneAt: new Date(stamp - 1).toISOString(), lastDoneBy: devices[1], facts };
@@ -106,4 +127,4 @@ function wellUsed(chore, phones = 2) {
 const numbered = (count, prefix = 'Chore') =>
   Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
 
-module.exports = { nextId, aChore, wellUsed, homeRecords, storedEntries, numbered };
+module.exports = { nextId, aChore, aPerson, wellUsed, homeRecords, storedEntries, numbered };

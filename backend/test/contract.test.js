@@ -1,7 +1,7 @@
 import { revise, tick, TOMBSTONE_LIFE_MS, tombstoneOf } from '@room-based-chore/core';
 import { createMemoryStore } from '../../test-support/memoryStore';
 import { startMongo } from '../../test-support/mongo';
-import { aChore, homeRecords, nextId, numbered } from '../../test-support/records';
+import { aChore, aPerson, homeRecords, nextId, numbered } from '../../test-support/records';
 import { removeFolder, scratchFolder } from '../../test-support/server';
 import { openMongoStore } from '../src/models/mongoStore';
 import { openSqliteStore } from '../src/models/sqliteStore';
@@ -38,11 +38,23 @@ function contract(open) {
       ...home,
       full: true,
       format: 4,
+      people: [],
       purgedVersion: 0,
       remoteVersion: shared.body.remoteVersion,
       mark: shared.body.mark,
     });
     expect(joined.headers.get('cache-control')).toBe('no-store');
+  });
+
+  test('people are kept like any other record, and a push that leaves them out erases none', async () => {
+    const { code, chores } = await shareHome(api);
+    const people = [aPerson()];
+    await api.push(code, { people });
+    await api.push(code, { chores: [later(chores[0], { name: 'Swab' })] });
+    expect((await stored(code)).people).toEqual(people);
+    expect(await api.push(code, { people: [aPerson({ name: '' })] })).toMatchObject(
+      failure(400, 'invalid', expect.stringContaining('people.0.name')),
+    );
   });
 
   test('a retry with the same key merges into the same share, even at the same moment', async () => {
@@ -65,6 +77,7 @@ function contract(open) {
       remoteVersion: version,
       mark: expect.any(String),
       format: 4,
+      people: [],
       purgedVersion: 0,
       full: false,
       household: null,

@@ -1,5 +1,5 @@
 import { seeded } from '../../test-support/chance';
-import { numbered } from '../../test-support/records';
+import { aPerson, numbered } from '../../test-support/records';
 import * as core from '../src';
 import { anchorFor, homeOf } from './support';
 
@@ -23,7 +23,15 @@ const nth = (list, n) => list[n % list.length];
 const inDays = ({ now }, days) => core.shiftDay(core.dayOf(now), days);
 
 export const ACTIONS = {
-  tick: (_home, chore, author) => (core.isFinished(chore) ? {} : { chores: [core.tick(chore, author)] }),
+  tick: (home, chore, author) =>
+    core.isFinished(chore)
+      ? {}
+      : { chores: [core.tick(chore, author, { doneBy: core.creditFor(home, chore, author.by) })] },
+  doneBy: (_home, chore, author, n) => ({ chores: [core.creditTo(nth('ABCK', n), chore, author)] }),
+  who: (home, chore, author, n) =>
+    core.setWhoInRoom(home, chore.roomId, [...nth(['', 'K', 'CA', 'ABCK'], n)], author).changes,
+  give: (home, chore, author, n) => core.giveTurn(home, chore.id, nth('ABC', n), author).changes,
+  removePerson: (home, _chore, author, n) => core.removePerson(home, nth('ABCK', n), author).changes,
   yesterday: (home, chore, author) =>
     core.canBeDoneYesterday(home, chore, inDays(author, 0))
       ? { chores: [core.doneYesterday(chore, author)] }
@@ -47,7 +55,12 @@ export const ACTIONS = {
   removeRoom: (home, chore, author) =>
     core.liveRooms(home).length > 1 ? core.deleteRoom(home, chore.roomId, author).changes : {},
   /** By a program that knows only the spec's fields. */
-  writeWhole: (_home, { facts, monthDay, weekdays, nthWeekday, seriesStart, ...fields }, { now }, n) => ({
+  writeWhole: (
+    _home,
+    { facts, monthDay, weekdays, nthWeekday, seriesStart, who, ...fields },
+    { now },
+    n,
+  ) => ({
     chores: [{ ...fields, name: `Name ${n}`, updatedAt: now.toISOString() }],
   }),
 };
@@ -65,7 +78,10 @@ export function historyOf(seed, { without = [] } = {}) {
     anchorDay: anchorFor(recurrence, dueDate, chance.pick([true, false])),
     suggestionId: 'idea',
   };
-  const home = homeOf({ Kitchen: [chore], Hall: [], Shed: [] });
+  const people = [...'ABCK'].map((id) => aPerson({ id, name: id, phones: id === 'K' ? [] : [id] }));
+  const home = core.commit(homeOf({ Kitchen: [{ ...chore, who: [...'ABC'] }], Hall: [], Shed: [] }), {
+    people,
+  });
   const skews = [0, 1, 2].map(() => (seed % 2) * chance.pick([-20, -1, 0, 20]) * HOUR);
   let now = START;
   const lines = numbered(chance.between(4, 30)).flatMap((_, index) => {

@@ -21,6 +21,11 @@ const datesOf = (home) => [choreIn(home).dueDate, choreIn(home).prevDueDate];
 const shown = (home) => ({
   chore: outcomeOf(choreIn(home)),
   days: core.ticksOf(choreIn(home)).slice(0, 9).map(core.dayOfTick),
+  turns: core.takerIdsOf(home, choreIn(home)),
+  doers: core
+    .ticksOf(choreIn(home))
+    .slice(0, 9)
+    .map(({ doneBy }) => doneBy),
   rooms: core.recordsOf(home.rooms).map(outcomeOf),
   pausedUntil: home.household.record.pausedUntil,
 });
@@ -66,6 +71,10 @@ test('an action and its Undo change nothing, whenever the phones meet', () =>
       'resume',
       'remove',
       'removeRoom',
+      'doneBy',
+      'who',
+      'give',
+      'removePerson',
     ]);
     const detour = {
       willBeUndone: true,

@@ -1,5 +1,5 @@
 import { seedCount, seeded } from '../../test-support/chance';
-import { aChore, homeRecords, numbered } from '../../test-support/records';
+import { aChore, aPerson, homeRecords, numbered } from '../../test-support/records';
 import * as core from '../src';
 import { homeOf, local, on, outcomeOf, ZONES } from './support';
 
@@ -37,11 +37,18 @@ function editsOf(kind, chance) {
   return {
     household: [...common, pause, pause],
     rooms: [...common, ...fates, pause, pause, revise(() => ({ sortOrder: chance.between(0, 3) }))],
+    people: [
+      ...common,
+      ...fates,
+      (person, author) => core.withPhone(person, chance.pick([true, false]), author),
+    ],
     chores: [
       ...common,
       ...fates,
       ...Array(9).fill(core.tick),
       core.untick,
+      (chore, author) => core.creditTo(chance.pick(['a', 'b']), chore, author),
+      (chore, author) => core.withWho(chore, chance.pick([[], ['a'], ['b', 'a']]), author),
       core.doneYesterday,
       core.doneYesterday,
       (chore, author) => core.postpone(HOME, chore, 'tomorrow', author) ?? chore,
@@ -61,7 +68,7 @@ function editsOf(kind, chance) {
 function versionsOf(kind, seed) {
   const chance = seeded(seed);
   const { household, rooms, chores } = homeRecords({ Kitchen: ['Mop'] });
-  const first = { household, rooms: rooms[0], chores: chores[0] }[kind];
+  const first = { household, rooms: rooms[0], chores: chores[0], people: aPerson() }[kind];
   const devices = [...'ABC'].map((id) => ({
     id,
     record: first,

@@ -54,7 +54,7 @@ describe('a shared home', () => {
   async function restoreOn(phone, backup) {
     const plan = await phone.backups.plan(backup);
     if (plan.kind === 'replace') return phone.backups.restore(backup, plan);
-    phone.backups.takeOwnership(backup);
+    phone.backups.takeIdentity(backup);
     return deletedItems(phone.state().home, backup.home);
   }
   const codeOf = (phone) => phone.state().home.membership.joinCode;

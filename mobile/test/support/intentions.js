@@ -6,6 +6,7 @@ const PARTS = {
   note: ['note'],
   room: ['roomId'],
   rhythm: ['recurrence', 'interval'],
+  who: ['who'],
   colour: ['color'],
   place: ['sortOrder'],
 };
@@ -14,10 +15,9 @@ const valueOf = (record, part) => JSON.stringify(PARTS[part].map((field) => reco
 
 export const allRecords = (home) =>
   new Map(
-    [home.household, ...home.rooms.values(), ...home.chores.values()].map(({ record }) => [
-      record.id,
-      record,
-    ]),
+    [home.household, ...home.rooms.values(), ...home.chores.values(), ...home.people.values()].map(
+      ({ record }) => [record.id, record],
+    ),
   );
 
 export const liveRecords = (home) => new Map([...allRecords(home)].filter(([, { deleted }]) => !deleted));
@@ -65,7 +65,10 @@ export function createIntentions(home) {
       for (const part of was.has(id) ? Object.keys(PARTS) : []) {
         const [from, to] = [valueOf(was.get(id), part), valueOf(record, part)];
         if (from !== to && part === 'room') past.roomsEntered.add(record.roomId);
-        if (from !== to)
+        // Giving a turn away can set Who to the order that it was stored in.
+        const isSetAgain =
+          part === 'who' && was.get(id).facts?.changes?.who?.[0][0] !== record.facts?.changes?.who?.[0][0];
+        if (from !== to || isSetAgain)
           past.changes.push({ part, from, to, action: lastAction === undoable ? null : lastAction });
       }
     }

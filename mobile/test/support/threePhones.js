@@ -8,6 +8,7 @@ import {
   isFinished,
   isSameData,
   liveChores,
+  livePeople,
   liveRooms,
   merge,
   PALETTE,
@@ -41,6 +42,8 @@ function randomEdits(chance, { actions, state }, chosenChore) {
   const editing = (fields, kind = 'edit') => [kind, () => actions.editChore(chore, fields)];
   const putOff = ['putOff', () => actions.postpone(chore, chance.pick(['tomorrow', 'nextWeek', 'skip']))];
   const other = (act) => ['other', act];
+  const people = livePeople(home).map(({ id }) => id);
+  const person = chance.pick(people);
   const deleted = chance.pick(deletedItems(home))?.id;
   const [, ...edits] = chance.weighted(
     [
@@ -74,6 +77,14 @@ function randomEdits(chance, { actions, state }, chosenChore) {
       [3, other(() => actions.addRoom(nextId(), { name, type: 'custom', color: '#2F7A4B', icon: 'home' }))],
       [2, other(() => actions.deleteRoom(room))],
       [1, other(() => actions.renameHousehold(name))],
+      [3, other(() => actions.addPerson(name))],
+      [1, other(() => actions.renamePerson(person, name))],
+      [1, other(() => actions.removePerson(person))],
+      [2, other(() => actions.setMe(person))],
+      [2, editing({ who: people.filter(() => chance.between(0, 2) > 0) })],
+      [1, other(() => actions.setWhoInRoom(room, people))],
+      [2, other(() => person && actions.giveTurn(chore, person))],
+      [1, other(() => person && actions.doneBy(chore, person))],
     ].map((choice) => [choice[0], choice]),
   );
   return edits;
@@ -202,6 +213,14 @@ export async function simulateSharing(seed) {
   if (homes.some(({ membership }) => membership.sharingLost || !membership.joinCode))
     return 'sharing did not resume';
   if (homes.some((home) => !isSameData(shown(home), shown(homes[0])))) return 'the phones disagree';
+  const saidMe = (person) =>
+    phones
+      .flatMap(({ app }) =>
+        app.state().settings.personId === person.id ? app.state().settings.deviceId : [],
+      )
+      .sort();
+  if (livePeople(homes[0]).some((person) => !isSameData(person.phones ?? [], saidMe(person))))
+    return 'a person has a phone, or none, by itself';
   const end = liveRecords(homes[0]);
   for (const [id, record] of undisturbed) {
     // A finished one-off is cleaned up as soon as a phone has let go of it.
