@@ -28,10 +28,10 @@ export class App {
   }
 
   /** With no `plan`, as a fresh install. `time: null` leaves the real clock. */
-  async launch(plan, { time = at(TODAY), settings } = {}) {
+  async launch(plan, { time = at(TODAY), settings, people } = {}) {
     if (time) await this.page.clock.install({ time });
     this.hasClock ||= Boolean(time);
-    if (plan) await this.store(storedEntries(homeRecords(plan), settings));
+    if (plan) await this.store(storedEntries({ ...homeRecords(plan), people }, settings));
     await this.page.goto(this.url);
   }
 

@@ -1,3 +1,5 @@
+import { aPerson } from '../../test-support/records.js';
+
 const LONG_DUE = { dueDate: '2020-01-06', lastDoneAt: '2019-12-30T14:00:00.000Z' };
 const DONE = { dueDate: '2199-01-13', prevDueDate: '2020-01-06', lastDoneAt: '2020-01-06T14:00:00.000Z' };
 const due = (...names) => names.map((name) => ({ name, ...LONG_DUE }));
@@ -16,6 +18,11 @@ const HOME = {
 };
 
 const BACKLOG = { Kitchen: due(...'ABCDEFGHIJKLMNOPQRSTUVWX') };
+
+const WITH_PEOPLE = {
+  home: { Kitchen: [{ name: 'Mop', ...LONG_DUE, who: ['sam', 'kit'] }] },
+  people: ['Sam', 'Kit'].map((name) => aPerson({ id: name.toLowerCase(), name })),
+};
 
 const IN_KITCHEN = ['Kitchen, '];
 const EDITOR = [...IN_KITCHEN, 'Edit Mop, '];
@@ -50,6 +57,15 @@ export const PLACES = {
   'Delete chore': { path: [...EDITOR, 'Delete'] },
   'Discard changes': { path: [...EDITOR, ['Note', 'Gloves'], 'Backdrop'] },
   Settings: { path: ['Settings'] },
+  'Which one are you': { ...WITH_PEOPLE, path: [], only: /^(Sam|Not now)/ },
+  People: { ...WITH_PEOPLE, path: ['Settings', 'People'], only: /^(Sam|Add person)/ },
+  Person: { ...WITH_PEOPLE, path: ['Settings', 'People', 'Sam'] },
+  'Whose chores': { ...WITH_PEOPLE, path: ['1 chore due today'], only: /^(Mine|Kit)/ },
+  'Give turn': {
+    ...WITH_PEOPLE,
+    path: [...IN_KITCHEN, { hold: 'Edit Mop, ' }, 'Give this turn'],
+    only: /^Kit/,
+  },
   'Recently deleted': {
     home: { Hall: [{ name: 'Mat', deleted: true, updatedAt: '2199-01-01T00:00:00.000Z' }] },
     path: ['Settings', 'Recently deleted', 'Mat, '],

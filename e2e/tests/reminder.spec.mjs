@@ -90,7 +90,7 @@ test.describe('with permission', () => {
     test('times are told that way', async ({ app }) => {
       await app.launch({ Kitchen: ['Mop'] }, { settings: { reminderEnabled: true, reminderTime: '19:30' } });
       await app.openTab('Settings');
-      await expect(app.page.getByText('Next reminder: Wed 6 Jan, 7:30 PM')).toBeVisible();
+      await expect(app.page.getByText('Next reminder: Wed, Jan 6, 7:30 PM')).toBeVisible();
     });
   });
 

@@ -1,5 +1,6 @@
 import {
   aChore,
+  aPerson,
   homeRecords,
   nextId,
   numbered,
@@ -40,17 +41,19 @@ test('a well-used home at the stated limits fits, with 1,000 tombstones too', as
   );
 });
 
-test('so does one that eight phones have used for years, with all that is left of old deletions', async ({
+test('so does one that eight people have taken in turns for years, with all that is left of old deletions', async ({
   app,
 }) => {
   const home = aFullHome();
+  const people = numbered(8, 'Person').map((name) => aPerson({ name }));
+  const who = people.map(({ id }) => id);
   const stamp = Date.parse(updatedAt);
   const purged = home.chores.map(() => [
     nextId(),
     { deletions: [[stamp, 0, { lastMove: stamp }]], devices: [nextId()] },
   ]);
   await expectTickIsKept(app, [
-    ...storedEntries({ ...home, chores: home.chores.map((chore) => wellUsed(chore, 8)) }),
+    ...storedEntries({ ...home, people, chores: home.chores.map((chore) => wellUsed({ ...chore, who }, 8)) }),
     ['rbc/home/test/purged', JSON.stringify(purged)],
   ]);
 });

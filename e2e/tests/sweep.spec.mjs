@@ -61,7 +61,7 @@ async function outcome({ page }) {
   return [...stored, ...shown]
     .map((line) =>
       line.replace(
-        /[\da-f-]{36}|home\/\w+|"(slot|mark)":"[\w-]+"|"remoteVersion":\d+|T[\d:.]+Z|\d{13}|"rank":-?\d+|\b[A-Z2-9]{8}\b|at \d+:\d+/g,
+        /[\da-f-]{36}|home\/\w+|"(slot|mark)":"[\w-]+"|"remoteVersion":\d+|T[\d:.]+Z|\d{13}|"origin":\[[\d,-]+\]|\b[A-Z2-9]{8}\b|at \d+:\d+/g,
         '*',
       ),
     )
@@ -112,7 +112,9 @@ for (const size of SIZES) {
       { tag: '@long' },
       async ({ newApp }) => {
         test.setTimeout(600_000);
-        const entries = place.home ? storedEntries(homeRecords(place.home), place.settings) : [];
+        const entries = place.home
+          ? storedEntries({ ...homeRecords(place.home), people: place.people }, place.settings)
+          : [];
         const visitors = await Promise.all(
           [null, ...RUNS].map(() => visitor(newApp, size, entries, place.path)),
         );
