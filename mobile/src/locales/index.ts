@@ -1,5 +1,5 @@
 import { I18n } from 'i18n-js';
-import { en } from './en';
+import { en } from './languages/en';
 
 type Paths<T> = {
   [K in keyof T & string]: T[K] extends string | { other: string } ? K : `${K}.${Paths<T[K]>}`;
