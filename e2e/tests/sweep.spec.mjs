@@ -128,7 +128,7 @@ for (const size of SIZES) {
         expect(controls.length).toBeGreaterThan(0);
 
         for (const [index, { name, role }] of controls.entries()) {
-          const toggles = role === 'switch' || (role === 'checkbox' && title === 'Suggestions');
+          const toggles = role === 'switch' || (role === 'checkbox' && ['Suggestions', 'Recently deleted'].includes(title));
           const steps = name.startsWith('Move ');
           await Promise.all([
             toggles || steps ? once.tap(name, SLOW_SECOND_TAP_MS) : once.tap(name),
