@@ -3,13 +3,16 @@ import { Offer } from '@/components/ui/Offer';
 import { Remark } from '@/components/ui/Remark';
 import { useServices } from '@/context/ServicesContext';
 import { t } from '@/locales';
+import { later } from '../later';
 import { useSpread } from './useSpread';
+
+const WeekdaysField = later('WeekdaysField');
 
 const AFTER_FIRST_FRAME_MS = 50;
 
 export function SpreadOffer({ home, today }: { home: Home; today: Day }) {
   const { actions } = useServices();
-  const { plan, askToSpread } = useSpread(home, today, AFTER_FIRST_FRAME_MS);
+  const { plan, askToSpread } = useSpread(home, today, AFTER_FIRST_FRAME_MS, WeekdaysField);
   return (
     <Offer
       title={t('spread.offerTitle')}

@@ -1,14 +1,15 @@
 import { type Day, type Home, planSpread, type SpreadPlan, WEEKDAYS } from '@room-based-chore/core';
-import { useEffect, useState } from 'react';
+import { type ComponentProps, type ComponentType, useEffect, useState } from 'react';
+import type { WeekdaysField } from '@/components/forms/WeekdaysField';
 import { useAppState, useServices } from '@/context/ServicesContext';
 import { useSheets } from '@/context/SheetContext';
 import { t } from '@/locales';
-import { later } from '../later';
 
-const WeekdaysField = later('WeekdaysField');
+/** The caller brings it, since the first screen must not wait for it to load. */
+type DaysField = ComponentType<ComponentProps<typeof WeekdaysField>>;
 
 /** What Spread out would do, worked out `delayMs` after the screen has shown the home, and how to ask for it. */
-export function useSpread(home: Home | null, today: Day, delayMs: number) {
+export function useSpread(home: Home | null, today: Day, delayMs: number, Days: DaysField) {
   const { actions } = useServices();
   const remembered = useAppState(({ settings }) => settings.spreadWeekdays) ?? WEEKDAYS;
   const { ask } = useSheets();
@@ -30,7 +31,7 @@ export function useSpread(home: Home | null, today: Day, delayMs: number) {
     ask({
       title: t('spread.question', { count: leaving.length }),
       message: t('spread.explanation', { staying }),
-      fields: <WeekdaysField label={t('spread.days')} value={weekdays} onChange={changeDays} />,
+      fields: <Days label={t('spread.days')} value={weekdays} onChange={changeDays} />,
       confirmLabel: t('spread.action'),
       isHarmless: true,
       onConfirm: actions.spreadOut,

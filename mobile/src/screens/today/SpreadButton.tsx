@@ -1,3 +1,4 @@
+import { WeekdaysField } from '@/components/forms/WeekdaysField';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
@@ -9,7 +10,7 @@ import { useSpread } from '../rooms/useSpread';
 /** Shown whenever spreading would move anything. */
 export function SpreadButton() {
   const { home, today } = useTrailingState();
-  const { plan, askToSpread } = useSpread(home, today, timing.strike * 1.5);
+  const { plan, askToSpread } = useSpread(home, today, timing.strike * 1.5, WeekdaysField);
   if (!plan?.leaving.length) return null;
   return (
     <Tappable onPress={askToSpread} style={styles.button}>
