@@ -178,7 +178,9 @@ describe('suggestions', () => {
   test('one that the room has is hidden, however it was typed', () => {
     const home = homeOf({ Kitchen: ['WASH  the dishes', 'Empty the toaster’s crumb-tray'] });
     const offered = suggestionsFor(home, named(home.rooms, 'Kitchen'), TODAY);
-    const hidden = SUGGESTIONS.filter((idea) => idea.roomType === 'kitchen' && !offered.includes(idea));
+    const hidden = SUGGESTIONS.filter(
+      (idea) => idea.roomType === 'kitchen' && !offered.some(({ id }) => id === idea.id),
+    );
     expect(hidden.map(({ name }) => name)).toEqual(['Wash the dishes', "Empty the toaster's crumb tray"]);
   });
 });

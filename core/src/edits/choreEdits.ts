@@ -107,9 +107,12 @@ export function withEdits(home: Home, chore: Chore, edited: Partial<ChoreDraft>,
   const scheduled = dueDate
     ? chooseDate(chore, wanted, dueDate, author)
     : reschedule(chore, wanted, author, dueOn(home, chore));
-  // An idea that has been given a date is the user's own chore from then on.
-  const suggestionId = dueDate && dueDate !== chore.dueDate ? null : chore.suggestionId;
-  const fields = changedFields(chore, { name: wanted.name, note: wanted.note, suggestionId });
+  const isIdeaDated = chore.suggestionId !== null && dueDate && dueDate !== chore.dueDate;
+  const fields = changedFields(chore, {
+    name: wanted.name,
+    note: wanted.note,
+    ...(isIdeaDated && { hasOwnDate: true }),
+  });
   const next = revise(
     'chores',
     who && !isSameData(who, takerIdsOf(home, chore)) ? withWho(scheduled, who, author) : scheduled,

@@ -28,7 +28,7 @@ function delaysFor(chore: Chore, today: Day, weekdays: readonly number[]): numbe
 /** A monthly or yearly idea has a day only by chance. One that the user wrote or gave a date has it for a reason. */
 const hasFreeDay = (chore: Chore) =>
   (countsInMonths(chore.recurrence)
-    ? chore.suggestionId !== null
+    ? chore.suggestionId !== null && !chore.hasOwnDate
     : chore.recurrence !== 'once' && periodOf(chore) > 1) && !hasSetDays(rhythmOf(chore));
 
 export interface SpreadPlan {

@@ -104,6 +104,8 @@ export const choreSchema = recordSchemaOf({
   /** Whose it is. Several take turns. Phones that were apart can have added more people than the limit. */
   who: z.optional(z.array(personIdSchema).check(z.maxLength(4 * LIMITS.people))),
   suggestionId: z.nullable(textSchema(100)),
+  /** An idea that the user has given a date. */
+  hasOwnDate: z.optional(z.boolean()),
   deleted: z.boolean(),
 });
 
@@ -117,6 +119,8 @@ export const settingsSchema = z.object({
   /** Who this device's user is, and the household in which they were last asked. */
   personId: z.optional(personIdSchema),
   askedInHousehold: z.optional(z.string()),
+  /** Without it, the device's. */
+  language: z.optional(z.string()),
   installHintSeen: z.optional(z.boolean()),
   deviceId: z.guid(),
 });

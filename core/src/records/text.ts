@@ -1,8 +1,16 @@
 // Made on first use, since that loads the system's language data, and the first screen sorts no names.
 let collator: Intl.Collator | undefined;
 
+let language = 'en';
+
+/** Names are sorted and matched by this language's rules. Nothing that devices must agree on depends on it. */
+export function setNameLanguage(tag: string): void {
+  language = tag;
+  collator = undefined;
+}
+
 export const compareNames = (a: string, b: string): number =>
-  (collator ??= new Intl.Collator(undefined, { sensitivity: 'accent', numeric: true })).compare(a, b);
+  (collator ??= new Intl.Collator(language, { sensitivity: 'accent', numeric: true })).compare(a, b);
 
 /** For ids, days and instants, whose order is their code units' order on every device. */
 export const compareCodeUnits = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
@@ -27,5 +35,5 @@ export const nameKey = (name: string): string =>
     .normalize('NFKC')
     .replace(/[\s\u200B\u2010-\u2015-]+/g, '')
     .replace(/[‘’]/g, "'")
-    .toUpperCase()
-    .toLowerCase();
+    .toLocaleUpperCase(language)
+    .toLocaleLowerCase(language);
