@@ -25,7 +25,7 @@ const sized = (
 export const type = {
   screenTitle: sized(30, 36, '700', undefined, 1.4),
   pageTitle: sized(28, 34, '700', SERIF, 1.3),
-  pageHeading: sized(22, 28, '700', SERIF, 1.5),
+  pageHeading: sized(22, 28, '700', SERIF, 1.4),
   pageSection: sized(15, 20, '700', SERIF, 2),
   pageStatus: sized(14, 19, '400', undefined, 1.4),
   heading: sized(20, 26, '700', undefined, 1.5),

@@ -1,13 +1,14 @@
 import type { Day, Home } from '@room-based-chore/core';
 import { StyleSheet, View } from 'react-native';
 import { useTrailingState } from '@/context/ServicesContext';
-import { space, type Tints } from '@/theme';
+import { space, type Tints, type, useTextScale } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { useBoxColumn } from './boxSize';
 import { BINDING } from './metrics';
 
 const LONG_NAME = 14;
+const STATUS_LINE = 19;
 
 interface Props {
   icon: IconName;
@@ -19,15 +20,23 @@ interface Props {
 
 function Status({ status }: Pick<Props, 'status'>) {
   const { home, today } = useTrailingState();
-  // On one line, so that a tick never moves the page.
+  // Its height is set, so that a tick never moves the page. Large text needs a second line.
+  const scale = Math.min(useTextScale(), type.pageStatus.mostScale ?? Infinity);
+  const lines = scale > 1.1 ? 2 : 1;
   return (
-    <AppText variant="pageStatus" tone="grey" numberOfLines={1}>
+    <AppText
+      variant="pageStatus"
+      tone="grey"
+      numberOfLines={lines}
+      style={{ minHeight: lines * STATUS_LINE * scale }}
+    >
       {home && status(home, today)}
     </AppText>
   );
 }
 
 export function PageTitle({ icon, title, tints, status }: Props) {
+  const isLong = title.length * Math.min(useTextScale(), type.pageTitle.mostScale ?? Infinity) > LONG_NAME;
   return (
     <View style={styles.head}>
       <View style={[styles.rule, { backgroundColor: tints.heavyRule }]} />
@@ -35,7 +44,7 @@ export function PageTitle({ icon, title, tints, status }: Props) {
         <Icon name={icon} size={29} color={tints.accent} />
       </View>
       <View style={styles.text}>
-        <AppText variant={title.length > LONG_NAME ? 'pageHeading' : 'pageTitle'} role="heading">
+        <AppText variant={isLong ? 'pageHeading' : 'pageTitle'} role="heading">
           {title}
         </AppText>
         <Status status={status} />

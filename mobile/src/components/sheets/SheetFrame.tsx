@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
   foot: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, minWidth: '40%' },
+  button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });

@@ -30,7 +30,7 @@ export function UndoBar({ isVisible, isOnNotebook }: { isVisible: boolean; isOnN
                 {text.title}
               </AppText>
               {text.detail && (
-                <AppText variant="toastDetail" color={colors.onToast} numberOfLines={2}>
+                <AppText variant="toastDetail" color={colors.onToast} numberOfLines={3}>
                   {text.detail}
                 </AppText>
               )}
@@ -63,11 +63,15 @@ const styles = StyleSheet.create({
   bar: {
     flexGrow: 1,
     flexDirection: 'row',
+    // A long word for Undo goes under the message on a narrow phone.
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: radius.field,
     ...shadow.floating,
   },
   // The name and two lines of detail are exactly as tall as the + beside them.
-  message: { flex: 1, paddingLeft: space.sm, paddingVertical: 2 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 104, paddingLeft: space.sm, paddingVertical: 2 },
   undo: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: space.xs, paddingRight: space.sm },
 });
