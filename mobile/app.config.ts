@@ -61,7 +61,7 @@ const config: ExpoConfig = {
     ],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-background-task',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'en-US', 'de', 'es', 'fr', 'tr'] }],
   ],
 };
 

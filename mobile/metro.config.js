@@ -7,10 +7,10 @@ const config = getDefaultConfig(__dirname);
 const UNUSED_PARTS = [
   // Messages in other languages, JSON Schema, and compiling or serialising schemas.
   { from: /[\\/]zod[\\/]/, name: /locales\/index|json-schema|\/(compile|serialize|deserialize)\.js/ },
-  // Formatting numbers and durations, and every language's plurals.
+  // Formatting numbers and dates, and every language's plurals.
   {
     from: /[\\/]i18n-js[\\/]/,
-    name: /^(bignumber\.js|make-plural|lodash\/(camelCase|range|repeat|sortBy))$/,
+    name: /^(bignumber\.js|make-plural|lodash\/(range|repeat|sortBy))$|^\.\/(\w+Number|numberTo\w+|camelCaseKeys|parseDate|strftime|timeAgoInWords)$/,
   },
 ];
 

@@ -40,3 +40,5 @@ export function useTrailingState(): AppState {
   }, [store]);
   return state;
 }
+
+export const useLanguage = () => useAppState((state) => state.language ?? 'en');

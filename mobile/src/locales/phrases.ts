@@ -13,7 +13,7 @@ import {
   type RoomSummary,
   ticksOf,
 } from '@room-based-chore/core';
-import { t } from '.';
+import { capitalised, localeTag, t } from '.';
 import { datesAlike, dayName } from './dates';
 import { doerName } from './people';
 import { nthWeekdayText, weekdaysText } from './setDays';
@@ -29,9 +29,7 @@ export const periodText = ({
   recurrence,
   interval: count,
 }: Pick<Chore, 'recurrence' | 'interval'>): string =>
-  recurrence === 'once' || count === 1
-    ? t(`recurrence.${recurrence}`)
-    : t('rhythm', { count, unit: t(`unit.${recurrence}`, { count }) });
+  recurrence === 'once' || count === 1 ? t(`recurrence.${recurrence}`) : t(`every.${recurrence}`, { count });
 
 export const roomStatus = (summary: RoomSummary | undefined, today: Day): string =>
   summary?.pausedUntil
@@ -55,7 +53,7 @@ export function rhythmText(chore: Chore, week: number[]): string {
   if (nthWeekday) return nthWeekdayText(nthWeekday, interval);
   if (!weekdays) return periodText(chore);
   const days = weekdaysText(weekdays, week);
-  return interval === 1 ? days : t('rhythmOnWeekdays', { rhythm: periodText(chore), weekdays: days });
+  return interval === 1 ? capitalised(days) : t('rhythmOnWeekdays', { count: interval, weekdays: days });
 }
 
 /** The first few names, and how many more there are. */
@@ -71,7 +69,7 @@ export function reminderText({ dueCount, roomNames }: PlannedReminder): { title:
 export const problemText = (problem: Problem | undefined): string | undefined =>
   problem &&
   t(`problem.${problem.kind}`, {
-    limit: (problem.limit ?? 0).toLocaleString('en'),
+    limit: (problem.limit ?? 0).toLocaleString(`${localeTag()}-u-nu-latn`),
     firstYear: LIMITS.firstYear,
     lastYear: LIMITS.lastYear,
   });

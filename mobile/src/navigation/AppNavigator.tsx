@@ -18,6 +18,7 @@ import { later, useLaterParts } from '@/screens/later';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { RoomsScreen } from '@/screens/rooms/RoomsScreen';
 import { linkingFor } from './addresses';
+import { inLanguage } from './inLanguage';
 import { PillTabBar } from './PillTabBar';
 import { MINE, type StackRoutes, type TabRoutes } from './routes';
 import { SheetRoute } from './SheetRoute';
@@ -26,12 +27,14 @@ import { useSheetHistory } from './useSheetHistory';
 // Phones do this by default. Without it, the web leaves the hidden tab within reach of the keyboard.
 if (Platform.OS === 'web') enableScreens();
 
-const RoomScreen = later('RoomScreen');
-const TodayScreen = later('TodayScreen');
+const Onboarding = inLanguage(OnboardingScreen);
+const Rooms = inLanguage(RoomsScreen);
+const RoomScreen = inLanguage(later('RoomScreen'));
+const TodayScreen = inLanguage(later('TodayScreen'));
 const SettingsScreen = later('SettingsScreen');
-const ShareScreen = later('ShareScreen');
-const JoinScreen = later('JoinScreen');
-const UndoToast = later('UndoToast');
+const ShareScreen = inLanguage(later('ShareScreen'));
+const JoinScreen = inLanguage(later('JoinScreen'));
+const UndoToast = inLanguage(later('UndoToast'));
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -45,7 +48,7 @@ const UNSEEN = {
 function Tabs() {
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <PillTabBar {...props} />}>
-      <Tab.Screen name="Rooms" component={RoomsScreen} />
+      <Tab.Screen name="Rooms" component={Rooms} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
@@ -106,7 +109,7 @@ export function AppNavigator() {
                 <Stack.Screen name="Share" component={ShareScreen} />
               </>
             ) : (
-              <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+              <Stack.Screen name="Onboarding" component={Onboarding} />
             )}
             <Stack.Screen name="Join" component={JoinScreen} />
             <Stack.Screen name="Sheet" component={SheetRoute} options={UNSEEN} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
+import { useLanguage } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { t } from '@/locales';
 import { radius, shadow, space } from '@/theme';
@@ -14,6 +15,7 @@ const TABS = [
 
 export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors, brand, isDark } = useTheme();
+  useLanguage();
 
   function press(name: string) {
     const target = state.routes.find((route) => route.name === name)?.key;

@@ -11,6 +11,8 @@ import { TroubleScreen } from '@/screens/trouble/TroubleScreen';
 import { runWhileShown } from '@/services/lifecycle';
 import { AppNavigator } from './AppNavigator';
 
+const RETRY_MS = 2000;
+
 const SheetHost = later('SheetHost');
 
 function OpenHome() {
@@ -42,7 +44,13 @@ export function Shell() {
   const { open } = useServices();
   const phase = useAppState((state) => state.phase);
 
-  useEffect(() => void open(), [open]);
+  // It fails only where a browser could not fetch the phrases, without which there is nothing to show.
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const keepTrying = () => void open().catch(() => (timer = setTimeout(keepTrying, RETRY_MS)));
+    keepTrying();
+    return () => clearTimeout(timer);
+  }, [open]);
 
   if (phase === 'opening') return null;
   if (phase === 'ready') return <OpenHome />;

@@ -12,12 +12,12 @@ const loaded = createStore<Parts | null>(() => null);
 
 /** Loads the rest of the app as soon as the first screen has been painted. */
 export function useLaterParts(): void {
-  const { prepareNetwork } = useServices();
+  const { language, prepareNetwork } = useServices();
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const load = () =>
-      import('./laterParts')
-        .then(async (parts) => {
+      Promise.all([import('./laterParts'), language.follow()])
+        .then(async ([parts]) => {
           loaded.setState(parts, true);
           await prepareNetwork();
           parts.keepAppOffline();
@@ -28,7 +28,7 @@ export function useLaterParts(): void {
       cancel();
       clearTimeout(timer);
     };
-  }, [prepareNetwork]);
+  }, [language, prepareNetwork]);
 }
 
 /** Draws nothing until its part has come. `React.lazy` would hold back even a loaded one for 300 ms. */

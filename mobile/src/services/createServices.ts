@@ -2,6 +2,7 @@ import { loadHttp } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
 import { createActions } from './actions';
 import { createBackups } from './backup/backups';
+import { createLanguage, type DeviceLocales } from './language';
 import { createReminders } from './reminders/reminders';
 import type { Notifier } from './reminders/scheduler';
 import type { ClockAndIds } from './state';
@@ -15,6 +16,7 @@ import { createSync } from './sync/sync';
 interface Device extends ClockAndIds {
   storage: KeyValueStorage;
   notifier: Notifier;
+  locales(): DeviceLocales;
   /** Whether someone may be looking. On Android a background task also wakes the timers of a screen that nobody sees. */
   isInFront(): boolean;
   /** Null in a build with no server address. */
@@ -25,7 +27,8 @@ interface Device extends ClockAndIds {
 /** The whole app below its screens. It sets no timers, which stop when a phone app is in the background. */
 export function createServices(device: Device) {
   const store = createAppStore(device);
-  const persistence = createPersistence(store, device.storage, device);
+  const language = createLanguage(store, device.locales);
+  const persistence = createPersistence(store, device.storage, device, language.speak);
   const actions = createActions(store, device);
   const reminders = createReminders(store, device.notifier, device, persistence.flush);
   const sync = createSync(store, device.api, device, persistence.flush);
@@ -41,6 +44,7 @@ export function createServices(device: Device) {
   async function workInBackground(): Promise<boolean> {
     await open();
     await sync.run();
+    await language.follow();
     await reminders.replan();
     const saved = await persistence.flush();
     const { phase, reminderFailed } = store.getState();
@@ -50,6 +54,7 @@ export function createServices(device: Device) {
   return {
     store,
     actions,
+    language,
     persistence,
     reminders,
     sync,

@@ -2,18 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { serverAddress } from '@/api/address';
 import { createHouseholdsApi } from '@/api/households';
-import { setRegion } from '@/locales';
 import { createServices, type Services } from './createServices';
 import { deviceLocales } from './device/locales';
 import { newId } from './device/newId';
 import { notifier } from './reminders/notifier';
 
 export function createDeviceServices(): Services {
-  setRegion(deviceLocales().region);
   const address = serverAddress();
   return createServices({
     storage: AsyncStorage,
     notifier,
+    locales: deviceLocales,
     isInFront: () => AppState.currentState !== 'background',
     api: address === null ? null : createHouseholdsApi(address),
     serverAddress: address,

@@ -10,13 +10,21 @@ import { createPolling } from './sync/polling';
 /** Long enough for the tap's own frame to be painted first. */
 const AFTER_CHANGE_MS = 60;
 /** The last two hold back a finished one-off's deletion. */
-const FOLLOWED = ['home', 'settings', 'today', 'revocations', 'lastAction', 'openChoreId'] as const;
+const FOLLOWED = [
+  'home',
+  'settings',
+  'language',
+  'today',
+  'revocations',
+  'lastAction',
+  'openChoreId',
+] as const;
 const HEARTBEAT_MS = 1000;
 const BEATS_BETWEEN_RETRIES = 5;
 
 /** Decides when the services run, for as long as there is a screen. Returns how to stop. */
 export function runWhileShown(services: Services): () => void {
-  const { store, actions, persistence, reminders, sync } = services;
+  const { store, actions, language, persistence, reminders, sync } = services;
   let isRunning = true;
   const isInFront = () => isRunning && services.isInFront();
   const polling = createPolling(
@@ -26,6 +34,9 @@ export function runWhileShown(services: Services): () => void {
   );
   let afterChange: ReturnType<typeof setTimeout> | undefined;
   let beats = 0;
+
+  /** A browser may fail to fetch it, and the heartbeat then tries again. */
+  const followLanguage = () => language.follow().catch(() => undefined);
 
   function followChanges() {
     actions.catchUpWithClock();
@@ -54,18 +65,21 @@ export function runWhileShown(services: Services): () => void {
     const isRetryBeat = ++beats % BEATS_BETWEEN_RETRIES === 0;
     if (dayOf(now) !== today) void readWhatWasMissed().then(actions.catchUpWithClock);
     if (scheduled.some(({ at }) => at <= now) || (reminderFailed && isRetryBeat)) void reminders.replan();
+    if (isRetryBeat) void followLanguage();
     if (saveFailed && isRetryBeat) void persistence.flush();
   }
 
   const stopFollowing = store.subscribe((state, previous) => {
     const hasChanged = FOLLOWED.some((part) => state[part] !== previous[part]);
     if (hasChanged) afterChange ??= setTimeout(followChanges, AFTER_CHANGE_MS);
+    if (state.settings.language !== previous.settings.language) void followLanguage();
     if (state.home && !previous.home) keepStorage();
     if (state.settings.reminderEnabled !== previous.settings.reminderEnabled)
       setBackgroundWork(state.settings.reminderEnabled);
   });
 
   const appStateChanges = NativeAppState.addEventListener('change', (status) => {
+    if (status === 'active') void followLanguage();
     if (status === 'active') void readWhatWasMissed().then(comeToFront);
     if (status !== 'background') return;
     polling.pause();

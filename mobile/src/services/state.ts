@@ -13,6 +13,7 @@ import {
 } from '@room-based-chore/core';
 import * as z from 'zod/mini';
 import type { FailureKind } from '@/api/client';
+import type { LanguageCode } from '@/locales/languageList';
 import type { ReminderPermission, ScheduledReminder } from './reminders/scheduler';
 
 /** A share to take off the server, and to keep off it. It has no code if the reply to sharing never came. */
@@ -46,6 +47,8 @@ export type Refusal = 'invalid' | 'full';
 
 export interface AppState extends StoredState {
   phase: 'opening' | 'ready' | 'unreadable' | 'tooNew';
+  /** Null until its phrases have been loaded. */
+  language: LanguageCode | null;
   today: Day;
   lastAction: Undoable | null;
   /** The chore whose editor or menu is open. */

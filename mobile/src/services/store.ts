@@ -43,6 +43,7 @@ export function createAppStore(device: ClockAndIds) {
   const { getState, getInitialState, subscribe, setState } = createStore<AppState>(() => ({
     ...blankStoredState(device.newId()),
     phase: 'opening',
+    language: null,
     today: dayOf(device.now()),
     lastAction: null,
     openChoreId: null,

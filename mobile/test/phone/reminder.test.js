@@ -82,12 +82,12 @@ test('ticks made just after a reminder correct the count that will repeat', asyn
 });
 
 test.each([
-  [true, 'Next reminder: Thu 7 Jan, 9:00 AM · 2 chores due'],
+  [true, 'Next reminder: Thu 7 Jan, 9:00 am · 2 chores due'],
   [false, NOTICE],
 ])('the offer says what came of it when the prompt is answered %s', async (answer, outcome) => {
   Object.assign(system, { answersPrompt: answer, uses24hourClock: false });
   await openApp(TWO_DUE, { settings: { reminderOffered: false } });
-  expect(screen.getByText(/One reminder at 9:00 AM/)).toBeOnTheScreen();
+  expect(screen.getByText(/One reminder at 9:00 am/)).toBeOnTheScreen();
   await press('Remind me');
   expect(screen.getByText(outcome)).toBeOnTheScreen();
   await press('Dismiss');

@@ -18,9 +18,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { nextId } from '../../../test-support/records';
 import { serverAddress } from '../../src/api/address';
 import { TapGuardProvider } from '../../src/components/taps/useTap';
-import * as phrases from '../../src/locales/phrases';
+import { ServicesContext } from '../../src/context/ServicesContext';
+import * as smallPrint from '../../src/screens/chores/smallPrint';
 import { PillTabBar } from '../../src/navigation/PillTabBar';
 import { createServices } from '../../src/services/createServices';
+import { deviceLocales } from '../../src/services/device/locales';
 import { notifier } from '../../src/services/reminders/notifier';
 import { directServer } from '../support/directApi';
 import { createDeviceServices } from '../../src/services/deviceServices';
@@ -30,6 +32,7 @@ const servicesWith = (api) =>
   createServices({
     storage: AsyncStorage,
     notifier,
+    locales: deviceLocales,
     api,
     isInFront: createDeviceServices().isInFront,
     now: () => new Date(),
@@ -192,9 +195,11 @@ test('the tab bar emits tabPress, and obeys a listener that prevents it', () => 
   const routes = ['Rooms', 'Settings'].map((name) => ({ name, key: `${name}-key` }));
   const state = { index: 0, routes, routeNames: ['Rooms', 'Settings'] };
   render(
-    <TapGuardProvider>
-      <PillTabBar state={state} navigation={navigation} insets={{ bottom: 0 }} />
-    </TapGuardProvider>,
+    <ServicesContext value={servicesWith(null)}>
+      <TapGuardProvider>
+        <PillTabBar state={state} navigation={navigation} insets={{ bottom: 0 }} />
+      </TapGuardProvider>
+    </ServicesContext>,
   );
   fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   expect([navigation.emit.mock.calls, navigation.navigate.mock.calls]).toMatchObject([
@@ -253,7 +258,7 @@ test('failed read: a message with a retry, and never onboarding', async () => {
 test('a crash while drawing offers a way back', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   await openApp({ Kitchen: ['Mop'] });
-  jest.spyOn(phrases, 'scheduleOf').mockImplementation(() => {
+  jest.spyOn(smallPrint, 'smallPrintOf').mockImplementation(() => {
     throw new Error('Broken');
   });
   await press(/^Kitchen,/);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { numbered } from '../../../test-support/records';
-import * as phrases from '../../src/locales/phrases';
+import * as smallPrint from '../../src/screens/chores/smallPrint';
 import { box, button, leaveAndReturn, openApp, press, tap, wait } from './phone';
 
 const topOf = (element) => StyleSheet.flatten(element.props.style)?.top ?? topOf(element.parent);
@@ -52,9 +52,9 @@ test.each([
 
 test('a tick draws its own row again and no other', async () => {
   await openKitchen(numbered(500));
-  const describeRow = jest.spyOn(phrases, 'scheduleOf');
+  const describeRow = jest.spyOn(smallPrint, 'smallPrintOf');
   await tap(box('Chore 3'), 10);
-  expect(new Set(describeRow.mock.calls.map(([chore]) => chore.name))).toEqual(new Set(['Chore 3']));
+  expect(new Set(describeRow.mock.calls.map(([, chore]) => chore.name))).toEqual(new Set(['Chore 3']));
 });
 
 test('with the app left open, a chore is back at midnight', async () => {

@@ -1,6 +1,7 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { LANGUAGE_CODES } from '../../src/locales/languageList';
 
 const mobile = join(__dirname, '../..');
 let config, android, ios;
@@ -95,4 +96,9 @@ describe('building for a phone', () => {
       stderr: expect.stringContaining('https://'),
     });
   });
+});
+
+test('the system offers each language for the app alone', () => {
+  expect([...ios.infoPlist.CFBundleLocalizations].sort()).toEqual([...LANGUAGE_CODES].sort());
+  expect(android.manifest.manifest.application[0].$).toHaveProperty('android:localeConfig');
 });

@@ -43,6 +43,7 @@ export async function launch(device, create = createServices) {
   const services = create({
     storage: fakeStorage(),
     notifier: fakeNotifier(),
+    locales: () => ({ tags: ['en-GB'], region: 'GB' }),
     isInFront: () => true,
     api: null,
     now: () => new Date('2027-01-06T10:00Z'),

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { dayOf, instantOfTime, noonOf, timeOf } from '@room-based-chore/core';
 import { Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
+import { localeTag } from '@/locales';
 import { fullDate, timeOfDay } from '@/locales/dates';
 import { uses24HourClock } from '@/services/device/hourCycle';
 import { GuardedInput } from '../taps/GuardedInput';
@@ -26,10 +27,17 @@ export function DateTimeInput({ mode, label, value, onChange, style }: DateTimeI
     onValueChange: (_event: unknown, picked: Date) => onChange(isDate ? dayOf(picked) : timeOf(picked)),
   };
 
+  // A time is left to the system, since a locale would override the user's 12- or 24-hour clock.
   if (Platform.OS === 'ios') {
     return (
       <GuardedInput style={styles.compact}>
-        <DateTimePicker {...picker} display="compact" accentColor={brand.accent} accessibilityLabel={label} />
+        <DateTimePicker
+          {...picker}
+          display="compact"
+          locale={isDate ? localeTag() : undefined}
+          accentColor={brand.accent}
+          accessibilityLabel={label}
+        />
       </GuardedInput>
     );
   }

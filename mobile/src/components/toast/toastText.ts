@@ -45,11 +45,7 @@ export function toastText({ kind, edits }: Undoable, home: Home, today: Day, per
     case 'tick':
       return saying(after.name, doer ? t('who.toastDoneBy', { name: doer }) : t('room.done'), back);
     case 'doneYesterday':
-      return saying(
-        after.name,
-        doer ? t('who.doneOnBy', { day: t('day.yesterday'), name: doer }) : t('room.doneYesterday'),
-        back,
-      );
+      return saying(after.name, doer ? t('who.yesterdayBy', { name: doer }) : t('room.doneYesterday'), back);
     case 'spread':
       return saying(
         t('spread.action'),

@@ -1,4 +1,4 @@
-export const en = {
+const en = {
   common: {
     andMore: '%{names} and %{count} more',
     back: 'Back',
@@ -118,8 +118,22 @@ export const en = {
     movedTo: 'Moved to %{room}',
   },
   recurrence: { once: 'Once', daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
-  rhythm: 'Every %{count} %{unit}',
-  weekdays: '%{weekday}s',
+  every: {
+    daily: 'Every %{count} days',
+    weekly: 'Every %{count} weeks',
+    monthly: 'Every %{count} months',
+    yearly: 'Every %{count} years',
+  },
+  /** As they are written inside a phrase. */
+  weekdays: {
+    mon: 'Mondays',
+    tue: 'Tuesdays',
+    wed: 'Wednesdays',
+    thu: 'Thursdays',
+    fri: 'Fridays',
+    sat: 'Saturdays',
+    sun: 'Sundays',
+  },
   weekdayRange: '%{first} to %{last}',
   nthWeekday: {
     first: 'First %{weekday}',
@@ -135,7 +149,7 @@ export const en = {
     fourth: 'Every %{count} months, fourth %{weekday}',
     last: 'Every %{count} months, last %{weekday}',
   },
-  rhythmOnWeekdays: '%{rhythm}, %{weekdays}',
+  rhythmOnWeekdays: 'Every %{count} weeks, %{weekdays}',
   unit: {
     daily: { one: 'day', other: 'days' },
     weekly: { one: 'week', other: 'weeks' },
@@ -148,7 +162,7 @@ export const en = {
     repeat: 'Repeat',
     every: 'Every',
     nextDue: 'Next due',
-    keepTo: 'Keep to %{weekday}s',
+    keepTo: 'Keep to %{weekdays}',
     keepToThese: 'Keep to these days',
     keepToNth: {
       first: 'Keep to the first %{weekday}',
@@ -219,6 +233,7 @@ export const en = {
     title: 'Settings',
     household: 'Household',
     householdName: 'Household name',
+    language: 'Language',
     privacy: 'Privacy',
     privacyNote:
       'Nothing is collected. No account, no ads, no tracking. Your rooms, chores and people’s names leave this device only while you share them.',
@@ -379,6 +394,7 @@ export const en = {
     give: 'Give this turn to…',
     doneBy: 'Done by…',
     wasDoneBy: 'done %{day} by %{name}',
+    yesterdayBy: 'Done yesterday by %{name}',
     doneOnBy: 'Done %{day} by %{name}',
     doneAtBy: 'Done %{day} at %{time} by %{name}',
     toastDoneBy: 'Done by %{name}',
@@ -469,4 +485,20 @@ export const en = {
     star: 'Star',
     sparkles: 'Sparkles',
   },
-} as const;
+};
+
+interface Plural {
+  /** For a language that words "none" in its own way. */
+  zero?: string;
+  one: string;
+  other: string;
+}
+
+type Translated<T> = {
+  [K in keyof T]: T[K] extends string ? string : T[K] extends Plural ? Plural : Translated<T[K]>;
+};
+
+/** What each language must have, no more and no less. */
+export type Phrases = Translated<typeof en>;
+
+export default en;

@@ -2,8 +2,7 @@ import { type Day, isSameData, nthWeekdaysOf, type Schedule, weekdayOf } from '@
 import { ToggleField } from '@/components/forms/ToggleField';
 import { WeekdaysField } from '@/components/forms/WeekdaysField';
 import { t } from '@/locales';
-import { weekdayName } from '@/locales/dates';
-import { keepToNthText } from '@/locales/setDays';
+import { everyWeekdayText, keepToNthText } from '@/locales/setDays';
 
 interface Props {
   schedule: Schedule;
@@ -18,7 +17,9 @@ function Weekly({ schedule: { weekdays }, day, onChange }: Props) {
     <>
       <ToggleField
         label={
-          others.length > 0 ? t('editor.keepToThese') : t('editor.keepTo', { weekday: weekdayName(first) })
+          others.length > 0
+            ? t('editor.keepToThese')
+            : t('editor.keepTo', { weekdays: everyWeekdayText(first) })
         }
         value={Boolean(weekdays)}
         onChange={(isOn) => onChange({ weekdays: isOn ? [first] : null })}

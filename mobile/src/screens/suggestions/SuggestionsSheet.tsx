@@ -11,14 +11,17 @@ import { problemText } from '@/locales/phrases';
 import { SuggestionRow } from './SuggestionRow';
 
 export function SuggestionsSheet({ roomId }: { roomId: string }) {
-  const { store, actions } = useServices();
+  const { store, actions, language } = useServices();
   const { close } = useSheets();
 
   // Read once, so that the list doesn't shift under a finger or empty itself as the sheet leaves.
   const [{ room, ideas }] = useState(() => {
     const { home, today } = store.getState();
     const found = home && findRoom(home, roomId);
-    return { room: found, ideas: home && found ? suggestionsFor(home, found, today) : [] };
+    return {
+      room: found,
+      ideas: home && found ? suggestionsFor(home, found, today, language.ideaNames()) : [],
+    };
   });
   const [picked, setPicked] = useState<Suggestion[]>([]);
   const [problems, setProblems] = useState<Problems | null>(null);

@@ -9,7 +9,7 @@ import {
   type TurnFilter,
   weekdayOf,
 } from '@room-based-chore/core';
-import { t } from '@/locales';
+import { capitalised, t } from '@/locales';
 import { namesText } from '@/locales/phrases';
 import { weekdayName } from '@/locales/dates';
 import { type Line, type PageSource, quietLine, section } from '../chores/page';
@@ -45,7 +45,8 @@ export const todayPage =
       ),
       ...section(heading('done', t('today.done')), doneToday.map(lineOf(false))),
       ...coming.flatMap(({ day, chores, back }) => {
-        const title = daysBetween(today, day) === 1 ? t('today.tomorrow') : weekdayName(weekdayOf(day));
+        const title =
+          daysBetween(today, day) === 1 ? t('today.tomorrow') : capitalised(weekdayName(weekdayOf(day)));
         const names = namesText(
           back.map(({ name }) => name),
           MOST_NAMED_BACK,

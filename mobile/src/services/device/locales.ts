@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
+import type { DeviceLocales } from '../language';
 
-/** The user's languages in order, as tags such as `de-CH`, and the device's region. */
-export function deviceLocales(): { tags: string[]; region: string | null } {
+export function deviceLocales(): DeviceLocales {
   const locales = getLocales();
   return { tags: locales.map(({ languageTag }) => languageTag), region: locales[0].regionCode };
 }

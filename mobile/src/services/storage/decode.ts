@@ -47,6 +47,9 @@ function decodeHome(slot: string, entries: Entries, read: Read, device: ClockAnd
   };
 }
 
+export const chosenLanguage = (entries: Entries): string | undefined =>
+  parseEntry(entries.get(KEYS.settings), settingsSchema)?.language;
+
 /** Opens all that can be read, and names the keys that can't. */
 export function decodeStored(
   entries: Entries,

@@ -2,7 +2,7 @@ import type { Home } from '@room-based-chore/core';
 import { oneAtATime } from '../oneAtATime';
 import type { ClockAndIds } from '../state';
 import { type AppStore, newSlot } from '../store';
-import { decodeStored } from './decode';
+import { chosenLanguage, decodeStored } from './decode';
 import { KEYS, type KeyValueStorage } from './format';
 import { LaterFormatError, migrate } from './migrations';
 import { readEntries, sameEntries } from './readEntries';
@@ -12,7 +12,12 @@ import { leftoverSteps, mendingSteps, migrationSteps, stepsBetween, trialSteps }
 export type Persistence = ReturnType<typeof createPersistence>;
 
 /** Fills the store from storage, then follows it and writes each change. */
-export function createPersistence(store: AppStore, storage: KeyValueStorage, device: ClockAndIds) {
+export function createPersistence(
+  store: AppStore,
+  storage: KeyValueStorage,
+  device: ClockAndIds,
+  speak: (chosenLanguage?: string) => Promise<void>,
+) {
   const queue = createWriteQueue(storage, (saveFailed) => store.setStatus({ saveFailed }));
   let isLoading = false;
   let localChanges = 0;
@@ -35,9 +40,11 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, dev
     }
   };
 
-  async function readAll() {
+  async function readAll(beforeDecoding?: typeof speak) {
     const asStored = await readEntries(storage);
     const entries = migrate(asStored);
+    // What stands in for a damaged record is named in the user's language.
+    await beforeDecoding?.(chosenLanguage(entries));
     const decoded = decodeStored(entries, device);
     // Damage is believed only if it reads the same twice; otherwise it is the read that failed.
     if (decoded.damaged.length > 0 && !sameEntries(asStored, await readEntries(storage))) {
@@ -49,7 +56,7 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, dev
   const open = oneAtATime(async () => {
     if (store.getState().phase === 'ready') return;
     try {
-      const { entries, migration, stored, damaged } = await readAll();
+      const { entries, migration, stored, damaged } = await readAll(speak);
       const unseen = damaged.length;
       const total = [...entries.keys()].filter((key) => key.startsWith(KEYS.aside)).length + unseen;
       queue.add(migration);
@@ -58,6 +65,7 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage, dev
       );
       load(stored, { setAside: { total, unseen }, phase: 'ready' });
     } catch (error) {
+      if (!store.getState().language) await speak();
       store.setStatus({ phase: error instanceof LaterFormatError ? 'tooNew' : 'unreadable' });
     }
   });
