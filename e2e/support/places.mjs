@@ -60,7 +60,7 @@ export const PLACES = {
   'Which one are you': { ...WITH_PEOPLE, path: [], only: /^(Sam|Not now)/ },
   People: { ...WITH_PEOPLE, path: ['Settings', 'People'], only: /^(Sam|Add person)/ },
   Person: { ...WITH_PEOPLE, path: ['Settings', 'People', 'Sam'] },
-  'Whose chores': { ...WITH_PEOPLE, path: ['1 chore due today'], only: /^(Mine|Kit)/ },
+  'Whose chores': { ...WITH_PEOPLE, path: ['1 chore due today'], only: /^(Mine|Kit)$/ },
   'Give turn': {
     ...WITH_PEOPLE,
     path: [...IN_KITCHEN, { hold: 'Edit Mop, ' }, 'Give this turn'],

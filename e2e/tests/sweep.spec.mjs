@@ -87,6 +87,14 @@ async function visitor(newApp, [width, height], entries, path) {
     }
   }
 
+  /** A switch that unfolds more of a sheet can leave the finger's spot, and a double tap is then one tap. */
+  async function toggleTwice(name) {
+    await tap(name);
+    await app.page.waitForTimeout(SLOW_SECOND_TAP_MS);
+    const spot = await spotOf(name);
+    if (Math.hypot(spot[0] - last.spot[0], spot[1] - last.spot[1]) < 22) await tap(name);
+  }
+
   async function arrive() {
     await app.store(entries, { replacing: true });
     await app.page.goto(app.url);
@@ -102,7 +110,7 @@ async function visitor(newApp, [width, height], entries, path) {
     }
   }
 
-  return { app, tap, arrive };
+  return { app, tap, toggleTwice, arrive };
 }
 
 for (const size of SIZES) {
@@ -128,10 +136,11 @@ for (const size of SIZES) {
         expect(controls.length).toBeGreaterThan(0);
 
         for (const [index, { name, role }] of controls.entries()) {
-          const toggles = role === 'switch' || (role === 'checkbox' && ['Suggestions', 'Recently deleted'].includes(title));
+          const toggles =
+            role === 'switch' || (role === 'checkbox' && ['Suggestions', 'Recently deleted'].includes(title));
           const steps = name.startsWith('Move ');
           await Promise.all([
-            toggles || steps ? once.tap(name, SLOW_SECOND_TAP_MS) : once.tap(name),
+            toggles ? once.toggleTwice(name) : steps ? once.tap(name, SLOW_SECOND_TAP_MS) : once.tap(name),
             ...twice.map((each, run) => each.tap(name, ...RUNS[run].slice(steps ? -1 : 0))),
           ]);
           await expect(async () => {
