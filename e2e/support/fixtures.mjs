@@ -17,8 +17,8 @@ export const test = base.extend({
   /** Opens a page in `context`, or by default in a browser profile of its own. Any uncaught error fails the test. */
   newApp: async ({ browser, server }, provide) => {
     const [errors, ownContexts] = [[], []];
-    await provide(async ({ context, url = server.url } = {}) => {
-      if (!context) ownContexts.push((context = await browser.newContext()));
+    await provide(async ({ context, url = server.url, locale } = {}) => {
+      if (!context) ownContexts.push((context = await browser.newContext(locale && { locale })));
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error));
       return new App(page, url);

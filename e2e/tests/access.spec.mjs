@@ -1,6 +1,7 @@
 import axe from 'axe-core';
 import { numbered } from '../../test-support/records.js';
 import { expect, test } from '../support/fixtures.mjs';
+import { layoutFaults, setTextSize } from '../support/layout.mjs';
 import { SAMPLE_HOME } from '../support/sampleHome.mjs';
 
 const PALETTE =
@@ -84,25 +85,10 @@ for (const percent of [100, 200]) {
   test(
     `at 320 px with text at ${percent}%, nothing runs off the side and every target is 44 px`,
     { tag: '@long' },
-    async ({ app, context }) => {
+    async ({ app }) => {
       await app.page.setViewportSize({ width: 320, height: 568 });
-      const devTools = await context.newCDPSession(app.page);
-      await devTools.send('Page.enable');
-      await devTools.send('Page.setFontSizes', { fontSizes: { standard: 0.16 * percent } });
-      await tour(app, async () => {
-        const faults = await app.page
-          .locator('[aria-checked], [role="tab"], button, input, select, textarea, [dir="auto"]')
-          .evaluateAll((elements) =>
-            elements.flatMap((element) => {
-              const { left, right, width, height } = element.getBoundingClientRect();
-              const isTooSmall = !element.matches('div[dir], span, h1') && Math.min(width, height) < 43.5;
-              return width > 0 && (left < 0 || right > 320.5 || isTooSmall)
-                ? (element.ariaLabel ?? element.textContent)
-                : [];
-            }),
-          );
-        expect.soft(faults).toEqual([]);
-      });
+      await setTextSize(app.page, percent);
+      await tour(app, async () => expect.soft(await layoutFaults(app.page)).toEqual([]));
       await expect(app.text('Join')).toHaveCSS('font-size', `${0.16 * percent}px`);
     },
   );
