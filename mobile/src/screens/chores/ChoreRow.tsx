@@ -1,4 +1,4 @@
-import { daysLate, findChore } from '@room-based-chore/core';
+import { daysLate, dueOn, findChore } from '@room-based-chore/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,7 +16,7 @@ import { t } from '@/locales';
 import { space, timing, type Tints } from '@/theme';
 import type { ChoreLine } from './page';
 import { rowState } from './rowState';
-import { smallPrintOf } from './smallPrint';
+import { smallPrintOf, whoOf } from './smallPrint';
 import type { Sink } from './sink/sink';
 import type { RowActions } from './useRowActions';
 
@@ -35,18 +35,19 @@ export const ChoreRow = memo(function ChoreRow({ tints: pageTints, sink, actions
   const chore = useHome((home) => findChore(home, id, today));
   const state = useHome((home) => chore && rowState(home, chore, today, isByDay));
   const lateBy = useHome((home) => chore && state === 'due' && daysLate(home, chore, today));
-  const schedule = useHome(
-    (home) => chore && state && smallPrintOf(home, chore, state, { today, personId, roomName }),
-  );
+  // These run in every row at each change, so wording and dates are left to the row that is drawn.
+  const dueDay = useHome((home) => chore && dueOn(home, chore));
+  const who = useHome((home) => chore && state && whoOf(home, chore, state, today, personId));
   const isFresh = useStore(sink.store, ({ fresh }) => fresh.has(id));
   const hasJustSunk = useJustChanged(id, isFresh, timing.fade);
   const boxColumn = useBoxColumn();
-  if (!chore || !state) return null;
+  if (!chore || !state || !dueDay) return null;
 
   const tints = color ? roomTints[color] : pageTints;
   const isDone = state === 'done';
   const look: TickLook = isDone && isFresh ? 'fresh' : isDone && hasJustSunk ? 'fading' : state;
   const late = lateBy ? t('room.late', { count: lateBy }) : null;
+  const schedule = smallPrintOf(chore, state, { today, dueDay, who, roomName });
   const details = [late, schedule, chore.note].filter(Boolean).join(' · ');
   const smallPrint = isDone ? 'faded' : 'grey';
 
