@@ -54,10 +54,11 @@ test('Reanimated is given a stroke for each line of the name, and the sink from 
   expect(motionStyles()).toContainEqual(
     expect.objectContaining({
       top: 128,
-      transform: [{ translateY: -128 }],
-      animationName: { to: { transform: 'translateY(0px)' } },
+      animationName: { from: { transform: 'translateY(-128px)' }, to: { transform: 'translateY(0px)' } },
     }),
   );
+  // Android would put a plain transform back after the slide.
+  expect(motionStyles().filter(({ left, transform }) => left === 0 && transform)).toEqual([]);
 });
 
 test('a new chore’s name is focused only once the sheet is up', async () => {
