@@ -157,6 +157,9 @@ test('a backup goes to the share sheet or, on Android, a folder, and comes back 
   expect(screen.queryByText(/could not be saved|in the folder/)).toBeNull();
   await press('Save a backup');
   expect(screen.queryAllByText(/in the folder/)).toHaveLength(Number(isAndroid));
+  expect(Directory.pickDirectoryAsync.mock.lastCall).toEqual(
+    isAndroid ? [expect.stringMatching(/^content:.*Documents$/)] : undefined,
+  );
   await press('Delete household', 'Delete');
   const uri = isAndroid ? folder.list()[0].uri : shareAsync.mock.lastCall[0];
   expect(uri).toMatch(/chores-2027-01-06\.json$/);

@@ -11,10 +11,12 @@ export interface PickedFile {
 }
 
 const TYPE = 'application/json';
+/** Where Android's picker starts. From Android 11 it refuses the storage's root and Download. */
+const DOCUMENTS = 'content://com.android.externalstorage.documents/document/primary%3ADocuments';
 
 /** Many Android phones have nothing in their share sheet that saves a file. */
 async function saveToFolder(name: string, text: string): Promise<boolean> {
-  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+  const folder = await Directory.pickDirectoryAsync(DOCUMENTS).catch((error: { code?: string }) => {
     if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
   });
   folder?.createFile(name, TYPE).write(text);
