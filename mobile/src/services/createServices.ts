@@ -2,6 +2,7 @@ import { loadHttp } from '@/api/client';
 import type { HouseholdsApi } from '@/api/households';
 import { createActions } from './actions';
 import { createBackups } from './backup/backups';
+import { createSpareCopy, type SpareFile } from './backup/spareCopy';
 import { createLanguage, type DeviceLocales } from './language';
 import { createReminders } from './reminders/reminders';
 import type { Notifier } from './reminders/scheduler';
@@ -15,6 +16,7 @@ import { createSync } from './sync/sync';
 
 interface Device extends ClockAndIds {
   storage: KeyValueStorage;
+  spareFile?: SpareFile | null;
   notifier: Notifier;
   locales(): DeviceLocales;
   /** Whether someone may be looking. On Android a background task also wakes the timers of a screen that nobody sees. */
@@ -34,9 +36,15 @@ export function createServices(device: Device) {
   const sync = createSync(store, device.api, device, persistence.flush);
   const sharing = createSharing(store, device.api, device, sync, persistence);
   const { join } = createJoining(store, device.api, device, sharing, persistence);
+  const backups = createBackups(
+    { store, api: device.api, sharing, persistence, setReminder: reminders.setEnabled },
+    device,
+  );
+  const spareCopy = createSpareCopy(store, backups, device.spareFile);
 
   async function open() {
     await persistence.open();
+    await spareCopy.restoreIfEmpty();
     actions.catchUpWithClock();
   }
 
@@ -61,10 +69,8 @@ export function createServices(device: Device) {
     sharing,
     join,
     prepareNetwork: loadHttp,
-    backups: createBackups(
-      { store, api: device.api, sharing, persistence, setReminder: reminders.setEnabled },
-      device,
-    ),
+    backups,
+    spareCopy,
     serverAddress: device.serverAddress,
     newId: device.newId,
     isInFront: device.isInFront,

@@ -24,7 +24,7 @@ const BEATS_BETWEEN_RETRIES = 5;
 
 /** Decides when the services run, for as long as there is a screen. Returns how to stop. */
 export function runWhileShown(services: Services): () => void {
-  const { store, actions, language, persistence, reminders, sync } = services;
+  const { store, actions, language, persistence, reminders, spareCopy, sync } = services;
   let isRunning = true;
   const isInFront = () => isRunning && services.isInFront();
   const polling = createPolling(
@@ -79,12 +79,12 @@ export function runWhileShown(services: Services): () => void {
   });
 
   const appStateChanges = NativeAppState.addEventListener('change', (status) => {
-    if (status === 'active') void followLanguage();
-    if (status === 'active') void readWhatWasMissed().then(comeToFront);
+    if (status === 'active') void Promise.all([followLanguage(), readWhatWasMissed().then(comeToFront)]);
     if (status !== 'background') return;
     polling.pause();
     void persistence.flush();
     if (afterChange) followChanges();
+    spareCopy.write();
   });
 
   const stopWatchingWindows = watchOtherWindows(() => void persistence.reread());

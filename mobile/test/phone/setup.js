@@ -78,4 +78,5 @@ beforeEach(async () => {
   require('react-native').AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
   jest.useFakeTimers({ now: new Date(2027, 0, 6, 10) });
   await require('@react-native-async-storage/async-storage').clear();
+  require('../../src/services/device/spareFile').spareFile?.remove();
 });

@@ -54,7 +54,7 @@ test('a tick draws its own row again and no other', async () => {
   await openKitchen(numbered(500));
   const describeRow = jest.spyOn(smallPrint, 'smallPrintOf');
   await tap(box('Chore 3'), 10);
-  expect(new Set(describeRow.mock.calls.map(([, chore]) => chore.name))).toEqual(new Set(['Chore 3']));
+  expect(new Set(describeRow.mock.calls.map(([chore]) => chore.name))).toEqual(new Set(['Chore 3']));
 });
 
 test('with the app left open, a chore is back at midnight', async () => {

@@ -30,6 +30,8 @@ interface Replacing {
   sharingText: string | false;
 }
 
+export type Backups = ReturnType<typeof createBackups>;
+
 export function createBackups(
   { store, api, sharing, persistence, setReminder }: Services,
   device: ClockAndIds,
@@ -86,7 +88,7 @@ export function createBackups(
     },
 
     /** Resolves to false, with nothing changed, if storage has no room for it. */
-    async restore(backup: Backup, plan: Replacing): Promise<boolean> {
+    async restore(backup: Backup, plan: Pick<Replacing, 'home' | 'sharingText'>): Promise<boolean> {
       if (!(await persistence.replaceHome(plan.home))) return false;
       store.changeSettings({ reminderTime: backup.reminderTime, personId: backup.personId });
       const restoreNews = sentences(t('backup.restored', { home: homeSummary(plan.home) }), plan.sharingText);
