@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins';
+import {
+  type ConfigPlugin,
+  withAppBuildGradle,
+  withEntitlementsPlist,
+  withGradleProperties,
+} from 'expo/config-plugins';
 
 const APP_ID = process.env.APP_ID ?? 'app.roombasedchore';
 const GREEN = '#2F7A4B';
@@ -26,6 +31,17 @@ const withRoomyStorage: ConfigPlugin = (config) =>
     const key = 'AsyncStorage_db_size_in_MB';
     const others = mod.modResults.filter((item) => item.type !== 'property' || item.key !== key);
     return { ...mod, modResults: [...others, { type: 'property', key, value: '64' }] };
+  });
+
+/** Expo's template signs even a release with a key that everyone has, and so anyone could sign an update. */
+const withOwnKey: ConfigPlugin = (config) =>
+  withAppBuildGradle(config, (mod) => {
+    const publicKey = "file('debug.keystore')";
+    const ownKey = "file(System.getenv('ANDROID_KEYSTORE') ?: 'debug.keystore')";
+    const contents = mod.modResults.contents.replace(publicKey, ownKey);
+    if (!contents.includes(ownKey))
+      throw new Error('Expo’s template no longer names its key in the same way.');
+    return { ...mod, modResults: { ...mod.modResults, contents } };
   });
 
 const config: ExpoConfig = {
@@ -66,4 +82,4 @@ const config: ExpoConfig = {
 };
 
 // Applied before the list above, and the earliest plugin has the last word.
-export default withoutPush(withRoomyStorage(config));
+export default withoutPush(withOwnKey(withRoomyStorage(config)));

@@ -1,5 +1,6 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { LANGUAGE_CODES } from '../../src/locales/languageList';
 
@@ -67,7 +68,7 @@ describe('building for a phone', () => {
       ['-r', './test/support/recordCommands.cjs', '../scripts/build-phone.mjs', platform],
       {
         cwd: mobile,
-        env: { ...process.env, ...env },
+        env: { ...process.env, ANDROID_KEYSTORE: join(tmpdir(), 'never-made.keystore'), ...env },
         encoding: 'utf8',
       },
     );
@@ -78,8 +79,17 @@ describe('building for a phone', () => {
   ])('%s starts from a clean native project', (platform, release) => {
     expect(build(platform).stdout.trim().split('\n').slice(-2)).toEqual([
       `prebuild --clean --platform ${platform}`,
-      `run:${platform} ${release} --device`,
+      `run:${platform} ${release} --device --no-bundler`,
     ]);
+  });
+
+  test('Android’s key is made once, and only for Android', () => {
+    const makesKey = (...args) => build(...args).stdout.includes('-keystore');
+    expect([
+      makesKey('android'),
+      makesKey('android', { ANDROID_KEYSTORE: __filename }),
+      makesKey('ios'),
+    ]).toEqual([true, false, false]);
   });
 
   test('CI is not passed on, since Expo would then keep the last build’s address', () => {
