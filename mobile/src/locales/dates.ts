@@ -64,3 +64,6 @@ export function dayName(day: Day, today: Day): string {
 export const weekdayName = (weekday: number): string => write('weekday', shiftDay(A_SUNDAY, weekday));
 export const shortWeekdayName = (weekday: number): string =>
   write('shortWeekday', shiftDay(A_SUNDAY, weekday));
+
+/** Making the first format loads the system's language data, which the first tick must not wait for. */
+export const prepareDates = (): void => void shortDate(A_SUNDAY, A_SUNDAY);

@@ -19,6 +19,7 @@ export function useLaterParts(): void {
       Promise.all([import('./laterParts'), language.follow()])
         .then(async ([parts]) => {
           loaded.setState(parts, true);
+          parts.prepareDates();
           await prepareNetwork();
           parts.keepAppOffline();
         })
@@ -32,7 +33,7 @@ export function useLaterParts(): void {
 }
 
 /** Draws nothing until its part has come. `React.lazy` would hold back even a loaded one for 300 ms. */
-export function later<Name extends Exclude<keyof Parts, 'keepAppOffline'>>(name: Name) {
+export function later<Name extends Exclude<keyof Parts, 'keepAppOffline' | 'prepareDates'>>(name: Name) {
   return function Later(props: ComponentProps<Parts[Name]>) {
     const Part = useStore(loaded)?.[name] as ComponentType<object> | undefined;
     return Part ? <Part {...(props as object)} /> : null;

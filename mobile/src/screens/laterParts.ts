@@ -2,6 +2,7 @@
 export { WeekdaysField } from '@/components/forms/WeekdaysField';
 export { SheetHost } from '@/components/sheets/SheetHost';
 export { UndoToast } from '@/components/toast/UndoToast';
+export { prepareDates } from '@/locales/dates';
 export { keepAppOffline } from '@/services/device/releases';
 export { WhoAreYouOffer } from './people/WhoAreYouOffer';
 export { RoomScreen } from './room/RoomScreen';
