@@ -9,11 +9,13 @@ const KEY_OPTIONS =
 
 /** The path of the user's own Android key, which is made once. It is outside the clone, since every update needs it. */
 export function ensureSigningKey() {
-  const { ANDROID_KEYSTORE, JAVA_HOME } = process.env;
-  const path = resolve(ANDROID_KEYSTORE || join(homedir(), '.room-based-chore', 'android.keystore'));
+  const javaHome = process.env.JAVA_HOME;
+  const path = resolve(
+    process.env.ANDROID_KEYSTORE || join(homedir(), '.room-based-chore', 'android.keystore'),
+  );
   if (!existsSync(path)) {
     mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-    run(JAVA_HOME ? join(JAVA_HOME, 'bin', 'keytool') : 'keytool', [
+    run(javaHome ? join(javaHome, 'bin', 'keytool') : 'keytool', [
       ...KEY_OPTIONS.split(' '),
       '-keystore',
       path,
