@@ -70,9 +70,12 @@ export function createMeantDates(first) {
 
   function readDeeds(record) {
     const isKept = (deed) => !isPushedOut(record, 'steps', STEPS_KEPT, deed);
-    const standing = [...deeds.values()]
-      .filter((deed) => !deed.isUndone && !deed.tick?.isTakenBack && isKept(deed))
+    const inForce = [...deeds.values()]
+      .filter((deed) => !deed.isUndone && !deed.tick?.isTakenBack)
       .sort((a, b) => b.stamp - a.stamp || (b.id > a.id ? 1 : -1));
+    // The latest date that nobody took back still holds, however many steps were made and taken back since.
+    const latestDated = inForce.find(({ kind }) => kind !== 'rhythm');
+    const standing = inForce.filter((deed) => deed === latestDated || isKept(deed));
     const follows = (later, deed) =>
       later.stamp > deed.stamp &&
       [...later.knew].some((each) => each === deed || (deed.tick && each.tick === deed.tick && isKept(each)));
