@@ -159,6 +159,15 @@ for (const [locale, languages] of Object.entries({
   });
 }
 
+test('a browser whose language is no real one gets English, and its rooms open', async ({ app }) => {
+  await app.page.addInitScript(() =>
+    Object.defineProperties(navigator, { language: { value: 'C' }, languages: { value: ['C'] } }),
+  );
+  await app.launch({ Kitchen: ['Mop'] });
+  await app.openRoom('Kitchen');
+  await app.expectRow('Mop', 'Weekly');
+});
+
 test('phrases that fail to arrive are asked for again', async ({ app }) => {
   await app.page.route(/\/de-\w+\.js$/, (route) => route.abort(), { times: 2 });
   await app.launch(null, { time: null });
