@@ -1,7 +1,7 @@
 import type { Day, Home } from '@room-based-chore/core';
 import { StyleSheet, View } from 'react-native';
 import { useTrailingState } from '@/context/ServicesContext';
-import { space, type Tints, type, useTextScale } from '@/theme';
+import { space, type TextVariant, type Tints, type, useTextScale } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { useBoxColumn } from './boxSize';
@@ -18,10 +18,12 @@ interface Props {
   status: (home: Home, today: Day) => string;
 }
 
+const useScaleOf = (variant: TextVariant) => Math.min(useTextScale(), type[variant].mostScale ?? Infinity);
+
 function Status({ status }: Pick<Props, 'status'>) {
   const { home, today } = useTrailingState();
   // Its height is set, so that a tick never moves the page. Large text needs a second line.
-  const scale = Math.min(useTextScale(), type.pageStatus.mostScale ?? Infinity);
+  const scale = useScaleOf('pageStatus');
   const lines = scale > 1.1 ? 2 : 1;
   return (
     <AppText
@@ -36,7 +38,7 @@ function Status({ status }: Pick<Props, 'status'>) {
 }
 
 export function PageTitle({ icon, title, tints, status }: Props) {
-  const isLong = title.length * Math.min(useTextScale(), type.pageTitle.mostScale ?? Infinity) > LONG_NAME;
+  const isLong = title.length * useScaleOf('pageTitle') > LONG_NAME;
   return (
     <View style={styles.head}>
       <View style={[styles.rule, { backgroundColor: tints.heavyRule }]} />
