@@ -8,10 +8,9 @@ import { createSheets, SheetContext } from '@/context/SheetContext';
 import { t } from '@/locales';
 import { later } from '@/screens/later';
 import { TroubleScreen } from '@/screens/trouble/TroubleScreen';
+import { keepTrying } from '@/services/keepTrying';
 import { runWhileShown } from '@/services/lifecycle';
 import { AppNavigator } from './AppNavigator';
-
-const RETRY_MS = 2000;
 
 const SheetHost = later('SheetHost');
 
@@ -45,12 +44,7 @@ export function Shell() {
   const phase = useAppState((state) => state.phase);
 
   // It fails only where a browser could not fetch the phrases, without which there is nothing to show.
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const keepTrying = () => void open().catch(() => (timer = setTimeout(keepTrying, RETRY_MS)));
-    keepTrying();
-    return () => clearTimeout(timer);
-  }, [open]);
+  useEffect(() => keepTrying(open), [open]);
 
   if (phase === 'opening') return null;
   if (phase === 'ready') return <OpenHome />;

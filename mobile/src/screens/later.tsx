@@ -3,10 +3,9 @@ import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { useServices } from '@/context/ServicesContext';
 import { afterPaint } from '@/services/afterPaint';
+import { keepTrying } from '@/services/keepTrying';
 
 type Parts = typeof import('./laterParts');
-
-const RETRY_MS = 2000;
 
 const loaded = createStore<Parts | null>(() => null);
 
@@ -14,20 +13,18 @@ const loaded = createStore<Parts | null>(() => null);
 export function useLaterParts(): void {
   const { language, prepareNetwork } = useServices();
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const load = () =>
-      Promise.all([import('./laterParts'), language.follow()])
-        .then(async ([parts]) => {
-          loaded.setState(parts, true);
-          parts.prepareDates();
-          await prepareNetwork();
-          parts.keepAppOffline();
-        })
-        .catch(() => (timer = setTimeout(load, RETRY_MS)));
-    const cancel = afterPaint(() => void load());
+    async function load() {
+      const [parts] = await Promise.all([import('./laterParts'), language.follow()]);
+      loaded.setState(parts, true);
+      parts.prepareDates();
+      await prepareNetwork();
+      parts.keepAppOffline();
+    }
+    let stopTrying = () => {};
+    const cancel = afterPaint(() => (stopTrying = keepTrying(load)));
     return () => {
       cancel();
-      clearTimeout(timer);
+      stopTrying();
     };
   }, [language, prepareNetwork]);
 }
